@@ -1,0 +1,3 @@
+import { runPythonModule } from './serverPython.mjs';
+
+runPythonModule(process.argv.slice(2));

@@ -1,0 +1,56 @@
+from collections.abc import Iterator
+from datetime import UTC, datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import DateTime, Dialect, Engine, Text, TypeDecorator, create_engine
+from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
+
+# Short enough to answer 503 before the app's 10 s request timeout.
+CONNECTION_TIMEOUT_SECONDS = 3
+
+
+class UtcDateTime(TypeDecorator[datetime]):
+    """A timestamptz that is read as UTC, whatever the database's time zone."""
+
+    impl = DateTime(timezone=True)
+    cache_ok = True
+
+    def process_result_value(self, value: datetime | None, dialect: Dialect) -> datetime | None:
+        return value and value.astimezone(UTC)
+
+
+class Base(DeclarativeBase):
+    registry = registry(type_annotation_map={str: Text, datetime: UtcDateTime})
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        database_url,
+        # A writer that waited for the catalog lock must see what the previous writer committed.
+        isolation_level="READ COMMITTED",
+        pool_pre_ping=True,
+        pool_size=10,
+        max_overflow=0,
+        pool_timeout=2 * CONNECTION_TIMEOUT_SECONDS,
+        connect_args={
+            "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+            "tcp_user_timeout": CONNECTION_TIMEOUT_SECONDS * 1000,
+        },
+    )
+
+
+def create_snapshot_sessionmaker(engine: Engine) -> sessionmaker[Session]:
+    """Return a factory of read-only sessions in which all queries see the same committed state."""
+    return sessionmaker(
+        engine.execution_options(isolation_level="REPEATABLE READ", postgresql_readonly=True)
+    )
+
+
+def open_snapshot_session(request: Request) -> Iterator[Session]:
+    with request.state.snapshot_sessionmaker() as session:
+        yield session
+
+
+# The function scope releases the connection before the body is sent to a possibly slow client.
+SnapshotSession = Annotated[Session, Depends(open_snapshot_session, scope="function")]
