@@ -1,0 +1,31 @@
+import dayjs from 'dayjs';
+
+export const UNKNOWN_VALUE_TEXT = '—';
+
+const DATE_PATTERNS = {
+  en: { date: 'MMM D, YYYY', monthDay: 'MMM D', dateTime: 'MMM D, H:mm' },
+  ja: { date: 'YYYY年M月D日', monthDay: 'M月D日', dateTime: 'M月D日 H:mm' },
+};
+
+// Japanese and English group digits alike.
+const integerFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
+
+export function formatInteger(value) {
+  return integerFormat.format(value);
+}
+
+export function formatYen(amountJpy) {
+  return `¥${formatInteger(amountJpy)}`;
+}
+
+export function formatYenDifference(differenceJpy) {
+  if (differenceJpy === 0) {
+    return `±${formatYen(0)}`;
+  }
+  return `${differenceJpy > 0 ? '+' : '−'}${formatYen(Math.abs(differenceJpy))}`;
+}
+
+/** @param {'date' | 'monthDay' | 'dateTime'} style */
+export function formatDate(date, language, style = 'date') {
+  return dayjs(date).format(DATE_PATTERNS[language][style]);
+}

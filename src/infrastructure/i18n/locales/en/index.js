@@ -1,0 +1,25 @@
+import builds from './builds.json';
+import common from './common.json';
+import compare from './compare.json';
+import compatibility from './compatibility.json';
+import customPart from './customPart.json';
+import editor from './editor.json';
+import parts from './parts.json';
+import settings from './settings.json';
+import share from './share.json';
+import specs from './specs.json';
+import suggestions from './suggestions.json';
+
+export const en = {
+  builds,
+  common,
+  compare,
+  compatibility,
+  customPart,
+  editor,
+  parts,
+  settings,
+  share,
+  specs,
+  suggestions,
+};

@@ -1,0 +1,16 @@
+/** Route names, each with its parameters. */
+export const ROUTES = {
+  tabs: 'Tabs', // { screen }: one of the four tabs below
+  parts: 'Parts',
+  builds: 'Builds',
+  compare: 'Compare',
+  settings: 'Settings',
+
+  partDetail: 'PartDetail', // { partId, buildId? }
+  partPicker: 'PartPicker', // { buildId, slot, position, isCompatibleOnly? }
+  customPart: 'CustomPart', // { buildId, slot, position, isEditing?, initialName? }
+  editor: 'Editor', // { buildId }
+  share: 'Share', // { buildId }
+  suggestion: 'Suggestion',
+  about: 'About',
+};
