@@ -1,0 +1,55 @@
+const CORE_SLOTS = ['cpu', 'motherboard', 'memory', 'psu', 'case'];
+
+/** Returns the parts of `items` by slot, as every rule takes them. An empty slot is null. */
+export function getBuildParts(items) {
+  const parts = {
+    cpu: null,
+    motherboard: null,
+    memory: null,
+    memoryQuantity: 1,
+    gpu: null,
+    drives: [],
+    psu: null,
+    case: null,
+    cooler: null,
+  };
+  for (const { slot, part, quantity } of items) {
+    if (slot === 'storage') {
+      parts.drives.push(part);
+    } else {
+      parts[slot] = part;
+    }
+    if (slot === 'memory') {
+      parts.memoryQuantity = quantity;
+    }
+  }
+  return parts;
+}
+
+export function hasCoreParts(parts) {
+  return CORE_SLOTS.every((slot) => parts[slot]);
+}
+
+export function countModules({ memory, memoryQuantity }) {
+  return memory ? memory.specs.modules * memoryQuantity : 0;
+}
+
+export function isNvmeDrive(drive) {
+  return drive.specs.kind === 'NVMe';
+}
+
+export function isSataDrive(drive) {
+  return !isNvmeDrive(drive);
+}
+
+/** Returns `parts` with `part` at the address. A replaced memory kit keeps its quantity. */
+export function putPart(parts, { slot, position }, part) {
+  const nextParts = { ...parts };
+  if (slot === 'storage') {
+    nextParts.drives = [...parts.drives];
+    nextParts.drives[position] = part;
+  } else {
+    nextParts[slot] = part;
+  }
+  return nextParts;
+}

@@ -1,0 +1,3 @@
+import { CHECKS } from './checks';
+
+export const CHECK_NAMES = Object.keys(CHECKS);

@@ -1,0 +1,30 @@
+import { countModules } from './buildParts';
+
+const BASE_POWER_W = 50;
+const DRIVE_POWER_W = 5;
+const MODULE_POWER_W = 3;
+
+// A percentage, because 1.3 has no exact binary representation.
+const SUFFICIENT_PSU_PERCENT = 130;
+const PSU_WATTAGE_STEP_W = 50;
+
+export function getPowerDraw(parts) {
+  return {
+    cpuW: parts.cpu?.specs.tdpW ?? 0,
+    gpuW: parts.gpu?.specs.boardPowerW ?? 0,
+    otherW: BASE_POWER_W + parts.drives.length * DRIVE_POWER_W + countModules(parts) * MODULE_POWER_W,
+  };
+}
+
+export function sumPowerDraw({ cpuW, gpuW, otherW }) {
+  return cpuW + gpuW + otherW;
+}
+
+/** Returns the lowest wattage that passes the PSU check. */
+export function getSufficientPsuW(estimatedPowerW) {
+  return Math.ceil((estimatedPowerW * SUFFICIENT_PSU_PERCENT) / 100);
+}
+
+export function getRecommendedPsuW(estimatedPowerW) {
+  return Math.ceil(getSufficientPsuW(estimatedPowerW) / PSU_WATTAGE_STEP_W) * PSU_WATTAGE_STEP_W;
+}

@@ -1,0 +1,25 @@
+import { findConflict, FITS } from './advisories/fits';
+import { createWarn, getCheckProblems, isFail } from './checks/checkResult';
+import { CHECKS } from './checks/checks';
+
+/** Returns every fail and warn of `checkResults`, and each of `conflicts` as a warn. Fails come first. */
+export function collectProblems(checkResults, conflicts) {
+  const problems = [
+    ...checkResults.flatMap(getCheckProblems),
+    ...conflicts.map(({ code, slots, messageParams }) => createWarn(code, slots, messageParams)),
+  ];
+  return [...problems.filter(isFail), ...problems.filter((problem) => !isFail(problem))];
+}
+
+/** Returns a function that finds the problems of a build's parts with only the rules that read `slot`. */
+export function createProblemFinder(slot) {
+  const checks = Object.values(CHECKS).filter(({ inputSlots }) => inputSlots.includes(slot));
+  const fits = FITS.filter(({ slots }) => slots.includes(slot));
+
+  return function findProblems(parts) {
+    return collectProblems(
+      checks.map(({ runCheck }) => runCheck(parts)),
+      fits.map((fit) => findConflict(fit, parts)).filter(Boolean),
+    );
+  };
+}
