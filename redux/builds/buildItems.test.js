@@ -1,5 +1,5 @@
-import { createCpu, createItems, createMemory, createStorage } from '../../test/partFactories';
 import { getNextPosition, omitItem, putItem } from './buildItems';
+import { createCpu, createItems, createMemory, createStorage } from '../../test/partFactories';
 
 describe('putItem', () => {
   test('keeps the quantity of the replaced item', () => {

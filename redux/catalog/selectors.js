@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
+
+import { CATEGORIES } from './categories';
+
+const SYNC_INTERVAL_HOURS = 24;
+
+export function selectCatalog(state) {
+  return state.catalog;
+}
+
+export function selectAllParts(state) {
+  return state.catalog.parts;
+}
+
+export const selectPartsByCategory = createSelector([selectAllParts], (parts) => {
+  const partsByCategory = Object.fromEntries(CATEGORIES.map((category) => [category, []]));
+  for (const part of parts) {
+    partsByCategory[part.category].push(part);
+  }
+  return partsByCategory;
+});
+
+export const selectPartsById = createSelector(
+  [selectAllParts],
+  (parts) => new Map(parts.map((part) => [part.id, part])),
+);
+
+export function selectPartById(state, partId) {
+  return selectPartsById(state).get(partId);
+}
+
+export const selectRemovedIds = createSelector([(state) => state.catalog.removedIds], (partIds) => new Set(partIds));
+
+/** Returns `{ status: 'idle' | 'syncing' | 'succeeded' | 'failed', changedPartCount?, failureKind? }`. */
+export function selectSync(state) {
+  return state.catalog.sync;
+}
+
+export function selectIsSyncNoticeVisible(state) {
+  return state.catalog.isSyncNoticeVisible;
+}
+
+export function selectIsSyncDue(state, now) {
+  const { syncedAt } = state.catalog;
+  if (syncedAt === null) {
+    return true;
+  }
+  const elapsedHours = dayjs(now).diff(syncedAt, 'hour', true);
+  return elapsedHours < 0 || elapsedHours > SYNC_INTERVAL_HOURS;
+}

@@ -1,0 +1,36 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import { buildsAdded, buildsChanged, buildsLoaded, buildsReducer } from './builds/buildsSlice';
+import { catalogChanged, catalogLoaded, catalogReducer, createCatalogState } from './catalog/catalogSlice';
+import { settingsListener } from './settings/persistence';
+import { createSettingsState, settingsReducer } from './settings/settingsSlice';
+import { createWriteQueue } from './storage/createWriteQueue';
+import { saveFailureChanged, storageReducer } from './storage/storageSlice';
+
+// The development check would walk thousands of parts, which come from JSON and so are serializable.
+const serializableCheck = {
+  ignoredPaths: ['catalog.parts', 'builds.saved'],
+  ignoredActions: [buildsAdded, buildsChanged, buildsLoaded, catalogChanged, catalogLoaded].map(({ type }) => type),
+};
+
+/** Thunks and listeners receive `services` and the store's `writeQueue` as `extra`. */
+export function createStore(services) {
+  const writeQueue = createWriteQueue(services.storage, {
+    onFailureChange: (hasFailure) => store.dispatch(saveFailureChanged(hasFailure)),
+  });
+  const extra = { ...services, writeQueue };
+
+  const listeners = createListenerMiddleware({ extra });
+  listeners.startListening(settingsListener);
+
+  const store = configureStore({
+    reducer: { builds: buildsReducer, catalog: catalogReducer, settings: settingsReducer, storage: storageReducer },
+    preloadedState: {
+      catalog: createCatalogState(services.catalogSnapshot),
+      settings: createSettingsState(services.device.languageCode),
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: extra }, serializableCheck }).prepend(listeners.middleware),
+  });
+  return store;
+}

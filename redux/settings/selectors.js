@@ -1,0 +1,3 @@
+export function selectLanguage(state) {
+  return state.settings.chosenLanguage ?? state.settings.deviceLanguage;
+}

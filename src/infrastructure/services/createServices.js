@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import { browser } from './browser';
+import { clipboard } from './clipboard';
+import { files } from './files';
+import { haptics } from './haptics';
+import { scheduler } from './scheduler';
+import { sharing } from './sharing';
+import catalogSnapshot from '../../../assets/catalog.json';
+import { createCatalogClient } from '../api/catalogClient';
+
+/** Returns everything with a side effect, for an entry point to hand to the app. */
+export function createServices() {
+  return {
+    storage: AsyncStorage,
+    catalogClient: createCatalogClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL }),
+    catalogSnapshot,
+    browser,
+    clipboard,
+    sharing,
+    haptics,
+    files,
+    scheduler,
+    clock: { getNow: () => new Date() },
+    idGenerator: { generateId: randomUUID },
+    device: { languageCode: getLocales()[0].languageCode, appVersion: Constants.expoConfig?.version },
+    splashScreen: { hide: hideSplashScreen },
+  };
+}
