@@ -1,0 +1,27 @@
+const PART_PALETTES = {
+  black: { body: '#2B323E', panel: '#39424F', edge: '#566274', recess: '#11141A', blade: '#5B6779', label: '#B9C3D1' },
+  white: { body: '#DCE2EB', panel: '#F3F6FA', edge: '#FFFFFF', recess: '#8E9AAC', blade: '#F3F6FA', label: '#465163' },
+};
+
+/** Colors that do not depend on the part's `color`. */
+export const materialColors = {
+  metal: '#B9C3D1',
+  metalEdge: '#E4EAF2',
+  darkMetal: '#8793A4',
+  engraving: '#262D38',
+  faintEngraving: '#465163',
+  contact: '#D9B566',
+  copper: '#C98B5E',
+  circuitBoard: '#1E4A44',
+  circuitBoardEdge: '#2F6D64',
+  sticker: '#11141A',
+  stickerText: '#E8EDF4',
+  caseInterior: '#0E1116',
+  caseTray: '#232A35',
+  reflection: '#FFFFFF',
+};
+
+/** Returns the palette for a part's `color`. Every value but 'white' is drawn in black. */
+export function getPalette(color) {
+  return color === 'white' ? PART_PALETTES.white : PART_PALETTES.black;
+}
