@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 
 import { getItemPriceJpy } from '../builds/itemPrice';
-import { findConflict, FITS, isFitSkipped } from './advisories/fits';
+import { findConflict, findSkippedFits, FITS } from './advisories/fits';
 import { findInfoAdvisories } from './advisories/infoAdvisories';
 import { findMissingPartAdvisories } from './advisories/missingParts';
 import { getBuildParts, hasCoreParts } from './buildParts';
@@ -52,6 +52,6 @@ export function evaluateBuild(items) {
     checks,
     problems,
     advisories: [...conflicts, ...findMissingPartAdvisories(parts), ...findInfoAdvisories(parts, checks)],
-    skippedFits: FITS.filter((fit) => isFitSkipped(fit, parts)).map((fit) => fit.code),
+    skippedFits: findSkippedFits(parts),
   };
 }

@@ -61,8 +61,9 @@ function hasUnknownValue(values) {
   return Object.values(values).includes(null);
 }
 
-export function isFitSkipped(fit, parts) {
-  return Boolean(fit.isApplicable(parts)) && hasUnknownValue(fit.getValues(parts));
+/** Returns the code of each fit that applies to `parts` but cannot be checked because a value is unknown. */
+export function findSkippedFits(parts) {
+  return FITS.filter((fit) => fit.isApplicable(parts) && hasUnknownValue(fit.getValues(parts))).map((fit) => fit.code);
 }
 
 /** Returns the conflict advisory that `fit` raises for `parts`, or null. */
