@@ -1,4 +1,5 @@
 from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from typing import Annotated
 
@@ -24,8 +25,9 @@ class Base(DeclarativeBase):
     registry = registry(type_annotation_map={str: Text, datetime: UtcDateTime})
 
 
-def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+@contextmanager
+def open_engine(database_url: str) -> Iterator[Engine]:
+    engine = create_engine(
         database_url,
         # A writer that waited for the catalog lock must see what the previous writer committed.
         isolation_level="READ COMMITTED",
@@ -38,6 +40,10 @@ def create_database_engine(database_url: str) -> Engine:
             "tcp_user_timeout": CONNECTION_TIMEOUT_SECONDS * 1000,
         },
     )
+    try:
+        yield engine
+    finally:
+        engine.dispose()
 
 
 def create_snapshot_sessionmaker(engine: Engine) -> sessionmaker[Session]:

@@ -11,8 +11,8 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from app.catalog.errors import CatalogNotSeededError
 from app.catalog.response_cache import ResponseCache
 from app.catalog.router import router as catalog_router
-from app.config import Settings
-from app.database import create_database_engine, create_snapshot_sessionmaker
+from app.config import load_settings
+from app.database import create_snapshot_sessionmaker, open_engine
 from app.health import router as health_router
 
 logger = logging.getLogger("uvicorn.error")
@@ -24,12 +24,11 @@ async def manage_lifespan(_: FastAPI) -> AsyncIterator[dict[str, object]]:
     # whatever options Uvicorn was started with.
     logging.getLogger("uvicorn.access").disabled = True
 
-    engine = create_database_engine(Settings().database_url)
-    yield {
-        "snapshot_sessionmaker": create_snapshot_sessionmaker(engine),
-        "response_cache": ResponseCache(),
-    }
-    engine.dispose()
+    with open_engine(load_settings().database_url) as engine:
+        yield {
+            "snapshot_sessionmaker": create_snapshot_sessionmaker(engine),
+            "response_cache": ResponseCache(),
+        }
 
 
 app = FastAPI(

@@ -20,6 +20,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+MAX_PRICE_JPY = 99_999_999
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f]")
 
 
@@ -42,7 +43,7 @@ SingleLine = AfterValidator(reject_control_characters)
 PartId = Annotated[str, StringConstraints(max_length=100, pattern=r"^[a-z0-9][a-z0-9-]*$")]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), SingleLine]
 Label = Annotated[str, StringConstraints(min_length=1, max_length=60), SingleLine]
-PriceJpy = Annotated[int, Field(ge=1, le=99_999_999)]
+PriceJpy = Annotated[int, Field(ge=1, le=MAX_PRICE_JPY)]
 PerformanceScore = Annotated[int, Field(ge=0, le=100)]
 Watts = Annotated[int, Field(ge=1, le=10_000)]
 Millimeters = Annotated[int, Field(ge=1, le=2_000)]

@@ -1,5 +1,6 @@
 from datetime import date, datetime
-from typing import Any
+from typing import Any, Self
+from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, CheckConstraint, Identity
 from sqlalchemy.dialects.postgresql import JSONB
@@ -20,6 +21,8 @@ class CatalogState(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     version: Mapped[int]
     changed_at: Mapped[datetime]
+    # Keys the workers' caches. Unlike the version, it cannot repeat after a restore from backup.
+    revision_id: Mapped[UUID] = mapped_column(default=uuid4, onupdate=uuid4)
 
 
 class PartRecord(Base):
@@ -40,6 +43,12 @@ class PartRecord(Base):
     rakuten_url: Mapped[str | None]
     specs: Mapped[dict[str, Any]] = mapped_column(JSONB)
     updated_at: Mapped[datetime] = mapped_column(index=True)
+
+    @classmethod
+    def from_part(cls, part: Part, updated_at: datetime) -> Self:
+        record = cls()
+        record.copy_from_part(part, updated_at)
+        return record
 
     def to_part(self) -> Part:
         return part_adapter.validate_python(self, from_attributes=True)

@@ -3,6 +3,7 @@ import hashlib
 from dataclasses import dataclass
 from datetime import datetime
 from threading import Lock
+from uuid import UUID
 
 from cachetools import LRUCache
 from sqlalchemy.orm import Session
@@ -32,7 +33,7 @@ class ResponseCache:
     """One worker's encoded responses. Every lookup checks the database, so none is stale."""
 
     def __init__(self, max_response_count: int = MAX_CACHED_RESPONSE_COUNT) -> None:
-        self._responses: LRUCache[tuple[datetime, datetime | None], EncodedResponse] = LRUCache(
+        self._responses: LRUCache[tuple[UUID, datetime | None], EncodedResponse] = LRUCache(
             max_response_count
         )
         self._lock = Lock()
@@ -40,7 +41,7 @@ class ResponseCache:
     def get_response(self, session: Session, updated_after: datetime | None) -> EncodedResponse:
         # All values between two changes select the same rows, so they share one entry.
         cursor = updated_after and find_last_change_time(session, updated_after)
-        key = (get_catalog_state(session).changed_at, cursor)
+        key = (get_catalog_state(session).revision_id, cursor)
         # Encoding under the lock keeps at most one decoded catalog in memory.
         with self._lock:
             if key not in self._responses:

@@ -1,0 +1,79 @@
+import json
+import re
+
+import pytest
+
+from app.catalog.errors import CatalogError
+from app.catalog.files.catalog_file import read_parts_file, read_snapshot_file
+from tests.factories import create_cpu_json
+
+
+@pytest.mark.parametrize("document", [[create_cpu_json()], {"parts": [create_cpu_json()]}])
+def test_reads_an_array_or_an_object_with_parts(write_json, document):
+    assert [part.id for part in read_parts_file(write_json(document))] == ["cpu-a"]
+
+
+def test_reads_a_file_with_a_byte_order_mark(write_file):
+    assert len(read_parts_file(write_file("\ufeff" + json.dumps([create_cpu_json()])))) == 1
+
+
+def test_reads_a_part_without_updated_at(write_json):
+    part = create_cpu_json()
+    del part["updatedAt"]
+
+    assert len(read_parts_file(write_json([part]))) == 1
+
+
+def test_trims_text(write_json):
+    [part] = read_parts_file(write_json([create_cpu_json(specs={"socket": " AM5 "})]))
+
+    assert part.specs.socket == "AM5"
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_message"),
+    [
+        ({"priceJpy": 0}, "part 1 (cpu-a), priceJpy: Input should be greater than or equal to 1"),
+        ({"priceJpy": True}, "priceJpy: Input should be a valid integer"),
+        ({"price": 100}, "price: Extra inputs are not permitted"),
+        ({"name": "A\0B"}, "name: Value error, text must not contain"),
+        ({"amazonUrl": "http://example.com/"}, "amazonUrl: URL scheme should be 'https'"),
+        ({"specs": {"memoryTypes": ["DDR3"]}}, "specs.memoryTypes.0: Input should be 'DDR4'"),
+        ({"category": "monitor"}, "part 1: Input tag 'monitor'"),
+        ({"id": "gpu-a"}, "id 'gpu-a' must start with its category: 'cpu-'"),
+    ],
+)
+def test_names_the_invalid_field(write_json, overrides, expected_message):
+    with pytest.raises(CatalogError, match=re.escape(expected_message)):
+        read_parts_file(write_json([create_cpu_json(**overrides)]))
+
+
+def test_lists_every_invalid_part(write_json):
+    parts = [create_cpu_json("cpu-a", name=""), create_cpu_json("cpu-b", perfScore=101)]
+
+    with pytest.raises(CatalogError, match=r"(?s)part 1 \(cpu-a\).*part 2 \(cpu-b\)"):
+        read_parts_file(write_json(parts))
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_message"),
+    [
+        pytest.param("[\n{", "is not valid JSON: .* line 2", id="truncated"),
+        pytest.param("[" * 100_000, "is not valid JSON", id="deeply nested"),
+        pytest.param('[{"id": "a", "id": "b"}]', "repeats the key 'id'", id="repeated key"),
+        pytest.param("{}", "must hold an array of parts", id="no array"),
+        pytest.param("[]", "holds no parts", id="empty array"),
+        pytest.param("[1]", "part 1: Input should be an object", id="not an object"),
+        pytest.param(json.dumps([create_cpu_json()] * 2), "more than once", id="repeated id"),
+    ],
+)
+def test_names_the_cause_of_an_unreadable_file(write_file, text, expected_message):
+    with pytest.raises(CatalogError, match=expected_message):
+        read_parts_file(write_file(text))
+
+
+def test_rejects_a_snapshot_that_holds_a_removed_part(write_json):
+    snapshot = {"version": 1, "removedIds": ["cpu-a"], "parts": [create_cpu_json("cpu-a")]}
+
+    with pytest.raises(CatalogError, match="id 'cpu-a' is listed more than once"):
+        read_snapshot_file(write_json(snapshot))

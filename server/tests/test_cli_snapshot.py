@@ -1,0 +1,60 @@
+import json
+
+from app.config import SNAPSHOT_PATH
+from tests.database import read_committed_catalog
+from tests.factories import SEED_TIME, create_catalog, create_cpu_json
+
+SNAPSHOT = {"version": 7, "removedIds": ["cpu-old"], "parts": [create_cpu_json("cpu-c")]}
+
+
+def export_snapshot(run_cli, output_directory):
+    path = output_directory / "catalog.json"
+    run_cli("export-snapshot", path)
+    return path.read_bytes()
+
+
+def test_seed_then_export_reproduces_the_bundled_snapshot(run_cli, tmp_path):
+    run_cli("seed")
+
+    assert export_snapshot(run_cli, tmp_path) == SNAPSHOT_PATH.read_bytes()
+
+
+def test_seed_keeps_the_version_timestamps_and_removed_ids(run_cli, write_json, tmp_path):
+    run_cli("seed", write_json(SNAPSHOT))
+
+    assert json.loads(export_snapshot(run_cli, tmp_path)) == SNAPSHOT
+
+
+def test_seeded_removals_reach_a_client_that_holds_the_newest_part(run_cli, write_json, client):
+    run_cli("seed", write_json(SNAPSHOT))
+
+    response = client.get("/catalog/parts", params={"updatedAfter": SEED_TIME})
+
+    assert response.json()["removedIds"] == ["cpu-old"]
+
+
+def test_seed_refuses_a_database_that_holds_a_catalog(run_cli, write_json, engine):
+    result = run_cli("seed", write_json(SNAPSHOT))
+
+    assert "already holds a catalog" in result.stderr
+    assert read_committed_catalog(engine) == create_catalog()
+
+
+def test_seed_dry_run_leaves_the_database_empty(run_cli, write_json):
+    run_cli("seed", write_json(SNAPSHOT), "--dry-run")
+
+    assert run_cli("seed", write_json(SNAPSHOT)).stdout == "1 added; version 7.\n"
+
+
+def test_export_of_an_empty_database_keeps_the_existing_file(run_cli, write_file):
+    path = write_file("existing")
+
+    result = run_cli("export-snapshot", path)
+
+    assert (result.exit_code, path.read_text()) == (1, "existing")
+
+
+def test_export_reports_a_missing_output_directory(run_cli, engine, tmp_path):
+    result = run_cli("export-snapshot", tmp_path / "missing" / "catalog.json")
+
+    assert "No such file or directory" in result.stderr
