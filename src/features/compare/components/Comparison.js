@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+
+import { DiagramHeaders, NameHeaders } from './ColumnHeaders';
+import { MetricRow } from './MetricRow';
+import { PartsTable } from './PartsTable';
+import { StatusRow } from './StatusRow';
+import { ListCard } from '../../../components/ui/Card';
+import { ROUTES } from '../../../infrastructure/routes';
+import { spacing } from '../../../infrastructure/theme';
+import { getColumnLayout } from '../columnLayout';
+import { compareMetrics } from '../compareMetrics';
+
+const NAME_HEADERS_INDEX = 1;
+
+export function Comparison({ builds }) {
+  const navigation = useNavigation();
+  const layout = getColumnLayout(useWindowDimensions().width, builds.length);
+  const openBuild = (buildId) => navigation.navigate(ROUTES.editor, { buildId });
+
+  return (
+    <ScrollView
+      stickyHeaderIndices={[NAME_HEADERS_INDEX]}
+      contentContainerStyle={{ paddingHorizontal: layout.screenMargin, paddingBottom: spacing.lg }}
+    >
+      <DiagramHeaders builds={builds} layout={layout} onOpenBuild={openBuild} />
+      <NameHeaders builds={builds} layout={layout} onOpenBuild={openBuild} />
+      <ListCard>
+        {compareMetrics(builds).map((row) => (
+          <MetricRow key={row.name} row={row} layout={layout} />
+        ))}
+        <StatusRow builds={builds} layout={layout} />
+      </ListCard>
+      <PartsTable builds={builds} layout={layout} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from './Figure';
+import { MetricBar } from './MetricBar';
+import { CellText, TableCell, TableRow } from './TableRow';
+import { Icon } from '../../../components/ui/Icon';
+import { UNKNOWN_VALUE_TEXT } from '../../../infrastructure/formatters';
+import { colors, compareSeriesColors, getTint, radii, spacing } from '../../../infrastructure/theme';
+
+export function MetricRow({ row, layout }) {
+  const { t } = useTranslation();
+  const title = t(`compare.metrics.${row.name}`);
+  // All figures of a row take the font size of the longest.
+  const characterCount = Math.max(...row.cells.map(({ valueText }) => (valueText ?? UNKNOWN_VALUE_TEXT).length));
+
+  return (
+    <TableRow title={title} hint={t(row.hintKey)} layout={layout}>
+      {row.cells.map(({ build, valueText, barFraction, isBest, noteKey }, columnIndex) => (
+        <TableCell
+          key={build.id}
+          buildName={build.name}
+          spokenTexts={[title, valueText ?? t('compare.noValue'), noteKey && t(noteKey), isBest && t('compare.best')]}
+          layout={layout}
+          style={[styles.cell, isBest && styles.bestCell]}
+        >
+          <Figure
+            text={valueText ?? UNKNOWN_VALUE_TEXT}
+            characterCount={characterCount}
+            maxWidth={layout.contentWidth}
+            variant="price"
+            color={isBest ? colors.pass : colors.text}
+          />
+          <MetricBar fraction={barFraction} width={layout.contentWidth} color={compareSeriesColors[columnIndex]} />
+          {noteKey && <CellText color={colors.textSecondary}>{t(noteKey)}</CellText>}
+          {isBest && (
+            <View style={styles.bestMarker}>
+              <Icon name="star" size={12} color={colors.onAccent} />
+            </View>
+          )}
+        </TableCell>
+      ))}
+    </TableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { marginTop: spacing.xxs, paddingVertical: spacing.sm, borderRadius: 10 },
+  bestCell: { backgroundColor: getTint(colors.pass) },
+  bestMarker: {
+    position: 'absolute',
+    top: -4,
+    right: 0,
+    padding: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.pass,
+  },
+});

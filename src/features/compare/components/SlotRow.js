@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Figure } from './Figure';
+import { CellText, TableCell, TableRow } from './TableRow';
+import { getItemPriceJpy, hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { formatYen, UNKNOWN_VALUE_TEXT } from '../../../infrastructure/formatters';
+import { colors, compareSeriesColors, spacing } from '../../../infrastructure/theme';
+
+const SCORED_SLOTS = ['cpu', 'gpu'];
+
+function getItemTexts(t, item) {
+  const { slot, part, quantity, isDiscontinued } = item;
+  const notes = [
+    isOwned(item) && t('compare.parts.owned'),
+    hasEnteredPrice(item) && t('compare.parts.enteredPrice'),
+    isDiscontinued && t('compare.parts.discontinued'),
+  ];
+  return {
+    name: quantity > 1 ? `${part.name} ×${quantity}` : part.name,
+    score: SCORED_SLOTS.includes(slot) && t('compare.parts.score', { score: part.perfScore ?? UNKNOWN_VALUE_TEXT }),
+    price: formatYen(getItemPriceJpy(item)),
+    notes: notes.filter(Boolean),
+  };
+}
+
+function SlotCell({ title, cell, seriesColor, layout }) {
+  const { t } = useTranslation();
+  const itemTexts = cell.items.map((item) => getItemTexts(t, item));
+  const emptyText = cell.items.length === 0 && t('compare.parts.none');
+  const spokenTexts = itemTexts.flatMap(({ name, score, price, notes }) => [name, score, price, ...notes]);
+
+  return (
+    <TableCell
+      buildName={cell.build.name}
+      spokenTexts={[title, emptyText, ...spokenTexts]}
+      layout={layout}
+      style={styles.cell}
+    >
+      {emptyText && <CellText color={colors.textMuted}>{emptyText}</CellText>}
+      {itemTexts.map(({ name, score, price, notes }, position) => (
+        <View key={position} style={styles.item}>
+          <CellText variant={layout.isDense ? 'caption' : 'detail'} color={colors.textSecondary}>
+            {name}
+          </CellText>
+          {score && (
+            <CellText weight="semibold" color={seriesColor}>
+              {score}
+            </CellText>
+          )}
+          <Figure text={price} maxWidth={layout.contentWidth} variant="detail" />
+          {notes.map((note) => (
+            <CellText key={note} color={colors.textMuted}>
+              {note}
+            </CellText>
+          ))}
+        </View>
+      ))}
+    </TableCell>
+  );
+}
+
+export function SlotRow({ row, layout }) {
+  const { t } = useTranslation();
+  const title = t(`common.categories.${row.slot}`);
+
+  return (
+    <TableRow title={title} hint={!row.hasDifference && t('compare.parts.same')} layout={layout}>
+      {row.cells.map((cell, columnIndex) => (
+        <SlotCell
+          key={cell.build.id}
+          title={title}
+          cell={cell}
+          seriesColor={compareSeriesColors[columnIndex]}
+          layout={layout}
+        />
+      ))}
+    </TableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { gap: spacing.md },
+  item: { gap: spacing.xxs },
+});

@@ -1,0 +1,21 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectBuildById, selectBuildItems, selectComparedBuildIds } from '../../../redux/builds/selectors';
+import { getSlotResults } from '../../../redux/compatibility/itemProblems';
+import { selectBuildEvaluation } from '../../../redux/compatibility/selectors';
+
+/** `(state, buildId)`. Returns what Compare shows of a build, with the same identity until that changes. */
+export const selectEvaluatedBuild = createSelector(
+  [
+    (state, buildId) => buildId,
+    (state, buildId) => selectBuildById(state, buildId)?.name,
+    selectBuildItems,
+    selectBuildEvaluation,
+  ],
+  (id, name, items, evaluation) => ({ id, name, items, evaluation, slotResults: getSlotResults(evaluation.problems) }),
+);
+
+/** Returns a new array on every call, so compare its results with `shallowEqual`. */
+export function selectComparedBuilds(state) {
+  return selectComparedBuildIds(state).map((buildId) => selectEvaluatedBuild(state, buildId));
+}

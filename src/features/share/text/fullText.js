@@ -1,0 +1,64 @@
+import { getQuantitySuffix, getSlotPrefix, getStatusLine, getTotalLine } from './sharedLines';
+import { getItemPriceJpy, hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { CHECK_NAMES } from '../../../../redux/compatibility/checks/checkNames';
+import { getAdvisoryTitle, getPlainExplanation } from '../../../components/compatibility/findingTexts';
+import { formatYen } from '../../../infrastructure/formatters';
+
+const EXPLAINED_RESULTS = ['fail', 'warn'];
+
+function getPriceSuffix(t, item) {
+  if (isOwned(item)) {
+    return t('share.text.ownedSuffix');
+  }
+  const priceJpy = getItemPriceJpy(item);
+  const priceText = hasEnteredPrice(item) ? t('share.text.enteredPrice', { price: priceJpy }) : formatYen(priceJpy);
+  return t('share.text.priceSeparator') + priceText;
+}
+
+// Names are concatenated, because i18next would interpret `{{` and `$t(` inside them.
+function getItemLine(t, item) {
+  const { maker, name } = item.part;
+  return [
+    getSlotPrefix(t, item),
+    maker ? `${maker} ${name}` : name,
+    item.isDiscontinued ? t('share.text.discontinuedSuffix') : '',
+    getQuantitySuffix(item),
+    getPriceSuffix(t, item),
+  ].join('');
+}
+
+function getCheckLines(t, checkName, { result, findings }) {
+  const problems = findings.filter((finding) => EXPLAINED_RESULTS.includes(finding.result));
+  return [
+    t('share.text.check', {
+      check: t(`compatibility.checks.${checkName}.title`),
+      result: t(`compatibility.results.${result}`),
+    }),
+    ...problems.map((problem) => getPlainExplanation(t, problem)),
+  ];
+}
+
+function getAdvisoryLines(t, advisory) {
+  return [t('share.text.advisory', { title: getAdvisoryTitle(t, advisory) }), getPlainExplanation(t, advisory)];
+}
+
+/** Returns the build's name, parts, totals, check results and advisories as plain text. */
+export function createFullText(t, { name, items, evaluation }) {
+  const { estimatedPowerW, checks, advisories } = evaluation;
+  const paragraphs = [
+    [name],
+    items.map((item) => getItemLine(t, item)),
+    [getTotalLine(t, items, evaluation), t('share.text.power', { powerW: estimatedPowerW })],
+    [
+      getStatusLine(t, evaluation),
+      ...CHECK_NAMES.flatMap((checkName) => getCheckLines(t, checkName, checks[checkName])),
+    ],
+  ];
+  if (advisories.length > 0) {
+    paragraphs.push([
+      t('share.text.advisoriesHeading'),
+      ...advisories.flatMap((advisory) => getAdvisoryLines(t, advisory)),
+    ]);
+  }
+  return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
+}
