@@ -1,5 +1,6 @@
 import { getBuildParts, putPart } from './buildParts';
 import { isItemInvolved } from './itemProblems';
+import { memoizeByRuleSpecs } from './memoizeByRuleSpecs';
 import { createProblemFinder } from './problems';
 
 /**
@@ -11,8 +12,8 @@ export function createCandidateChecker(items, address) {
   const parts = getBuildParts(items);
   const findProblems = createProblemFinder(address.slot);
 
-  return function getProblems(part) {
+  return memoizeByRuleSpecs(address.slot, (part) => {
     const item = { slot: address.slot, part };
     return findProblems(putPart(parts, address, part)).filter((problem) => isItemInvolved(problem, item));
-  };
+  });
 }

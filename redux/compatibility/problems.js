@@ -2,13 +2,18 @@ import { findConflict, FITS } from './advisories/fits';
 import { createWarn, getCheckProblems, isFail } from './checks/checkResult';
 import { CHECKS } from './checks/checks';
 
+function convertConflictToWarn({ code, slots, messageParams }) {
+  return createWarn(code, slots, messageParams);
+}
+
+function compareFailsFirst(a, b) {
+  return Number(isFail(b)) - Number(isFail(a));
+}
+
 /** Returns every fail and warn of `checkResults`, and each of `conflicts` as a warn. Fails come first. */
 export function collectProblems(checkResults, conflicts) {
-  const problems = [
-    ...checkResults.flatMap(getCheckProblems),
-    ...conflicts.map(({ code, slots, messageParams }) => createWarn(code, slots, messageParams)),
-  ];
-  return [...problems.filter(isFail), ...problems.filter((problem) => !isFail(problem))];
+  const problems = [].concat(...checkResults.map(getCheckProblems), conflicts.map(convertConflictToWarn));
+  return problems.sort(compareFailsFirst);
 }
 
 /** Returns a function that finds the problems of a build's parts with only the rules that read `slot`. */

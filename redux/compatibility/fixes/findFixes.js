@@ -7,6 +7,7 @@ import { evaluateBuild } from '../evaluateBuild';
 import { isItemInvolved } from '../itemProblems';
 import { findReduction } from './findReduction';
 import { findSwaps } from './findSwaps';
+import { isCleanSwap } from './swapOrder';
 
 function getInvolvedItems(items, problem) {
   const slotOrder = [...problem.slots, ...(problem.contributingSlots ?? [])];
@@ -21,11 +22,12 @@ export function findFixes({ items, problemCode, partsByCategory }) {
   const problem = evaluateBuild(items).problems.find(({ code }) => code === problemCode);
   const involvedItems = problem ? getInvolvedItems(items, problem) : [];
   const parts = getBuildParts(items);
+  const swapGroups = involvedItems
+    .map((item) => ({ item, swaps: findSwaps({ parts, item, problem, candidates: partsByCategory[item.slot] }) }))
+    .filter(({ swaps }) => swaps.length > 0);
 
   return {
     reductions: involvedItems.map((item) => findReduction({ items, item, problem })).filter(Boolean),
-    swapGroups: involvedItems
-      .map((item) => ({ item, swaps: findSwaps({ parts, item, problem, candidates: partsByCategory[item.slot] }) }))
-      .filter(({ swaps }) => swaps.length > 0),
+    swapGroups: sortBy(swapGroups, ({ swaps }) => !swaps.every(isCleanSwap)),
   };
 }

@@ -1,26 +1,35 @@
 import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
+import uniqWith from 'lodash/uniqWith';
 
-import { sortReplacements } from './replacementOrder';
 import { createSwapAssessor } from './swapAssessor';
+import { compareDistances, compareSwaps, createDistanceMeasure, isCleanSwap } from './swapOrder';
 import { getItemPriceJpy } from '../../builds/itemPrice';
+import { memoizeByRuleSpecs } from '../memoizeByRuleSpecs';
 
 const MAX_SWAP_COUNT = 3;
 
-function hasSameMakerAndSpecs(part, otherPart) {
+function hasSameMakerAndSpecs({ part }, { part: otherPart }) {
   return part.maker === otherPart.maker && isEqual(part.specs, otherPart.specs);
 }
 
-function takeDistinctSwaps(swaps) {
-  const distinctSwaps = [];
-  for (const swap of swaps) {
-    if (!distinctSwaps.some(({ part }) => hasSameMakerAndSpecs(part, swap.part))) {
-      distinctSwaps.push(swap);
+function findBestSwaps({ candidates, measureDistance, assessSwap }) {
+  let bestSwaps = [];
+  for (const part of candidates) {
+    const swapToBeat = bestSwaps[MAX_SWAP_COUNT - 1];
+    const distance = measureDistance(part);
+    // Running the rules is the costly step, and only a nearer part can beat a swap that leaves no problem.
+    if (swapToBeat?.remainingProblemCount === 0 && compareDistances(distance, swapToBeat.distance) >= 0) {
+      continue;
     }
-    if (distinctSwaps.length === MAX_SWAP_COUNT) {
-      break;
+
+    const assessment = assessSwap(part);
+    const swap = assessment && { ...assessment, part, distance };
+    if (swap && (!swapToBeat || compareSwaps(swap, swapToBeat) < 0)) {
+      bestSwaps = uniqWith([...bestSwaps, swap].sort(compareSwaps), hasSameMakerAndSpecs).slice(0, MAX_SWAP_COUNT);
     }
   }
-  return distinctSwaps;
+  return bestSwaps;
 }
 
 /**
@@ -28,17 +37,16 @@ function takeDistinctSwaps(swaps) {
  * if the item has no clean swap, and never for an item that merely contributes to the problem.
  */
 export function findSwaps({ parts, item, problem, candidates }) {
-  const assessSwap = createSwapAssessor({ parts, item, problemCode: problem.code });
-  const swaps = sortReplacements(candidates, item.part)
-    .map(assessSwap)
-    .filter(Boolean)
-    .sort((a, b) => a.remainingProblemCount - b.remainingProblemCount);
-  const cleanSwaps = swaps.filter(({ nextSlots }) => nextSlots.length === 0);
-  const offeredSwaps = cleanSwaps.length === 0 && problem.slots.includes(item.slot) ? swaps : cleanSwaps;
+  const swaps = findBestSwaps({
+    candidates,
+    measureDistance: createDistanceMeasure(item.part),
+    assessSwap: memoizeByRuleSpecs(item.slot, createSwapAssessor({ parts, item, problemCode: problem.code })),
+  });
+  const allowsFurtherChange = problem.slots.includes(item.slot) && !swaps.some(isCleanSwap);
 
-  return takeDistinctSwaps(offeredSwaps).map(({ part, nextSlots }) => ({
+  return (allowsFurtherChange ? swaps : swaps.filter(isCleanSwap)).map(({ part, nextSlots }) => ({
     part,
     priceDifferenceJpy: getItemPriceJpy({ part, quantity: item.quantity }) - getItemPriceJpy(item),
-    nextSlots,
+    nextSlots: uniq(nextSlots),
   }));
 }

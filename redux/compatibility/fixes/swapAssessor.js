@@ -1,8 +1,7 @@
-import uniq from 'lodash/uniq';
-
 import { findSkippedFits } from '../advisories/fits';
 import { findMissingPartAdvisories } from '../advisories/missingParts';
 import { putPart } from '../buildParts';
+import { isItemInvolved } from '../itemProblems';
 import { createProblemFinder } from '../problems';
 
 function isHdd(part) {
@@ -10,8 +9,9 @@ function isHdd(part) {
 }
 
 /**
- * Returns a function that assesses replacing `item` with a part. Its result is null unless the swap solves the problem.
- * `nextSlots` holds a slot to change for each problem or missing-part advisory that the swap adds.
+ * Returns a function that assesses replacing `item` with a part. Its result is null unless the swap solves the problem
+ * without relying on an unknown spec. `nextSlots` holds a slot to change for each problem or missing-part advisory that
+ * the swap adds. `remainingProblemCount` omits problems between other parts, which no such swap solves.
  */
 export function createSwapAssessor({ parts, item, problemCode }) {
   const findProblems = createProblemFinder(item.slot);
@@ -19,6 +19,7 @@ export function createSwapAssessor({ parts, item, problemCode }) {
   const currentSkippedFits = findSkippedFits(parts);
   const isTargetProblem = ({ code }) => code === problemCode;
   const isAdded = ({ code }) => !currentCodes.includes(code);
+  const isUnsolved = (problem) => !isAdded(problem) && isItemInvolved(problem, item);
   const isNewlySkipped = (code) => !currentSkippedFits.includes(code);
   const getOtherSlot = ({ slots }) => slots.find((slot) => slot !== item.slot);
 
@@ -32,9 +33,12 @@ export function createSwapAssessor({ parts, item, problemCode }) {
       return null;
     }
 
-    const remainingProblems = [...problems, ...findMissingPartAdvisories(nextParts).filter(isAdded)];
-    const nextSlots = uniq(remainingProblems.filter(isAdded).map(getOtherSlot));
+    const addedProblems = problems.concat(findMissingPartAdvisories(nextParts)).filter(isAdded);
+    const nextSlots = addedProblems.map(getOtherSlot);
     // An added problem that has no other slot would need this same part replaced again.
-    return nextSlots.includes(undefined) ? null : { part, nextSlots, remainingProblemCount: remainingProblems.length };
+    if (nextSlots.includes(undefined)) {
+      return null;
+    }
+    return { nextSlots, remainingProblemCount: problems.filter(isUnsolved).length + addedProblems.length };
   };
 }

@@ -20,18 +20,33 @@ function countLosses(currentPart, part) {
   return Number(losesWifi) + Number(losesColor);
 }
 
-/** Returns `candidates` ordered by shortfall against `currentPart`, then by losses of Wi-Fi and color, then by price. */
-export function sortReplacements(candidates, currentPart) {
+/** Returns a function that measures how far a replacement is from `currentPart`. */
+export function createDistanceMeasure(currentPart) {
   const currentCapability = getCapability(currentPart);
   const targetPriceJpy = NEAREST_PRICE_CATEGORIES.includes(currentPart.category) ? currentPart.priceJpy : 0;
 
-  return candidates
-    .map((part) => ({
-      part,
+  return function measureDistance(part) {
+    return {
       shortfall: Math.max(0, currentCapability - getCapability(part)),
       lossCount: countLosses(currentPart, part),
-      priceDistanceJpy: Math.abs(part.priceJpy - targetPriceJpy),
-    }))
-    .sort((a, b) => a.shortfall - b.shortfall || a.lossCount - b.lossCount || a.priceDistanceJpy - b.priceDistanceJpy)
-    .map(({ part }) => part);
+      priceJpy: Math.abs(part.priceJpy - targetPriceJpy),
+    };
+  };
+}
+
+export function compareDistances(a, b) {
+  return a.shortfall - b.shortfall || a.lossCount - b.lossCount || a.priceJpy - b.priceJpy;
+}
+
+export function isCleanSwap(swap) {
+  return swap.nextSlots.length === 0;
+}
+
+/** Orders clean swaps first, then by fewest remaining problems, then by distance from the current part. */
+export function compareSwaps(a, b) {
+  return (
+    Number(isCleanSwap(b)) - Number(isCleanSwap(a)) ||
+    a.remainingProblemCount - b.remainingProblemCount ||
+    compareDistances(a.distance, b.distance)
+  );
 }
