@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import { test as base, expect } from '@playwright/test';
+
+import catalogSnapshot from '../../assets/catalog.json';
+import { SAMPLES_STORED_KEY } from '../../dev/sampleBuilds';
+import { storeBuilds } from '../../dev/storeBuilds';
+import { createI18n } from '../../src/infrastructure/i18n/createI18n';
+import { scheduler } from '../../src/infrastructure/services/scheduler';
+import { createMemoryStorage } from '../../test/createMemoryStorage';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const ANIMATION_TIMEOUT_MS = 600;
+const LAUNCH_TIMEOUT_MS = 240_000;
+
+// Messages of libraries and of the browser itself.
+const IGNORED_CONSOLE_PATTERN =
+  /props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Failed to load resource/;
+
+async function createStorageEntries(builds, languageCode) {
+  const storage = createMemoryStorage();
+  const services = {
+    storage,
+    catalogSnapshot,
+    scheduler,
+    clock: { getNow: () => new Date() },
+    idGenerator: { generateId: randomUUID },
+    device: { languageCode },
+  };
+  await storeBuilds(services, builds);
+  return Object.fromEntries(await storage.multiGet(await storage.getAllKeys()));
+}
+
+function createAppDriver(page, language, projectName) {
+  const { t } = createI18n(language);
+  const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).first();
+  const getTab = (routeName) => getControl(t(`common.tabs.${routeName}`), 'tab');
+
+  return {
+    t,
+    language,
+    press: (name, role) => getControl(name, role).click(),
+    openTab: (routeName) => getTab(routeName).click(),
+
+    /** `editStorage` may change the stored `{ key: text }` entries before the app reads them. */
+    async launch({ builds = [], editStorage } = {}) {
+      const entries = { ...(await createStorageEntries(builds, language)), [SAMPLES_STORED_KEY]: 'true' };
+      editStorage?.(entries);
+      await page.addInitScript((initialEntries) => Object.assign(localStorage, initialEntries), entries);
+      await page.goto('/');
+      await getTab('Parts').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    },
+
+    scrollTo: (locator) =>
+      locator.evaluate((element) => element.scrollIntoView({ block: 'start', container: 'nearest' })),
+
+    async capture(name) {
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`) });
+    },
+  };
+}
+
+export const test = base.extend({
+  safeAreaInsets: [{}, { option: true }],
+
+  app: async ({ page, locale, safeAreaInsets }, runTest, testInfo) => {
+    const consoleProblems = [];
+    page.on('pageerror', (error) => consoleProblems.push(error.message));
+    page.on('console', (message) => {
+      if (['warning', 'error'].includes(message.type()) && !IGNORED_CONSOLE_PATTERN.test(message.text())) {
+        consoleProblems.push(message.text());
+      }
+    });
+
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    // Without Fast Refresh, saving a file does not reload a page in the middle of a test.
+    await page.routeWebSocket(/.*/, () => {});
+    await page.route('**/catalog/parts*', (route) =>
+      route.fulfill({ json: { version: catalogSnapshot.version, parts: [], removedIds: [] } }),
+    );
+
+    await runTest({ ...createAppDriver(page, locale, testInfo.project.name), consoleProblems });
+
+    expect(consoleProblems).toEqual([]);
+  },
+});

@@ -1,0 +1,61 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { Icon } from './components/ui/Icon';
+import { OverlayProvider, useIsOverlayOpen } from './contexts/OverlayContext';
+import { CustomPartScreen } from './features/editor/screens/CustomPartScreen';
+import { EditorScreen } from './features/editor/screens/EditorScreen';
+import { PartDetailScreen } from './features/parts/screens/PartDetailScreen';
+import { PartPickerScreen } from './features/parts/screens/PartPickerScreen';
+import { AboutScreen } from './features/settings/screens/AboutScreen';
+import { ShareScreen } from './features/share/screens/ShareScreen';
+import { SuggestionScreen } from './features/suggestions/screens/SuggestionScreen';
+import { ROUTES } from './infrastructure/routes';
+import { navigationTheme, paperTheme } from './infrastructure/theme/libraryThemes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> };
+
+function StackNavigator() {
+  const isOverlayOpen = useIsOverlayOpen();
+
+  return (
+    <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.navigator}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
+        <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
+        <Stack.Screen name={ROUTES.partPicker} component={PartPickerScreen} />
+        <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} />
+        <Stack.Screen name={ROUTES.editor} component={EditorScreen} />
+        <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} />
+        <Stack.Screen name={ROUTES.about} component={AboutScreen} />
+        <Stack.Screen
+          name={ROUTES.share}
+          component={ShareScreen}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+      </Stack.Navigator>
+    </View>
+  );
+}
+
+// PaperProvider hosts the sheets and dialogs. It is inside NavigationContainer so that their content can navigate.
+export function AppNavigator() {
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <OverlayProvider>
+        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+          <StackNavigator />
+        </PaperProvider>
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  navigator: { flex: 1 },
+});

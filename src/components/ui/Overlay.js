@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+import { useRegisterOverlay } from '../../contexts/OverlayContext';
+
+/**
+ * Renders `children` above the navigator while it is mounted, and closes on Android's back button.
+ * It is not a native modal, so toasts stay visible above it and one overlay can directly follow another on iOS.
+ */
+export function Overlay({ onClose, children }) {
+  useRegisterOverlay();
+
+  const closeOverlay = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOverlay());
+    return () => subscription.remove();
+  }, []);
+
+  return <Portal>{children}</Portal>;
+}

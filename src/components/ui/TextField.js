@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { Field } from './Field';
+import { Text } from './Text';
+import { useInputFontFamily } from './useInputFontFamily';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../infrastructure/theme';
+
+/** Pass `defaultValue`, not `value`: writing the text back to the input interrupts an IME composition. */
+export function TextField({ label, hint, error, prefix, suffix, style, ...inputProps }) {
+  const fontFamily = useInputFontFamily();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
+        {prefix && <Text color={colors.textMuted}>{prefix}</Text>}
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          returnKeyType="done"
+          selectionColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, { fontFamily }]}
+          {...inputProps}
+        />
+        {suffix && <Text color={colors.textMuted}>{suffix}</Text>}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.input,
+    backgroundColor: colors.input,
+  },
+  focused: { borderColor: colors.accent },
+  invalid: { borderColor: colors.fail },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control - 2,
+    padding: 0,
+    fontSize: textVariants.name.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

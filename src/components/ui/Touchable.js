@@ -1,0 +1,19 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A Pressable with a role and a pressed state. Without `label`, its text is its accessible name. */
+export function Touchable({ role = 'button', label, disabled = false, style, ...pressableProps }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
