@@ -7,10 +7,15 @@ import { createSettingsState, settingsReducer } from './settings/settingsSlice';
 import { createWriteQueue } from './storage/createWriteQueue';
 import { saveFailureChanged, storageReducer } from './storage/storageSlice';
 
-// The development check would walk thousands of parts, which come from JSON and so are serializable.
-const serializableCheck = {
-  ignoredPaths: ['catalog.parts', 'builds.saved'],
-  ignoredActions: [buildsAdded, buildsChanged, buildsLoaded, catalogChanged, catalogLoaded].map(({ type }) => type),
+const DEVELOPMENT_CHECKS = {
+  // Immer freezes every slice, and this check skips frozen values.
+  immutableCheck: false,
+  // The ignored values hold thousands of parts, which come from JSON and so are serializable.
+  serializableCheck: {
+    ignoredPaths: ['catalog.parts', 'builds.saved'],
+    ignoredActions: [buildsAdded, buildsChanged, buildsLoaded, catalogChanged, catalogLoaded].map(({ type }) => type),
+    warnAfter: 1000,
+  },
 };
 
 /** Thunks and listeners receive `services` and the store's `writeQueue` as `extra`. */
@@ -30,7 +35,7 @@ export function createStore(services) {
       settings: createSettingsState(services.device.languageCode),
     },
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: extra }, serializableCheck }).prepend(listeners.middleware),
+      getDefaultMiddleware({ thunk: { extraArgument: extra }, ...DEVELOPMENT_CHECKS }).prepend(listeners.middleware),
   });
   return store;
 }

@@ -26,14 +26,16 @@ async function readEntries(storage, keys) {
   }
 }
 
-async function readBuilds(storage, loadedIds) {
-  const loadedKeys = new Set(loadedIds.map(getBuildKey));
+async function readBuilds(storage, state) {
+  const partsById = selectPartsById(state);
+  const loadedKeys = new Set([...selectSavedBuildsById(state).keys()].map(getBuildKey));
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(BUILD_KEY_PREFIX) && !loadedKeys.has(key));
   const builds = [];
   const unreadable = [];
 
   for (const [key, text] of await readEntries(storage, keys)) {
-    const { build, failureKind } = text === undefined ? { failureKind: 'readFailed' } : parseStoredBuild(key, text);
+    const { build, failureKind } =
+      text === undefined ? { failureKind: 'readFailed' } : parseStoredBuild(key, text, partsById);
     if (build) {
       builds.push(build);
     } else {
@@ -46,8 +48,7 @@ async function readBuilds(storage, loadedIds) {
 /** Loads the stored builds that the state does not hold yet, so it can run again after a failed read. */
 export function loadBuilds() {
   return async (dispatch, getState, { storage }) => {
-    const loadedIds = [...selectSavedBuildsById(getState()).keys()];
-    const result = await readBuilds(storage, loadedIds).catch(() => null);
+    const result = await readBuilds(storage, getState()).catch(() => null);
     dispatch(result ? buildsLoaded(result) : buildsLoadFailed());
     dispatch(refreshCachedParts());
   };

@@ -2,10 +2,14 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { CATEGORIES } from '../catalog/categories';
 
-/** Returns the catalog's current version of the item's part, or else the copy that the item holds. */
+export function getCatalogPart(item, partsById) {
+  const part = partsById.get(item.partId);
+  return part?.category === item.slot ? part : undefined;
+}
+
+/** Returns the catalog's version of the item's part, or else the copy that the item holds. */
 export function getCurrentPart(item, partsById) {
-  const catalogPart = partsById.get(item.partId);
-  return catalogPart?.category === item.slot ? catalogPart : (item.cachedPart ?? item.customPart);
+  return getCatalogPart(item, partsById) ?? item.cachedPart ?? item.customPart;
 }
 
 export function sortItems(items) {

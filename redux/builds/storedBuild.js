@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { findItem } from './buildItems';
 import { validateBuildName } from './buildName';
 import { MAX_DRIVE_COUNT, MAX_MEMORY_QUANTITY, MAX_PRICE_JPY } from './limits';
+import { getCatalogPart } from './resolveItems';
 import { zStoredPart } from './storedPart';
 import { CATEGORIES } from '../catalog/categories';
 import { parseJson } from '../storage/parseJson';
@@ -13,43 +14,67 @@ export const BUILD_KEY_PREFIX = 'builds/';
 export const zQuantity = z.int().min(1).max(MAX_MEMORY_QUANTITY);
 export const zPriceOverride = z.int().min(0).max(MAX_PRICE_JPY).nullable();
 
-const itemShape = {
+// Normalized to UTC with milliseconds, because builds are sorted by comparing timestamps as text.
+const zTimestamp = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
+
+const zItem = z.object({
   slot: z.enum(CATEGORIES),
   position: z.int().min(0).lt(MAX_DRIVE_COUNT),
   quantity: zQuantity,
   priceOverrideJpy: zPriceOverride,
   addedPriceJpy: z.int().min(0),
-};
+  // An item has either partId and cachedPart, or customPart. parseItemPart validates the part.
+  partId: z.string().optional(),
+  cachedPart: z.unknown().optional(),
+  customPart: z.unknown().optional(),
+});
 
-const zItem = z.union([
-  z.object({ ...itemShape, partId: z.string(), cachedPart: zStoredPart }),
-  z.object({ ...itemShape, customPart: zStoredPart }),
-]);
+const zBuild = z.compile(
+  z.object({
+    id: z.string().regex(/^[\w-]{1,100}$/),
+    name: z
+      .string()
+      .trim()
+      .refine((name) => validateBuildName(name) === null),
+    createdAt: zTimestamp,
+    updatedAt: zTimestamp,
+    inCompare: z.boolean(),
+    items: z.array(zItem),
+  }),
+);
 
-function isItemConsistent(item, items) {
-  const { slot, position, quantity, partId, cachedPart, customPart } = item;
-  const isAddressUnique = findItem(items, item) === item;
-  const followsDrive = slot === 'storage' && Boolean(findItem(items, { slot, position: position - 1 }));
-  return (
-    isAddressUnique &&
-    (position === 0 || followsDrive) &&
-    (quantity === 1 || slot === 'memory') &&
-    (cachedPart ?? customPart).category === slot &&
-    partId === cachedPart?.id
-  );
+function parseItemPart(item, partsById) {
+  if (item.partId === undefined) {
+    return { ...item, customPart: zStoredPart.safeParse(item.customPart).data };
+  }
+  // An up-to-date copy is replaced by the catalog's own object, which needs neither validation nor memory.
+  const catalogPart = getCatalogPart(item, partsById);
+  const isUpToDate = catalogPart && catalogPart.updatedAt === item.cachedPart?.updatedAt;
+  return { ...item, cachedPart: isUpToDate ? catalogPart : zStoredPart.safeParse(item.cachedPart).data };
 }
 
-export const zBuild = z.object({
-  id: z.string().regex(/^[\w-]{1,100}$/),
-  name: z
-    .string()
-    .trim()
-    .refine((name) => validateBuildName(name) === null),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
-  inCompare: z.boolean(),
-  items: z.array(zItem).refine((items) => items.every((item) => isItemConsistent(item, items))),
-});
+function hasMatchingPart({ slot, partId, cachedPart, customPart }) {
+  return partId === undefined
+    ? customPart?.category === slot && cachedPart === undefined
+    : cachedPart?.category === slot && cachedPart.id === partId && customPart === undefined;
+}
+
+function fitsSlot(item, items) {
+  const { slot, position, quantity } = item;
+  const isAddressUnique = findItem(items, item) === item;
+  const followsDrive = slot === 'storage' && Boolean(findItem(items, { slot, position: position - 1 }));
+  return isAddressUnique && (position === 0 || followsDrive) && (quantity === 1 || slot === 'memory');
+}
+
+/** Returns the build in `record`, an untrusted JSON value, or null when it violates the format or an invariant. */
+export function parseBuild(record, partsById) {
+  const build = zBuild.safeParse(record).data;
+  if (!build?.items.every((item) => fitsSlot(item, build.items))) {
+    return null;
+  }
+  const items = build.items.map((item) => parseItemPart(item, partsById));
+  return items.every(hasMatchingPart) ? { ...build, items } : null;
+}
 
 export function getBuildKey(buildId) {
   return BUILD_KEY_PREFIX + buildId;
@@ -60,11 +85,15 @@ export function serializeBuild(build) {
 }
 
 /** @returns {{ build: object } | { failureKind: 'corrupt' | 'tooNew' }} */
-export function parseStoredBuild(key, text) {
+export function parseStoredBuild(key, text, partsById) {
   const record = parseJson(text);
-  if (record?.formatVersion > FORMAT_VERSION) {
+  if (isNewerFormat(record)) {
     return { failureKind: 'tooNew' };
   }
-  const build = record?.formatVersion === FORMAT_VERSION && zBuild.safeParse(record).data;
+  const build = record?.formatVersion === FORMAT_VERSION && parseBuild(record, partsById);
   return build && getBuildKey(build.id) === key ? { build } : { failureKind: 'corrupt' };
+}
+
+export function isNewerFormat(record) {
+  return Number.isInteger(record?.formatVersion) && record.formatVersion > FORMAT_VERSION;
 }

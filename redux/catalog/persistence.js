@@ -26,7 +26,8 @@ async function readCache(storage, snapshotVersion) {
     return metadata;
   }
   const entries = await storage.multiGet(CATEGORIES.map(getCategoryKey));
-  return { ...metadata, parts: entries.flatMap(([, text]) => zCatalogResponse.shape.parts.parse(JSON.parse(text))) };
+  const zParts = z.compile(zCatalogResponse.shape.parts);
+  return { ...metadata, parts: entries.flatMap(([, text]) => zParts.parse(JSON.parse(text))) };
 }
 
 /** Replaces the bundled snapshot with the cache, when there is a usable one. */

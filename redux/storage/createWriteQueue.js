@@ -14,7 +14,7 @@ export function createWriteQueue(storage, { onFailureChange }) {
   let retryTimer = null;
 
   function scheduleRetry() {
-    if (retryTimer === null && retryCount < RETRY_DELAYS_MS.length) {
+    if (failedKeys.size > 0 && retryTimer === null && retryCount < RETRY_DELAYS_MS.length) {
       retryTimer = setTimeout(flush, RETRY_DELAYS_MS[retryCount]);
       retryCount += 1;
     }
@@ -69,8 +69,9 @@ export function createWriteQueue(storage, { onFailureChange }) {
   /** A `value` of null removes the key. */
   function write(key, value) {
     pendingValues.set(key, value);
-    retryCount = 0;
     startWrite(key);
+    retryCount = 0;
+    scheduleRetry();
   }
 
   /** Attempts every pending write now. Resolves to whether all of them succeeded. */

@@ -1,4 +1,5 @@
 import axios from 'axios';
+import once from 'lodash/once';
 import * as z from 'zod';
 
 import { scheduler } from '../services/scheduler';
@@ -6,7 +7,9 @@ import { zCatalogResponse, zPart } from './generated/schemas';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
+// The parts are validated one by one, so that a large response does not block a frame.
 const zEnvelope = zCatalogResponse.extend({ parts: z.custom(Array.isArray) });
+const getCompiledPartSchema = once(() => z.compile(zPart));
 
 export class CatalogRequestError extends Error {
   /** @param {'notConfigured' | 'timeout' | 'network' | 'badStatus' | 'malformed'} kind */
@@ -49,7 +52,10 @@ async function requestChanges({ baseUrl, timeoutMs, updatedAfter }) {
 export async function parseCatalogResponse(body) {
   try {
     const envelope = zEnvelope.parse(body);
-    return { ...envelope, parts: await scheduler.mapInTimeSlices(envelope.parts, (part) => zPart.parse(part)) };
+    return {
+      ...envelope,
+      parts: await scheduler.mapInTimeSlices(envelope.parts, (part) => getCompiledPartSchema().parse(part)),
+    };
   } catch (error) {
     throw new CatalogRequestError('malformed', error);
   }

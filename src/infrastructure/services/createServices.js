@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { browser } from './browser';
 import { clipboard } from './clipboard';
@@ -10,6 +9,7 @@ import { files } from './files';
 import { haptics } from './haptics';
 import { scheduler } from './scheduler';
 import { sharing } from './sharing';
+import { createSplashScreen } from './splashScreen';
 import catalogSnapshot from '../../../assets/catalog.json';
 import { createCatalogClient } from '../api/catalogClient';
 
@@ -28,6 +28,6 @@ export function createServices() {
     clock: { getNow: () => new Date() },
     idGenerator: { generateId: randomUUID },
     device: { languageCode: getLocales()[0].languageCode, appVersion: Constants.expoConfig?.version },
-    splashScreen: { hide: hideSplashScreen },
+    splashScreen: createSplashScreen(),
   };
 }

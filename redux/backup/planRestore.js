@@ -1,0 +1,74 @@
+import { BackupError, MAX_BACKUP_SIZE_MB, parseBackup } from './backupFile';
+import { MAX_BUILD_COUNT } from '../builds/limits';
+import { getCatalogPart, sortItems } from '../builds/resolveItems';
+import { selectSavedBuilds } from '../builds/selectors';
+import { parseBuild } from '../builds/storedBuild';
+import { selectPartsById } from '../catalog/selectors';
+
+const BYTES_PER_MB = 1_000_000;
+
+async function readFileText(file) {
+  if (file.sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
+    throw new BackupError('tooLarge', { maxSizeMb: MAX_BACKUP_SIZE_MB });
+  }
+  try {
+    return await file.readText();
+  } catch {
+    throw new BackupError('readFailed');
+  }
+}
+
+function omitLinks(part) {
+  return { ...part, amazonUrl: null, rakutenUrl: null };
+}
+
+// Anyone can write a backup file, so only the catalog may put an address behind a retailer's button.
+function omitFileLinks(item, partsById) {
+  return item.customPart
+    ? { ...item, customPart: omitLinks(item.customPart) }
+    : { ...item, cachedPart: getCatalogPart(item, partsById) ?? omitLinks(item.cachedPart) };
+}
+
+function parseBackupBuild(record, index, partsById) {
+  const build = parseBuild(record, partsById);
+  if (!build) {
+    throw new BackupError('invalidBuild', { buildNumber: index + 1 });
+  }
+  return { ...build, items: build.items.map((item) => omitFileLinks(item, partsById)) };
+}
+
+/** Equal for builds with the same name and the same choices, whatever their ids, dates and reference prices. */
+function getBuildSignature({ name, items }) {
+  const choices = sortItems(items).map(({ slot, quantity, priceOverrideJpy, partId, customPart }) => [
+    slot,
+    quantity,
+    priceOverrideJpy,
+    partId ?? [customPart.name, customPart.priceJpy, customPart.specs],
+  ]);
+  return JSON.stringify([name, choices]);
+}
+
+/**
+ * Reads a picked backup `file` and changes nothing. Resolves to `{ newBuilds, skippedCount }`, where the skipped
+ * builds match saved ones. Rejects with a BackupError.
+ */
+export function planRestore(file) {
+  return async (dispatch, getState, { scheduler }) => {
+    const records = parseBackup(await readFileText(file));
+    const savedBuilds = selectSavedBuilds(getState());
+    const partsById = selectPartsById(getState());
+
+    const savedSignatures = new Set(await scheduler.mapInTimeSlices(savedBuilds, getBuildSignature));
+    const candidates = await scheduler.mapInTimeSlices([...records.entries()], ([index, record]) => {
+      const build = parseBackupBuild(record, index, partsById);
+      return savedSignatures.has(getBuildSignature(build)) ? null : build;
+    });
+    const newBuilds = candidates.filter(Boolean);
+
+    const excessCount = savedBuilds.length + newBuilds.length - MAX_BUILD_COUNT;
+    if (excessCount > 0) {
+      throw new BackupError('limitExceeded', { excessCount, maxBuildCount: MAX_BUILD_COUNT });
+    }
+    return { newBuilds, skippedCount: records.length - newBuilds.length };
+  };
+}

@@ -1,0 +1,18 @@
+import { getItemPriceJpy, hasEnteredPrice, isOwned } from './itemPrice';
+
+test.each([
+  [undefined, 20000],
+  [null, 20000],
+  [7000, 14000],
+  [0, 0],
+])('getItemPriceJpy with priceOverrideJpy %p and quantity 2 returns %p', (priceOverrideJpy, expectedPriceJpy) => {
+  expect(getItemPriceJpy({ part: { priceJpy: 10000 }, quantity: 2, priceOverrideJpy })).toBe(expectedPriceJpy);
+});
+
+test('isOwned is true only for a priceOverrideJpy of 0', () => {
+  expect([null, 0, 1].filter((priceOverrideJpy) => isOwned({ priceOverrideJpy }))).toEqual([0]);
+});
+
+test('hasEnteredPrice is true only for a positive priceOverrideJpy', () => {
+  expect([null, 0, 1].filter((priceOverrideJpy) => hasEnteredPrice({ priceOverrideJpy }))).toEqual([1]);
+});

@@ -1,0 +1,52 @@
+import cloneDeep from 'lodash/cloneDeep';
+import set from 'lodash/set';
+
+import { parseBuild } from './storedBuild';
+import { createCpu, createGpu, createMemory, createStorage } from '../../test/partFactories';
+import { createSavedBuild } from '../../test/storedDataFactories';
+
+const validBuild = createSavedBuild({ parts: [createCpu(), createMemory(), createStorage(), createStorage()] });
+
+function parseWithValue(path, value) {
+  return parseBuild(set(cloneDeep(validBuild), path, value), new Map());
+}
+
+test('returns a valid build unchanged', () => {
+  expect(parseBuild(validBuild, new Map())).toStrictEqual(validBuild);
+});
+
+test.each([
+  ['an id with a key separator', 'id', '../settings'],
+  ['an empty name', 'name', ' '],
+  ['a name over the length limit', 'name', 'a'.repeat(41)],
+  ['an invalid timestamp', 'updatedAt', 'yesterday'],
+  ['an unknown slot', 'items[0].slot', 'monitor'],
+  ['a part in the slot of another category', 'items[0].slot', 'gpu'],
+  ['two items at one address', 'items[1]', validBuild.items[0]],
+  ['a position outside the storage slot', 'items[0].position', 1],
+  ['a gap between drives', 'items[3].position', 2],
+  ['a quantity outside the memory slot', 'items[0].quantity', 2],
+  ['a memory quantity of 0', 'items[1].quantity', 0],
+  ['a memory quantity of 9', 'items[1].quantity', 9],
+  ['a negative priceOverrideJpy', 'items[0].priceOverrideJpy', -1],
+  ['a partId that differs from the cached part', 'items[0].partId', 'other'],
+  ['an item without a part', 'items[0].cachedPart', undefined],
+  ['an item with a cached and a custom part', 'items[0].customPart', createGpu()],
+  ['a part without a spec that the checks read', 'items[0].cachedPart.specs.socket', undefined],
+])('rejects %s', (_, path, value) => {
+  expect(parseWithValue(path, value)).toBeNull();
+});
+
+test('converts a timestamp with an offset to UTC', () => {
+  expect(parseWithValue('updatedAt', '2027-01-03T09:00:00+09:00').updatedAt).toBe('2027-01-03T00:00:00.000Z');
+});
+
+test('reads a spec that an older build lacks as null', () => {
+  const build = parseWithValue('items[0].cachedPart.specs.generation', undefined);
+
+  expect(build.items[0].cachedPart.specs.generation).toBeNull();
+});
+
+test('accepts a part field that the API no longer has', () => {
+  expect(parseWithValue('items[0].cachedPart.removedField', 1)).toEqual(validBuild);
+});
