@@ -1,12 +1,12 @@
 import { countModules } from './buildParts';
 
-const BASE_POWER_W = 50;
-const DRIVE_POWER_W = 5;
-const MODULE_POWER_W = 3;
+export const BASE_POWER_W = 50;
+export const DRIVE_POWER_W = 5;
+export const MODULE_POWER_W = 3;
 
 // A percentage, because 1.3 has no exact binary representation.
-const SUFFICIENT_PSU_PERCENT = 130;
-const PSU_WATTAGE_STEP_W = 50;
+export const SUFFICIENT_PSU_PERCENT = 130;
+export const PSU_WATTAGE_STEP_W = 50;
 
 export function getPowerDraw(parts) {
   return {
