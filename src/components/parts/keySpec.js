@@ -1,21 +1,12 @@
+import { getEfficiencyTier, getLargestFormFactor } from './derivedSpecs';
 import { formatSpecValue } from './specValue';
-
-const FORM_FACTORS_LARGEST_FIRST = ['E-ATX', 'ATX', 'microATX', 'Mini-ITX'];
 
 function formatMemoryStandard(t, { type, speedMts }) {
   return speedMts ? `${type}-${speedMts}` : type;
 }
 
-function formatLargestFormFactor(t, { supportedFormFactors }) {
-  return FORM_FACTORS_LARGEST_FIRST.find((formFactor) => supportedFormFactors.includes(formFactor));
-}
-
 function formatGpuClearance(t, { maxGpuLengthMm }) {
   return t('specs.gpuClearance', { maxGpuLengthMm });
-}
-
-function formatEfficiencyTier(t, { rating }) {
-  return rating?.split(' ').pop();
 }
 
 /** An entry is a spec name, or a `(t, specs) => text` formatter that abbreviates. */
@@ -25,8 +16,8 @@ const KEY_SPECS = {
   memory: [formatMemoryStandard, 'capacityGb'],
   gpu: ['vramGb', 'boardPowerW', 'lengthMm'],
   storage: ['kind', 'capacityGb'],
-  psu: ['wattage', formatEfficiencyTier, 'formFactor'],
-  case: [formatLargestFormFactor, formatGpuClearance],
+  psu: ['wattage', (t, specs) => getEfficiencyTier(specs), 'formFactor'],
+  case: [(t, specs) => getLargestFormFactor(specs), formatGpuClearance],
   cooler: ['type', 'heightMm', 'radiatorSizeMm'],
 };
 

@@ -1,0 +1,84 @@
+import isEqual from 'lodash/isEqual';
+import uniq from 'lodash/uniq';
+import uniqWith from 'lodash/uniqWith';
+
+import { getAliasDictionary } from './aliasDictionary';
+import { isAscii } from './normalizeText';
+
+// A term is `{ alternatives, isWholeWord }`. It matches a part that has every text of any one alternative.
+
+const MIN_COMPOUND_WORD_LENGTH = 2;
+const NUMBER_PATTERN = /^\d+$/;
+
+/** Returns words of `vocabulary` that concatenate to `text` ("850wgold" gives 850w, gold), or undefined. */
+function splitCompound(text, vocabulary) {
+  const splitsByOffset = new Map([[0, []]]);
+  for (let end = MIN_COMPOUND_WORD_LENGTH; end <= text.length; end += 1) {
+    const start = [...splitsByOffset.keys()].find(
+      (offset) => end - offset >= MIN_COMPOUND_WORD_LENGTH && vocabulary.has(text.slice(offset, end)),
+    );
+    if (start !== undefined) {
+      splitsByOffset.set(end, [...splitsByOffset.get(start), text.slice(start, end)]);
+    }
+  }
+  return splitsByOffset.get(text.length);
+}
+
+function getAliasTargets(word) {
+  const { targetsByAlias, words } = getAliasDictionary();
+  if (targetsByAlias.has(word) || isAscii(word)) {
+    return targetsByAlias.get(word) ?? [];
+  }
+  const completions = words.filter((alias) => alias.startsWith(word));
+  return uniq(completions.flatMap((alias) => targetsByAlias.get(alias) ?? []));
+}
+
+function createTerm(word, vocabulary) {
+  const targets = getAliasTargets(word);
+  if (targets.length > 0) {
+    return { alternatives: targets.map((target) => [target]), isWholeWord: true };
+  }
+  const compoundWords = NUMBER_PATTERN.test(word) ? undefined : splitCompound(word, vocabulary);
+  return { alternatives: compoundWords?.length > 1 ? [[word], compoundWords] : [[word]], isWholeWord: false };
+}
+
+function getUnit(words, index) {
+  return NUMBER_PATTERN.test(words[index - 1]) ? getAliasDictionary().unitsByAlias.get(words[index]) : undefined;
+}
+
+function appendSuffix({ alternatives }, suffix) {
+  return alternatives.map((texts) => [texts.join('') + suffix]);
+}
+
+// The letter ends the previous word ("265 k"), or starts a word that is still being typed ("asus b").
+function appendLetter(term, letter) {
+  const separateAlternatives = term.alternatives.map((texts) => [...texts, letter]);
+  return { alternatives: [...appendSuffix(term, letter), ...separateAlternatives], isWholeWord: false };
+}
+
+/** Returns terms in which each unit and single character is joined to the word before it. */
+function createJoinedTerms(words, vocabulary) {
+  const terms = [];
+  words.forEach((word, index) => {
+    const isSeriesDigit = /^\d$/.test(word) && words.length > 1 && !getUnit(words, index + 1);
+    const suffix = isSeriesDigit ? word : getUnit(words, index);
+    if (suffix) {
+      terms.push({ alternatives: index > 0 ? appendSuffix(terms.pop(), suffix) : [[word]], isWholeWord: true });
+    } else if (/^[a-z]$/.test(word) && words[index - 1]?.length > 1) {
+      terms.push(appendLetter(terms.pop(), word));
+    } else {
+      terms.push(createTerm(word, vocabulary));
+    }
+  });
+  return terms;
+}
+
+/** Returns the distinct interpretations of `words`, each a list of terms. The first with a match is used. */
+export function createTermLists(words, vocabulary) {
+  const termLists = [
+    createJoinedTerms(words, vocabulary), // "32 gb", "ryzen 7"
+    words.map((word) => createTerm(word, vocabulary)), // "5070 ギガバイト", "rtx 5"
+    [{ alternatives: [[words.join('')]], isWholeWord: false }], // "cc 9011278 ww"
+  ];
+  return uniqWith(termLists, isEqual);
+}
