@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AddToBuildSheet } from './AddToBuildSheet';
+import { Button } from '../../../../components/ui/Button';
+import { ROUTES } from '../../../../infrastructure/routes';
+import { usePickPart } from '../../hooks/usePickPart';
+
+export function AddToBuildButton({ part }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Button
+        icon="plus"
+        title={t('parts.addToBuild.title')}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      />
+      {isSheetOpen && <AddToBuildSheet part={part} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+export function ChoosePartButton({ part, buildId, position }) {
+  const { t } = useTranslation();
+  const pickPart = usePickPart({ buildId, position });
+
+  return <Button icon="check" title={t('parts.detail.choose')} onPress={() => pickPart(part)} style={styles.button} />;
+}
+
+export function EditCustomPartButton({ buildId, item: { slot, position } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      icon="pencil"
+      title={t('parts.detail.editCustom')}
+      onPress={() => navigation.navigate(ROUTES.customPart, { buildId, slot, position, isEditing: true })}
+      style={styles.button}
+    />
+  );
+}
+
+export function ReplacePartButton({ buildId, item: { slot, position } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      icon="swap-horizontal"
+      title={t('parts.detail.replace')}
+      onPress={() => navigation.navigate(ROUTES.partPicker, { buildId, slot, position })}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NoPartsMatch } from './NoPartsMatch';
+import { spacing } from '../../../../infrastructure/theme';
+
+// FlashList would otherwise follow the visible part to its position in the next result.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+function getPartId(part) {
+  return part.id;
+}
+
+// A recycled row keeps its illustration's elements if its next part is of the same category.
+function getPartCategory(part) {
+  return part.category;
+}
+
+export function PartList({ listing, renderItem, header, emptyAction, bottomInset = 0 }) {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [listing.options]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="part-list"
+      data={listing.parts}
+      renderItem={renderItem}
+      keyExtractor={getPartId}
+      getItemType={getPartCategory}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+      ListHeaderComponent={listing.parts.length > 0 ? header : undefined}
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <NoPartsMatch listing={listing}>{emptyAction}</NoPartsMatch>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectBuildItems } from '../../../../redux/builds/selectors';
+import { selectPartById } from '../../../../redux/catalog/selectors';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Screen, ScreenScrollView } from '../../../components/ui/Screen';
+import { StackHeader } from '../../../components/ui/ScreenHeader';
+import { spacing } from '../../../infrastructure/theme';
+import {
+  AddToBuildButton,
+  ChoosePartButton,
+  EditCustomPartButton,
+  ReplacePartButton,
+} from '../components/detail/DetailActions';
+import { PartHero } from '../components/detail/PartHero';
+import { PartSummary } from '../components/detail/PartSummary';
+import { PerformanceCard } from '../components/detail/PerformanceCard';
+import { RetailerButtons } from '../components/detail/RetailerButtons';
+import { SpecList } from '../components/detail/SpecList';
+
+function MissingPartScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen header={<StackHeader />}>
+      <EmptyState
+        icon="archive-outline"
+        title={t('parts.detail.missing.title')}
+        message={t('parts.detail.missing.message')}
+      />
+    </Screen>
+  );
+}
+
+/** `buildId` supplies a part that is not in the catalog. `pickerPosition` is set when the picker opened the screen. */
+export function PartDetailScreen({ route }) {
+  const { partId, buildId, pickerPosition } = route.params;
+  const catalogPart = useSelector((state) => selectPartById(state, partId));
+  const item = useSelector((state) =>
+    selectBuildItems(state, buildId).find((buildItem) => buildItem.part.id === partId),
+  );
+  const part = item?.part ?? catalogPart;
+
+  if (!part) {
+    return <MissingPartScreen />;
+  }
+
+  function renderAction() {
+    if (item?.isCustom) {
+      return <EditCustomPartButton buildId={buildId} item={item} />;
+    }
+    if (!catalogPart) {
+      return <ReplacePartButton buildId={buildId} item={item} />;
+    }
+    if (pickerPosition !== undefined) {
+      return <ChoosePartButton part={part} buildId={buildId} position={pickerPosition} />;
+    }
+    return <AddToBuildButton part={part} />;
+  }
+
+  return (
+    <Screen header={<StackHeader />} footer={renderAction()}>
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <PartHero part={part} />
+        <PartSummary part={part} isCustom={item?.isCustom} isDiscontinued={item?.isDiscontinued} />
+        <RetailerButtons part={part} />
+        {part.perfScore !== null && <PerformanceCard part={part} />}
+        <SpecList part={part} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+});
