@@ -33,13 +33,14 @@ class ApiModel(BaseModel):
     )
 
 
-def reject_control_characters(value: str) -> str:
+def normalize_single_line(value: str) -> str:
+    """Replace no-break and repeated spaces, because the app compares these values exactly."""
     if CONTROL_CHARACTER_PATTERN.search(value):
         raise ValueError("text must not contain a line break or another control character")
-    return value
+    return " ".join(value.split())
 
 
-SingleLine = AfterValidator(reject_control_characters)
+SingleLine = AfterValidator(normalize_single_line)
 PartId = Annotated[str, StringConstraints(max_length=100, pattern=r"^[a-z0-9][a-z0-9-]*$")]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), SingleLine]
 Label = Annotated[str, StringConstraints(min_length=1, max_length=60), SingleLine]

@@ -51,9 +51,15 @@ def write_snapshot_file(catalog: CatalogResponse, path: Path) -> None:
 def read_json(path: Path) -> Any:
     text = read_text(path, "utf-8", decoding_advice="Save it as UTF-8.")
     try:
-        return json.loads(text, object_pairs_hook=create_json_object)
+        return json.loads(text, object_pairs_hook=create_json_object, parse_float=parse_json_float)
     except (ValueError, RecursionError) as error:
         raise CatalogError(f"{path} is not valid JSON: {error}") from error
+
+
+def parse_json_float(text: str) -> float:
+    """Read 158.0 as 158: data tools write integers that way in a column that also holds nulls."""
+    number = float(text)
+    return int(number) if number.is_integer() else number
 
 
 def create_json_object(pairs: list[tuple[str, Any]]) -> dict[str, Any]:

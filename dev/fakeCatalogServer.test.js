@@ -1,0 +1,43 @@
+/**
+ * The presets mock the native network modules, so this file loads axios's Node build.
+ * @jest-environment-options {"customExportConditions": ["node"]}
+ */
+import { once } from 'node:events';
+
+import { createFakeCatalogServer, FIXED_RESPONSE } from './fakeCatalogServer.cjs';
+import { createCatalogClient } from '../src/infrastructure/api/catalogClient';
+
+async function fetchFromFakeServer({ mode, delayMs, timeoutMs }) {
+  const server = createFakeCatalogServer({ mode, delayMs });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const client = createCatalogClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, timeoutMs });
+  try {
+    return await client.fetchCatalogChanges('2027-01-10T00:00:00Z');
+  } finally {
+    await once(server.close(), 'close');
+  }
+}
+
+describe('the catalog client against the fake server', () => {
+  test('returns the fixed response', async () => {
+    await expect(fetchFromFakeServer({ mode: 'fixed' })).resolves.toEqual(FIXED_RESPONSE);
+  });
+
+  test('returns a response that is delayed by less than timeoutMs', async () => {
+    await expect(fetchFromFakeServer({ mode: 'delayed', delayMs: 50 })).resolves.toEqual(FIXED_RESPONSE);
+  });
+
+  test('fails with kind=timeout when the response is delayed by more than timeoutMs', async () => {
+    const request = fetchFromFakeServer({ mode: 'delayed', delayMs: 60_000, timeoutMs: 200 });
+
+    await expect(request).rejects.toMatchObject({ kind: 'timeout' });
+  });
+
+  test.each([
+    { mode: '500', kind: 'badStatus' },
+    { mode: 'dropped', kind: 'network' },
+    { mode: 'malformed', kind: 'malformed' },
+  ])('fails with kind=$kind in mode $mode', async ({ mode, kind }) => {
+    await expect(fetchFromFakeServer({ mode })).rejects.toMatchObject({ kind });
+  });
+});
