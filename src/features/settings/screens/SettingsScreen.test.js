@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import { createCpu } from '../../../../test/partFactories';
+import { openTab, press, renderApp } from '../../../../test/renderApp';
+import { createCatalog } from '../../../../test/storedDataFactories';
+import { CatalogRequestError } from '../../../infrastructure/api/catalogClient';
+
+const catalogSnapshot = createCatalog({ version: 7, parts: times(3, () => createCpu()) });
+
+async function openSettings(options) {
+  const services = await renderApp({ catalogSnapshot, ...options });
+  await openTab('Settings');
+  return services.catalogClient;
+}
+
+test('shows the catalog version, part count and last update', async () => {
+  await openSettings({ clock: { getNow: () => new Date(2027, 0, 8, 9, 12) } });
+
+  for (const text of ['7', '3', 'Jan 8, 9:12']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('shows "Not yet" before the first successful sync', async () => {
+  await openSettings({
+    catalogClient: { fetchCatalogChanges: () => Promise.reject(new CatalogRequestError('network')) },
+  });
+
+  expect(screen.getByText('Not yet')).toBeOnTheScreen();
+});
+
+describe('Update catalog now', () => {
+  test('is busy while the request runs', async () => {
+    const { fetchCatalogChanges } = await openSettings();
+    fetchCatalogChanges.mockReturnValue(new Promise(() => {}));
+
+    await press('Update catalog now');
+
+    expect(screen.getByRole('button', { name: 'Updating…' })).toBeBusy();
+  });
+
+  test('reports an up-to-date catalog only once pressed', async () => {
+    await openSettings();
+    expect(screen.queryByText('The catalog is up to date')).not.toBeOnTheScreen();
+
+    await press('Update catalog now');
+
+    expect(screen.getByText('The catalog is up to date')).toBeOnTheScreen();
+  });
+
+  test('reports the number of updated parts', async () => {
+    const { fetchCatalogChanges } = await openSettings();
+    fetchCatalogChanges.mockResolvedValue(createCatalog({ version: 8, parts: times(12, () => createCpu()) }));
+
+    await press('Update catalog now');
+
+    expect(screen.getByText('12 parts updated')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['network', /Check your connection/],
+    ['timeout', /took too long/],
+    ['badStatus', /server is unavailable/],
+    ['malformed', /Couldn’t read the server’s answer/],
+    ['notConfigured', /has no catalog server/],
+  ])('explains a failure of kind %s', async (kind, expectedText) => {
+    const { fetchCatalogChanges } = await openSettings();
+    fetchCatalogChanges.mockRejectedValue(new CatalogRequestError(kind));
+
+    await press('Update catalog now');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('explains a response with a lower version', async () => {
+    const { fetchCatalogChanges } = await openSettings();
+    fetchCatalogChanges.mockResolvedValue(createCatalog({ version: 6 }));
+
+    await press('Update catalog now');
+
+    expect(screen.getByText(/older than yours/)).toBeOnTheScreen();
+  });
+});
+
+test('applies a language at once, without leaving the screen', async () => {
+  await openSettings();
+
+  await press('日本語', 'radio');
+
+  expect(screen.getByRole('heading', { name: 'パーツカタログ' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['the app version', 'Version 2.3.4'],
+  ['the data notice', /collects no data about you/],
+  ['the figures of the power estimate', /50\sW for the rest.* 5\sW per drive and 3\sW per memory module.* 1\.3 times/],
+  ['the license of the specifications', /BuildCores OpenDB.*Open Data Commons Attribution License/],
+  ['the license of the fonts', /SIL Open Font License/],
+])('About shows %s', async (_, expectedText) => {
+  await openSettings({ device: { languageCode: 'en', appVersion: '2.3.4' } });
+
+  await press('About Kumiki');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
