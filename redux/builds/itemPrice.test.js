@@ -1,4 +1,4 @@
-import { getItemPriceJpy, hasEnteredPrice, isOwned } from './itemPrice';
+import { getItemPriceJpy, hasEnteredPrice, hasUserPrice, isOwned } from './itemPrice';
 
 test.each([
   [undefined, 20000],
@@ -15,4 +15,13 @@ test('isOwned is true only for a priceOverrideJpy of 0', () => {
 
 test('hasEnteredPrice is true only for a positive priceOverrideJpy', () => {
   expect([null, 0, 1].filter((priceOverrideJpy) => hasEnteredPrice({ priceOverrideJpy }))).toEqual([1]);
+});
+
+test.each([
+  [{ priceOverrideJpy: null }, false],
+  [{ priceOverrideJpy: 0 }, true],
+  [{ priceOverrideJpy: 1 }, true],
+  [{ isCustom: true }, true],
+])('hasUserPrice of %j is %p', (item, expectedResult) => {
+  expect(hasUserPrice(item)).toBe(expectedResult);
 });
