@@ -1,4 +1,5 @@
 import json
+import os
 
 from app.config import SNAPSHOT_PATH
 from tests.database import read_committed_catalog
@@ -58,3 +59,9 @@ def test_export_reports_a_missing_output_directory(run_cli, engine, tmp_path):
     result = run_cli("export-snapshot", tmp_path / "missing" / "catalog.json")
 
     assert "No such file or directory" in result.stderr
+
+
+def test_export_refuses_to_replace_a_special_file(run_cli, engine, tmp_path):
+    os.mkfifo(tmp_path / "pipe")
+
+    assert "is not a regular file" in run_cli("export-snapshot", tmp_path / "pipe").stderr

@@ -37,6 +37,11 @@ def read_parts_file(path: Path) -> list[Part]:
 
 def write_snapshot_file(catalog: CatalogResponse, path: Path) -> None:
     """Write one part a line. A failed write leaves the existing file intact."""
+    # The rename below would replace a device or a symbolic link itself.
+    if path.exists() and not path.is_file():
+        raise CatalogError(f"{path} is not a regular file.")
+    path = path.resolve()
+
     part_lines = ",\n".join(part.model_dump_json() for part in catalog.parts)
     text = (
         f'{{\n"version": {catalog.version},\n'
