@@ -75,5 +75,5 @@ export function App({ services }) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  root: { flex: 1, backgroundColor: colors.background },
 });

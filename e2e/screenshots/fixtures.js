@@ -12,7 +12,6 @@ import { createMemoryStorage } from '../../test/createMemoryStorage';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 600;
-const LAUNCH_TIMEOUT_MS = 240_000;
 
 // Messages of libraries and of the browser itself.
 const IGNORED_CONSOLE_PATTERN =
@@ -20,16 +19,26 @@ const IGNORED_CONSOLE_PATTERN =
 
 async function createStorageEntries(builds, languageCode) {
   const storage = createMemoryStorage();
+  // Strictly increasing, so that the order of the builds is the same in every run.
+  let nowMs = Date.now();
   const services = {
     storage,
     catalogSnapshot,
     scheduler,
-    clock: { getNow: () => new Date() },
+    clock: { getNow: () => new Date((nowMs += 1)) },
     idGenerator: { generateId: randomUUID },
     device: { languageCode },
   };
   await storeBuilds(services, builds);
   return Object.fromEntries(await storage.multiGet(await storage.getAllKeys()));
+}
+
+function scrollElementToTop(element) {
+  let scrollView = element.parentElement;
+  while (getComputedStyle(scrollView).overflowY !== 'auto') {
+    scrollView = scrollView.parentElement;
+  }
+  scrollView.scrollTop += element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
 }
 
 function createAppDriver(page, language, projectName) {
@@ -49,11 +58,10 @@ function createAppDriver(page, language, projectName) {
       editStorage?.(entries);
       await page.addInitScript((initialEntries) => Object.assign(localStorage, initialEntries), entries);
       await page.goto('/');
-      await getTab('Parts').waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+      await getTab('Parts').waitFor();
     },
 
-    scrollTo: (locator) =>
-      locator.evaluate((element) => element.scrollIntoView({ block: 'start', container: 'nearest' })),
+    scrollTo: (locator) => locator.evaluate(scrollElementToTop),
 
     async capture(name) {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);

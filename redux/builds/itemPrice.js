@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 // `priceOverrideJpy` is per unit: null or missing selects the reference price, and 0 means "Already own".
 
 export function getUnitPriceJpy(item) {
@@ -8,10 +10,19 @@ export function getItemPriceJpy(item) {
   return getUnitPriceJpy(item) * item.quantity;
 }
 
+export function getTotalPriceJpy(items) {
+  return sumBy(items, getItemPriceJpy);
+}
+
 export function isOwned(item) {
   return item.priceOverrideJpy === 0;
 }
 
 export function hasEnteredPrice(item) {
   return (item.priceOverrideJpy ?? 0) > 0;
+}
+
+/** True when the price is not the catalog's reference price: entered, owned or of a custom part. */
+export function hasUserPrice(item) {
+  return Boolean(item.isCustom) || isOwned(item) || hasEnteredPrice(item);
 }

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -6,6 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { CheckStrip } from './CheckStrip';
 import { BuildDiagram } from './diagram/BuildDiagram';
 import { StatusBadge } from './StatusBadge';
+import { hasUserPrice } from '../../../redux/builds/itemPrice';
 import { getSlotResults } from '../../../redux/compatibility/itemProblems';
 import { formatYen } from '../../infrastructure/formatters';
 import { colors, spacing, textVariants } from '../../infrastructure/theme';
@@ -50,8 +51,7 @@ export function BuildSummaryCard({ items, evaluation, onPressCheck }) {
   const contentWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const diagramWidth = Math.min(contentWidth * 0.52, contentWidth - MIN_FIGURES_WIDTH, MAX_DIAGRAM_WIDTH);
 
-  const slotResults = getSlotResults(evaluation.problems);
-  const hasPriceOverride = items.some((item) => Number.isInteger(item.priceOverrideJpy));
+  const slotResults = useMemo(() => getSlotResults(evaluation.problems), [evaluation.problems]);
   const totalText = formatYen(evaluation.totalPriceJpy);
   const fittingFontSize = Math.floor((contentWidth - diagramWidth) / (totalText.length * DIGIT_WIDTH_EM));
 
@@ -70,7 +70,7 @@ export function BuildSummaryCard({ items, evaluation, onPressCheck }) {
           <StatusBadge evaluation={evaluation} style={styles.status} />
           <View accessible>
             <Text variant="caption" color={colors.textMuted}>
-              {t(hasPriceOverride ? 'builds.summary.yourTotal' : 'builds.summary.referenceTotal')}
+              {t(items.some(hasUserPrice) ? 'builds.summary.yourTotal' : 'builds.summary.referenceTotal')}
             </Text>
             <Text
               variant="total"

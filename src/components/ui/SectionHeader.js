@@ -3,12 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { colors, sizes, spacing } from '../../infrastructure/theme';
 
-export function SectionHeader({ title, caption, action }) {
+export function SectionHeader({ title, subtitle, caption, action }) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="section" style={styles.title}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+        {subtitle && (
+          <Text variant="caption" color={colors.textMuted}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {caption && (
         <Text variant="caption" color={colors.textMuted}>
           {caption}
@@ -27,5 +34,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -1,9 +1,16 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** A Pressable with a role and a pressed state. Without `label`, its text is its accessible name. */
-export function Touchable({ role = 'button', label, disabled = false, style, ...pressableProps }) {
+export function Touchable({
+  as: PressableComponent = Pressable,
+  role = 'button',
+  label,
+  disabled = false,
+  style,
+  ...pressableProps
+}) {
   return (
-    <Pressable
+    <PressableComponent
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ROUTES } from '../../../infrastructure/routes';
+import { showToast } from '../../ui/showToast';
+import { useToggleCompare } from '../useToggleCompare';
+
+/** Toggles a build in Compare from another screen, with a toast that leads to Compare. */
+export function useCompareAction() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toggleCompare = useToggleCompare();
+
+  const action = {
+    title: t('builds.actions.viewCompare'),
+    onPress: () => navigation.navigate(ROUTES.tabs, { screen: ROUTES.compare }, { pop: true }),
+  };
+
+  return (buildId) => {
+    const outcome = toggleCompare(buildId, action);
+    if (outcome === 'added') {
+      showToast(t('builds.actions.addedToCompare'), { action });
+    } else if (outcome === 'removed') {
+      showToast(t('builds.actions.removedFromCompare'));
+    }
+  };
+}

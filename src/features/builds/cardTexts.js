@@ -1,0 +1,26 @@
+import dayjs from 'dayjs';
+
+import { formatDate } from '../../infrastructure/formatters';
+
+const GPU_BRAND_PATTERN = /^(GeForce|Radeon) /;
+
+/** Returns "Ryzen 7 9800X3D · RTX 5070 Ti". */
+export function getMainPartsText(t, items) {
+  const cpu = items.find((item) => item.slot === 'cpu')?.part;
+  const gpu = items.find((item) => item.slot === 'gpu')?.part;
+  const gpuName = gpu?.specs.chipset?.replace(GPU_BRAND_PATTERN, '') ?? gpu?.name;
+
+  return [cpu?.name, gpuName].filter(Boolean).join(' · ') || t('builds.card.noMainParts');
+}
+
+export function getUpdatedText(t, { updatedAt, now, language }) {
+  const updateDate = dayjs(updatedAt);
+  if (updateDate.isSame(now, 'day')) {
+    return t('builds.card.updatedToday');
+  }
+  if (updateDate.add(1, 'day').isSame(now, 'day')) {
+    return t('builds.card.updatedYesterday');
+  }
+  const style = updateDate.isSame(now, 'year') ? 'monthDay' : 'date';
+  return t('builds.card.updatedOn', { date: formatDate(updatedAt, language, style) });
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import { useSelector } from 'react-redux';
+
+import { selectBuildItems } from '../../../../redux/builds/selectors';
+import { getSlotResults } from '../../../../redux/compatibility/itemProblems';
+import { selectBuildEvaluation } from '../../../../redux/compatibility/selectors';
+import { BuildDiagram } from '../../../components/builds/diagram/BuildDiagram';
+import { StatusBadge } from '../../../components/builds/StatusBadge';
+import { getStatusText } from '../../../components/builds/statusText';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useIsNarrowLayout } from '../../../components/ui/useIsNarrowLayout';
+import { useServices } from '../../../contexts/ServicesContext';
+import { formatYen } from '../../../infrastructure/formatters';
+import { colors, spacing } from '../../../infrastructure/theme';
+import { getMainPartsText, getUpdatedText } from '../cardTexts';
+
+// Inside a Swipeable only gesture-handler's Pressable is cancelled by the swipe.
+export function BuildCard({ build, onOpen, onOpenMenu }) {
+  const { t, i18n } = useTranslation();
+  const { clock } = useServices();
+  const isNarrow = useIsNarrowLayout();
+  const items = useSelector((state) => selectBuildItems(state, build.id));
+  const evaluation = useSelector((state) => selectBuildEvaluation(state, build.id));
+
+  const mainPartsText = getMainPartsText(t, items);
+  const totalText = formatYen(evaluation.totalPriceJpy);
+  const updatedText = getUpdatedText(t, { updatedAt: build.updatedAt, now: clock.getNow(), language: i18n.language });
+  const spokenTexts = [build.name, mainPartsText, totalText, getStatusText(t, evaluation), updatedText];
+  if (build.inCompare) {
+    spokenTexts.push(t('builds.card.inCompare'));
+  }
+
+  return (
+    <Card>
+      <Touchable
+        as={Pressable}
+        label={spokenTexts.join(t('common.listSeparator'))}
+        onPress={onOpen}
+        style={styles.card}
+      >
+        <BuildDiagram items={items} slotResults={getSlotResults(evaluation.problems)} width={isNarrow ? 76 : 106} />
+        <View style={styles.texts}>
+          <View style={styles.nameRow}>
+            <Text variant="section" numberOfLines={2} style={styles.name}>
+              {build.name}
+            </Text>
+            {build.inCompare && <Icon name="chart-bar" size={18} color={colors.accent} />}
+          </View>
+          <Text variant="detail" color={colors.textMuted} numberOfLines={2}>
+            {mainPartsText}
+          </Text>
+          <Text variant="sheetTitle" style={styles.total}>
+            {totalText}
+          </Text>
+          <View style={styles.statusRow}>
+            <StatusBadge evaluation={evaluation} />
+            <Text variant="caption" color={colors.textMuted}>
+              {updatedText}
+            </Text>
+          </View>
+        </View>
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          as={Pressable}
+          icon="dots-vertical"
+          label={t('builds.actions.open', { name: build.name })}
+          size={20}
+          color={colors.textMuted}
+          onPress={onOpenMenu}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
+  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginRight: spacing.xl },
+  name: { flex: 1 },
+  total: { marginVertical: 6 },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  menuButton: { position: 'absolute', top: 3, right: 0 },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { CheckRow } from './CheckRow';
+import { PowerBar } from './PowerBar';
+import { CHECK_NAMES } from '../../../../../redux/compatibility/checks/checkNames';
+import { ListCard } from '../../../../components/ui/Card';
+import { SectionHeader } from '../../../../components/ui/SectionHeader';
+
+export function CheckSection({ items, evaluation, registerCheckRow, onSeeFixes }) {
+  const { t } = useTranslation();
+  const { checks, power, estimatedPowerW } = evaluation;
+  const passCount = CHECK_NAMES.filter((checkName) => checks[checkName].result === 'pass').length;
+  const psu = items.find((item) => item.slot === 'psu')?.part;
+  const powerBar = checks.psu.result !== 'notChecked' && (
+    <PowerBar power={power} estimatedPowerW={estimatedPowerW} wattage={psu.specs.wattage} />
+  );
+
+  return (
+    <>
+      <SectionHeader
+        title={t('editor.checks.title')}
+        caption={t('editor.checks.passCount', { passCount, checkCount: CHECK_NAMES.length })}
+      />
+      <ListCard>
+        {CHECK_NAMES.map((checkName) => (
+          <CheckRow
+            key={checkName}
+            ref={(row) => registerCheckRow(checkName, row)}
+            checkName={checkName}
+            check={checks[checkName]}
+            chart={checkName === 'psu' && powerBar}
+            onSeeFixes={onSeeFixes}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import castArray from 'lodash/castArray';
+import union from 'lodash/union';
+import xor from 'lodash/xor';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../../../components/ui/Chip';
+import { Field } from '../../../../components/ui/Field';
+import { spacing } from '../../../../infrastructure/theme';
+
+/** The value is an option, or with `isMultiple` a list of options, and null when nothing is chosen. */
+export function FormChoiceField({ control, name, label, hint, options, isMultiple, formatOption, validateValue }) {
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: (value) => validateValue(value) ?? true },
+  });
+  const selectedOptions = castArray(field.value ?? []);
+  // A stored part may hold a socket that has since left the catalog.
+  const allOptions = union(options, selectedOptions);
+
+  function toggleOption(option) {
+    if (!isMultiple) {
+      field.onChange(option === field.value ? null : option);
+      return;
+    }
+    const nextOptions = xor(selectedOptions, [option]);
+    field.onChange(nextOptions.length > 0 ? allOptions.filter((candidate) => nextOptions.includes(candidate)) : null);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.options}>
+        {allOptions.map((option) => (
+          <Chip
+            key={String(option)}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            title={formatOption(option)}
+            label={`${label}: ${formatOption(option)}`}
+            isSelected={selectedOptions.includes(option)}
+            onPress={() => toggleOption(option)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xxs },
+});

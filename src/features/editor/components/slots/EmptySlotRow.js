@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../../components/ui/Icon';
+import { Text } from '../../../../components/ui/Text';
+import { Touchable } from '../../../../components/ui/Touchable';
+import { colors, radii, spacing } from '../../../../infrastructure/theme';
+import { HelpText, HelpToggle } from '../HelpToggle';
+
+const SLOT_ICONS = {
+  cpu: 'memory',
+  motherboard: 'developer-board',
+  memory: 'expansion-card-variant',
+  gpu: 'expansion-card',
+  storage: 'harddisk',
+  psu: 'power-plug',
+  case: 'desktop-tower',
+  cooler: 'fan',
+};
+
+export function EmptySlotRow({ slot, hint, onPress }) {
+  const { t } = useTranslation();
+  const [isHelpExpanded, setIsHelpExpanded] = useState(false);
+  const slotTitle = t(`common.categories.${slot}`);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <Touchable
+          label={`${slotTitle}: ${t('editor.slots.choose')}`}
+          accessibilityHint={hint}
+          onPress={onPress}
+          style={styles.button}
+        >
+          <View style={styles.placeholder}>
+            <Icon name={SLOT_ICONS[slot]} size={22} color={colors.textMuted} />
+          </View>
+          <View style={styles.texts}>
+            <Text variant="caption" color={colors.textMuted}>
+              {slotTitle}
+            </Text>
+            <Text variant="name" color={colors.accent}>
+              {t('editor.slots.choose')}
+            </Text>
+            {hint && (
+              <Text variant="caption" color={colors.textSecondary}>
+                {hint}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <HelpToggle topic={slotTitle} isExpanded={isHelpExpanded} onChange={setIsHelpExpanded} />
+      </View>
+      {isHelpExpanded && <HelpText style={styles.help}>{t(`editor.slots.help.${slot}`)}</HelpText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: spacing.md,
+    paddingVertical: 10,
+  },
+  placeholder: {
+    width: 56,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  texts: { flex: 1, gap: 1 },
+  help: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});

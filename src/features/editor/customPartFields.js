@@ -1,0 +1,80 @@
+import range from 'lodash/range';
+
+import {
+  zCoolerType,
+  zMemoryType,
+  zMotherboardFormFactor,
+  zPsuFormFactor,
+  zStorageKind,
+} from '../../infrastructure/api/generated/schemas';
+
+const BOOLEAN_OPTIONS = [true, false];
+const RADIATOR_SIZES_MM = [120, 140, 240, 280, 360, 420];
+
+/**
+ * The specs that the rules read, by category. A field is typed (`min`, `max`, `unit`) or chosen (`options`, or
+ * `isSocket` for the known sockets). An optional field that is left blank is stored as null.
+ */
+const SPEC_FIELDS = {
+  cpu: [
+    { name: 'socket', isSocket: true },
+    { name: 'memoryTypes', options: zMemoryType.options, isMultiple: true },
+    { name: 'hasIgpu', options: BOOLEAN_OPTIONS },
+    { name: 'includesCooler', options: BOOLEAN_OPTIONS, isOptional: true },
+    { name: 'cores', min: 1, max: 256 },
+    { name: 'tdpW', min: 1, max: 600, unit: 'W' },
+  ],
+  motherboard: [
+    { name: 'socket', isSocket: true },
+    { name: 'memoryType', options: zMemoryType.options },
+    { name: 'formFactor', options: zMotherboardFormFactor.options },
+    { name: 'memorySlots', options: [2, 4, 8] },
+    { name: 'm2Slots', options: range(0, 7) },
+    { name: 'sataPorts', options: range(0, 9), isOptional: true },
+  ],
+  memory: [
+    { name: 'type', options: zMemoryType.options },
+    { name: 'modules', options: [1, 2, 4] },
+  ],
+  gpu: [
+    { name: 'boardPowerW', min: 1, max: 1000, unit: 'W' },
+    { name: 'lengthMm', min: 100, max: 500, unit: 'mm' },
+  ],
+  storage: [{ name: 'kind', options: zStorageKind.options }],
+  psu: [
+    { name: 'formFactor', options: zPsuFormFactor.options },
+    { name: 'wattage', min: 100, max: 3500, unit: 'W' },
+  ],
+  case: [
+    { name: 'supportedFormFactors', options: zMotherboardFormFactor.options, isMultiple: true },
+    { name: 'maxGpuLengthMm', min: 100, max: 800, unit: 'mm' },
+    { name: 'maxCoolerHeightMm', min: 25, max: 400, unit: 'mm', isOptional: true },
+    { name: 'radiatorSizesMm', options: RADIATOR_SIZES_MM, isMultiple: true, isOptional: true },
+    { name: 'psuFormFactors', options: zPsuFormFactor.options, isMultiple: true, isOptional: true },
+  ],
+  cooler: [
+    { name: 'type', options: zCoolerType.options },
+    { name: 'sockets', isSocket: true, isMultiple: true },
+    { name: 'maxTdpW', min: 1, max: 1000, unit: 'W' },
+    { name: 'heightMm', min: 25, max: 300, unit: 'mm', isOptional: true, appliesTo: (specs) => specs.type === 'air' },
+    {
+      name: 'radiatorSizeMm',
+      options: RADIATOR_SIZES_MM,
+      isOptional: true,
+      appliesTo: (specs) => specs.type === 'AIO',
+    },
+  ],
+};
+
+/** Returns the fields that apply, given the `specs` entered so far. */
+export function getSpecFields(category, specs) {
+  return SPEC_FIELDS[category].filter((field) => field.appliesTo?.(specs) ?? true);
+}
+
+export function getAllSpecFields(category) {
+  return SPEC_FIELDS[category];
+}
+
+export function isTypedField(field) {
+  return field.max !== undefined;
+}
