@@ -30,7 +30,7 @@ const chipMask = createChip({ pinColor: 'white', dieColor: 'white', letterColor:
 const silhouette = `<mask id="chip">${chipMask}</mask><rect width="100" height="100" fill="white" mask="url(#chip)"/>`;
 
 // Keeps the pins inside the circle (66 of 108 dp) that no Android launcher masks.
-const ADAPTIVE_ICON_MARGIN = 22;
+const ADAPTIVE_ICON_MARGIN = 28;
 
 const ICONS = [
   { fileName: 'icon.png', sizePx: 1024, content: chip, background: colors.input },
