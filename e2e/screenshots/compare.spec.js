@@ -25,9 +25,9 @@ async function openCompare(app, builds) {
   await app.openTab('Compare');
 }
 
-// Leaves the parts heading below the build names, which stick to the top.
-function scrollToParts(app, page) {
-  return app.scrollTo(page.getByRole('heading', { name: app.t('compare.compatibility') }));
+async function scrollBy(page, distance) {
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, distance);
 }
 
 test('no builds', async ({ app }) => {
@@ -50,12 +50,12 @@ test('picking builds', async ({ app, page }) => {
   await app.capture('compare-two');
 
   await app.press(app.t('compare.edit', { selectedCount: 2, limit: 4 }));
-  await page.getByRole('checkbox', { name: samples.warning.name }).click();
   await app.capture('compare-picker-sheet');
 
+  await page.getByRole('checkbox', { name: samples.warning.name }).click();
   await app.press(app.t('common.done'));
   await app.capture('compare-three');
-  await scrollToParts(app, page);
+  await scrollBy(page, 560);
   await app.capture('compare-three-parts');
 });
 
@@ -69,12 +69,13 @@ test('four builds with the longest names and seven-digit totals', async ({ app, 
   }));
   await openCompare(app, [...markCompared(builds), samples.white]);
   await app.capture('compare-four');
-  await app.scrollTo(page.getByRole('heading', { name: app.t('compare.metrics.power') }));
+  await scrollBy(page, 470);
   await app.capture('compare-four-status');
-  await app.scrollTo(page.getByRole('heading', { name: app.t('common.categories.memory') }));
+  await scrollBy(page, 420);
   await app.capture('compare-four-parts');
 
   await app.press(app.t('compare.edit', { selectedCount: 4, limit: 4 }));
+  await app.capture('compare-picker-full');
   await page.getByRole('checkbox', { name: samples.white.name }).click();
   await app.capture('compare-limit');
 });
@@ -91,7 +92,7 @@ test('empty and unfinished builds', async ({ app, page }) => {
     ]),
   );
   await app.capture('compare-unfinished');
-  await app.scrollTo(page.getByRole('heading', { name: app.t('compare.metrics.power') }));
+  await scrollBy(page, 470);
   await app.capture('compare-unfinished-status');
 });
 
@@ -99,6 +100,6 @@ test('identical builds', async ({ app, page }) => {
   const { gaming } = getSampleBuilds(app.language);
   await openCompare(app, markCompared([gaming, { ...gaming, name: gaming.name + app.t('builds.duplicateSuffix') }]));
   await app.press(app.t('compare.parts.differencesOnly'), 'switch');
-  await scrollToParts(app, page);
+  await scrollBy(page, 560);
   await app.capture('compare-no-differences');
 });

@@ -1,15 +1,11 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 
-import { hasEnteredPrice, isOwned } from '../../../redux/builds/itemPrice';
+import { hasUserPrice } from '../../../redux/builds/itemPrice';
 import { formatInteger, formatYen } from '../../infrastructure/formatters';
 
 function isEmptyBuild({ items }) {
   return items.length === 0;
-}
-
-function hasPriceOverride({ items }) {
-  return items.some((item) => isOwned(item) || hasEnteredPrice(item));
 }
 
 function hasCpuOnlyScore({ items, evaluation }) {
@@ -23,7 +19,7 @@ const METRICS = [
     getValue: (build) => build.evaluation.totalPriceJpy,
     getBestValue: min,
     formatValue: formatYen,
-    getNoteKey: (build) => (hasPriceOverride(build) ? 'compare.adjustedTotal' : null),
+    getNoteKey: (build) => (build.items.some(hasUserPrice) ? 'compare.adjustedTotal' : null),
   },
   {
     name: 'score',

@@ -31,8 +31,7 @@ export function useShareActions(text) {
     try {
       await openDialog();
     } catch {
-      const action = { title: t('share.actions.copy'), onPress: copyText };
-      showToast(failureMessage, { type: 'error', detail: t('share.copyInstead'), action });
+      showToast(failureMessage, { type: 'error', action: { title: t('share.copyInstead'), onPress: copyText } });
     }
     isDialogOpenRef.current = false;
   }

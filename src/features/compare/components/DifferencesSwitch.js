@@ -6,6 +6,8 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { colors, sizes, spacing } from '../../../infrastructure/theme';
 
+const TRACK_COLORS = { false: colors.outline, true: colors.accent };
+
 /** The label and the switch form one touch target, because the switch alone is under 44 pt high. */
 export function DifferencesSwitch({ isOn, onChange }) {
   const { t } = useTranslation();
@@ -17,7 +19,7 @@ export function DifferencesSwitch({ isOn, onChange }) {
         {label}
       </Text>
       <View aria-hidden style={styles.indicator}>
-        <Switch value={isOn} color={colors.accent} />
+        <Switch value={isOn} color={colors.text} thumbColor={colors.text} trackColor={TRACK_COLORS} />
       </View>
     </Touchable>
   );

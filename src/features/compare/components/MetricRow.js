@@ -11,8 +11,7 @@ import { colors, compareSeriesColors, getTint, radii, spacing } from '../../../i
 export function MetricRow({ row, layout }) {
   const { t } = useTranslation();
   const title = t(`compare.metrics.${row.name}`);
-  // All figures of a row take the font size of the longest.
-  const characterCount = Math.max(...row.cells.map(({ valueText }) => (valueText ?? UNKNOWN_VALUE_TEXT).length));
+  const figureTexts = row.cells.map(({ valueText }) => valueText ?? UNKNOWN_VALUE_TEXT);
 
   return (
     <TableRow title={title} hint={t(row.hintKey)} layout={layout}>
@@ -25,8 +24,8 @@ export function MetricRow({ row, layout }) {
           style={[styles.cell, isBest && styles.bestCell]}
         >
           <Figure
-            text={valueText ?? UNKNOWN_VALUE_TEXT}
-            characterCount={characterCount}
+            text={figureTexts[columnIndex]}
+            rowTexts={figureTexts}
             maxWidth={layout.contentWidth}
             variant="price"
             color={isBest ? colors.pass : colors.text}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Figure } from './Figure';
 import { CellText, TableCell, TableRow } from './TableRow';
-import { getItemPriceJpy, hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { getItemPriceJpy, hasUserPrice, isOwned } from '../../../../redux/builds/itemPrice';
 import { formatYen, UNKNOWN_VALUE_TEXT } from '../../../infrastructure/formatters';
 import { colors, compareSeriesColors, spacing } from '../../../infrastructure/theme';
 
@@ -12,8 +12,7 @@ const SCORED_SLOTS = ['cpu', 'gpu'];
 function getItemTexts(t, item) {
   const { slot, part, quantity, isDiscontinued } = item;
   const notes = [
-    isOwned(item) && t('compare.parts.owned'),
-    hasEnteredPrice(item) && t('compare.parts.enteredPrice'),
+    hasUserPrice(item) && t(isOwned(item) ? 'compare.parts.owned' : 'compare.parts.enteredPrice'),
     isDiscontinued && t('compare.parts.discontinued'),
   ];
   return {

@@ -43,13 +43,7 @@ export function TooFewBuilds() {
         title={t(`compare.empty.${stateName}.title`)}
         message={t(`compare.empty.${stateName}.message`)}
       >
-        {build && (
-          <Button
-            title={t('compare.empty.duplicate', { name: build.name })}
-            icon="content-copy"
-            onPress={openDuplicate}
-          />
-        )}
+        {build && <Button title={t('compare.empty.duplicate')} icon="content-copy" onPress={openDuplicate} />}
         <Button
           title={t('builds.newBuild')}
           icon="plus"

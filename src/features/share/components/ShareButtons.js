@@ -26,7 +26,13 @@ export function ShareButtons({ text }) {
         onPress={shareFile}
         style={styles.button}
       />
-      <Button title={t('share.actions.share')} icon="export-variant" onPress={shareText} style={styles.button} />
+      <Button
+        title={t('share.actions.share')}
+        label={t('share.actions.shareLabel')}
+        icon="export-variant"
+        onPress={shareText}
+        style={styles.button}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { getQuantitySuffix, getSlotPrefix, getStatusLine, getTotalLine } from './sharedLines';
-import { getItemPriceJpy, hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { getItemPriceJpy, hasUserPrice, isOwned } from '../../../../redux/builds/itemPrice';
 import { CHECK_NAMES } from '../../../../redux/compatibility/checks/checkNames';
 import { getAdvisoryTitle, getPlainExplanation } from '../../../components/compatibility/findingTexts';
 import { formatYen } from '../../../infrastructure/formatters';
@@ -11,7 +11,7 @@ function getPriceSuffix(t, item) {
     return t('share.text.ownedSuffix');
   }
   const priceJpy = getItemPriceJpy(item);
-  const priceText = hasEnteredPrice(item) ? t('share.text.enteredPrice', { price: priceJpy }) : formatYen(priceJpy);
+  const priceText = hasUserPrice(item) ? t('share.text.enteredPrice', { price: priceJpy }) : formatYen(priceJpy);
   return t('share.text.priceSeparator') + priceText;
 }
 

@@ -1,4 +1,4 @@
-import { hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { hasUserPrice } from '../../../../redux/builds/itemPrice';
 import { getStatusText } from '../../../components/builds/statusText';
 
 export function getSlotPrefix(t, { slot }) {
@@ -10,8 +10,8 @@ export function getQuantitySuffix({ quantity }) {
 }
 
 export function getTotalLine(t, items, { totalPriceJpy }) {
-  const hasPriceOverride = items.some((item) => isOwned(item) || hasEnteredPrice(item));
-  return t(hasPriceOverride ? 'share.text.adjustedTotal' : 'share.text.referenceTotal', { total: totalPriceJpy });
+  const key = items.some(hasUserPrice) ? 'share.text.adjustedTotal' : 'share.text.referenceTotal';
+  return t(key, { total: totalPriceJpy });
 }
 
 export function getStatusLine(t, evaluation) {

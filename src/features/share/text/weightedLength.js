@@ -1,10 +1,9 @@
-import sumBy from 'lodash/sumBy';
 import toArray from 'lodash/toArray';
 
 export const MAX_POST_LENGTH = 280;
 
-// X counts these code points once, and all others twice. © and ® are left out because they are also emoji.
-const SINGLE_WEIGHT_PATTERN = /[\0-\u00a8\u00aa-\u00ad\u00af-\u10ff\u2000-\u200d\u2010-\u201f\u2032-\u2037]/;
+// X counts every code point outside these ranges twice. That includes © and ®, which are also emoji.
+const DOUBLE_WEIGHT_PATTERN = /[^\0-\u00a8\u00aa-\u00ad\u00af-\u10ff\u2000-\u200d\u2010-\u201f\u2032-\u2037]/gu;
 
 // X counts a domain name as a link of fixed length. Every domain has a dot followed by two letters.
 const POSSIBLE_DOMAIN_PATTERN = /\.[a-z\u0080-\uffff]{2}/gi;
@@ -19,7 +18,7 @@ const ELLIPSIS = '…';
  */
 export function getWeightedLength(text) {
   const normalizedText = text.normalize('NFC');
-  const characterLength = sumBy([...normalizedText], (character) => (SINGLE_WEIGHT_PATTERN.test(character) ? 1 : 2));
+  const characterLength = normalizedText.replace(DOUBLE_WEIGHT_PATTERN, '..').length;
   const possibleDomainCount = normalizedText.match(POSSIBLE_DOMAIN_PATTERN)?.length ?? 0;
   return characterLength + possibleDomainCount * (LINK_LENGTH - MIN_DOMAIN_LENGTH);
 }

@@ -1,0 +1,146 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import {
+  createCase,
+  createCooler,
+  createCpu,
+  createGpu,
+  createMemory,
+  createMotherboard,
+  createPsu,
+  createStorage,
+} from '../partFactories';
+import { openBuild, press, renderApp } from '../renderApp';
+
+const parts = [
+  createCpu(),
+  createMotherboard(),
+  createMemory(),
+  createGpu(),
+  createStorage(),
+  createPsu(),
+  createCase(),
+  createCooler(),
+];
+
+async function openShareSheet(build = { name: 'Desk', parts }) {
+  const services = await renderApp({ parts, builds: [build] });
+  await openBuild(build.name);
+  await press('Share');
+  return services;
+}
+
+function getPreviewText() {
+  return screen.getByText(/Total: ¥/).props.children;
+}
+
+test('the preview of a complete build lists every part, the total and the five checks', async () => {
+  await openShareSheet();
+
+  const previewText = getPreviewText();
+  parts.forEach((part) => expect(previewText).toContain(`${part.name} – ¥10,000`));
+  expect(previewText).toContain('Total: ¥80,000');
+  expect(previewText.match(/: Pass/g)).toHaveLength(5);
+});
+
+test('Share opens the system dialog with the previewed text', async () => {
+  const { sharing } = await openShareSheet();
+
+  await press('Share as text');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(getPreviewText());
+  expect(screen.getByText('Text passed to the share dialog')).toBeOnTheScreen();
+});
+
+test('the short format is the one sent once it is selected', async () => {
+  const { sharing } = await openShareSheet();
+
+  await press('Short, for X', 'radio');
+  await press('Share as text');
+
+  expect(getPreviewText()).toMatch(/#自作PC$/);
+  expect(sharing.shareText).toHaveBeenCalledWith(getPreviewText());
+});
+
+test('Copy puts the previewed text on the clipboard', async () => {
+  const { clipboard } = await openShareSheet();
+
+  await press('Copy');
+
+  expect(clipboard.copyText).toHaveBeenCalledWith(getPreviewText());
+  expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
+});
+
+test('File puts the name in the content as typed, and not in the file name', async () => {
+  const name = '../{{total}} <b>$t(x) 🎮';
+  const { files } = await openShareSheet({ name, parts });
+
+  await press('Share as a text file');
+
+  expect(getPreviewText().split('\n')[0]).toBe(name);
+  expect(files.shareFile).toHaveBeenCalledWith({
+    fileName: 'kumiki-build.txt',
+    content: getPreviewText(),
+    mimeType: 'text/plain',
+  });
+});
+
+test('dismissing the system dialog shows no toast', async () => {
+  const { sharing } = await openShareSheet();
+  sharing.shareText.mockResolvedValue('dismissed');
+
+  await press('Share as text');
+
+  expect(screen.queryByText(/share dialog/)).not.toBeOnTheScreen();
+});
+
+test('a second tap opens no second dialog while the first is open', async () => {
+  const { sharing } = await openShareSheet();
+  sharing.shareText.mockReturnValue(new Promise(() => {}));
+
+  // Unlike `press`, userEvent does not wait for the handler's promise.
+  const shareButton = screen.getByRole('button', { name: 'Share as text' });
+  await userEvent.press(shareButton);
+  await userEvent.press(shareButton);
+
+  expect(sharing.shareText).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Share as text', 'sharing', 'shareText', 'Couldn’t open the share dialog'],
+  ['Share as a text file', 'files', 'shareFile', 'Couldn’t share the file'],
+  ['Copy', 'clipboard', 'copyText', 'Couldn’t copy the text'],
+])('a failure of "%s" is reported', async (buttonName, serviceName, methodName, expectedMessage) => {
+  const services = await openShareSheet();
+  services[serviceName][methodName].mockRejectedValue(new Error('unavailable'));
+
+  await press(buttonName);
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a failed dialog offers to copy the text', async () => {
+  const { clipboard, sharing } = await openShareSheet();
+  sharing.shareText.mockRejectedValue(new Error('unavailable'));
+  await press('Share as text');
+
+  await press('Copy text');
+
+  expect(clipboard.copyText).toHaveBeenCalledWith(getPreviewText());
+});
+
+test('an empty build cannot be shared, and says why', async () => {
+  await openShareSheet({ name: 'Blank' });
+
+  expect(screen.getByText('This build has no parts. Choose at least one, then share it.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Copy|Share as)/ })).not.toBeOnTheScreen();
+});
+
+test('the text is in the language of the app', async () => {
+  await renderApp({ parts, builds: [{ name: 'Desk', parts }], device: { languageCode: 'ja' } });
+  await openBuild('Desk');
+
+  await press('共有');
+
+  expect(screen.getByText(/合計 ¥80,000（参考価格）/)).toBeOnTheScreen();
+});

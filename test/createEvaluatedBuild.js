@@ -1,0 +1,10 @@
+import uniqueId from 'lodash/uniqueId';
+
+import { createItems } from './partFactories';
+import { evaluateBuild } from '../redux/compatibility/evaluateBuild';
+
+/** Returns a build as Compare and the share texts take it. `itemFields` maps a slot to further fields of its items. */
+export function createEvaluatedBuild(parts, { name = 'Test build', itemFields = {} } = {}) {
+  const items = createItems(parts).map((item) => ({ ...item, ...itemFields[item.slot] }));
+  return { id: uniqueId('build-'), name, items, evaluation: evaluateBuild(items) };
+}
