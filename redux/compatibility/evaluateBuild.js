@@ -1,7 +1,6 @@
 import mapValues from 'lodash/mapValues';
-import sumBy from 'lodash/sumBy';
 
-import { getItemPriceJpy } from '../builds/itemPrice';
+import { getTotalPriceJpy } from '../builds/itemPrice';
 import { findConflict, findSkippedFits, FITS } from './advisories/fits';
 import { findInfoAdvisories } from './advisories/infoAdvisories';
 import { findMissingPartAdvisories } from './advisories/missingParts';
@@ -44,7 +43,7 @@ export function evaluateBuild(items) {
 
   return {
     status: getStatus(items, parts, problems),
-    totalPriceJpy: sumBy(items, getItemPriceJpy),
+    totalPriceJpy: getTotalPriceJpy(items),
     estimatedPowerW,
     power: { ...powerDraw, recommendedPsuW: parts.cpu || parts.gpu ? getRecommendedPsuW(estimatedPowerW) : null },
     coreCount: parts.cpu?.specs.cores ?? null,

@@ -1,0 +1,50 @@
+import { findMissingPartAdvisories } from './missingParts';
+import {
+  createCase,
+  createCooler,
+  createCpu,
+  createGpu,
+  createItems,
+  createMemory,
+  createMotherboard,
+  createPsu,
+  createStorage,
+} from '../../../test/partFactories';
+import { getBuildParts } from '../buildParts';
+
+function findAdvisories(parts) {
+  return findMissingPartAdvisories(getBuildParts(createItems(parts)));
+}
+
+const otherCoreParts = [createMotherboard(), createMemory(), createPsu(), createCase()];
+const drive = createStorage();
+
+test('asks for a GPU when the CPU has no integrated graphics', () => {
+  const advisories = findAdvisories([createCpu({ hasIgpu: false }), drive, ...otherCoreParts]);
+
+  expect(advisories).toMatchObject([{ code: 'noVideoOutput', slots: ['gpu'] }]);
+});
+
+test('asks for a cooler when the CPU includes none', () => {
+  const advisories = findAdvisories([createCpu({ includesCooler: false }), drive, ...otherCoreParts]);
+
+  expect(advisories).toMatchObject([{ code: 'noCooler', slots: ['cooler'] }]);
+});
+
+test('asks for a drive when there is none', () => {
+  expect(findAdvisories([createCpu(), ...otherCoreParts])).toMatchObject([{ code: 'noStorage', slots: ['storage'] }]);
+});
+
+test('asks for nothing once those slots are filled', () => {
+  const cpu = createCpu({ hasIgpu: false, includesCooler: false });
+
+  expect(findAdvisories([cpu, createGpu(), createCooler(), drive, ...otherCoreParts])).toEqual([]);
+});
+
+test('asks for no cooler when includesCooler is unknown', () => {
+  expect(findAdvisories([createCpu({ includesCooler: null }), drive, ...otherCoreParts])).toEqual([]);
+});
+
+test('asks for nothing while a core slot is empty', () => {
+  expect(findAdvisories([createCpu({ hasIgpu: false }), ...otherCoreParts.slice(1)])).toEqual([]);
+});

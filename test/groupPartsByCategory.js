@@ -1,0 +1,3 @@
+import { selectPartsByCategory } from '../redux/catalog/selectors';
+
+export const groupPartsByCategory = selectPartsByCategory.resultFunc;
