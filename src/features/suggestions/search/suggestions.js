@@ -1,10 +1,11 @@
 import findLastIndex from 'lodash/findLastIndex';
+import sortedUniqBy from 'lodash/sortedUniqBy';
 import sumBy from 'lodash/sumBy';
 
 import { completePairs } from './completePairs';
 import { getEligibleProcessors, getTierParts, pruneProcessors } from './eligibleParts';
 
-export function getWeightedScore({ cpu, gpu }, workload) {
+function getWeightedScore({ cpu, gpu }, workload) {
   const cpuScore = Math.min(cpu.perfScore, workload.cpu.maxCountedScore) * workload.cpu.weight;
   return gpu ? cpuScore + gpu.perfScore * workload.gpu.weight : cpuScore;
 }
@@ -51,15 +52,19 @@ function omitSuperseded(suggestions) {
   );
 }
 
+// Two tiers give the same build when the lower one's cheapest memory and drive already meet the higher one.
+function omitRepeated(suggestions) {
+  return sortedUniqBy(suggestions, ({ parts }) => parts.map((part) => part.id).join());
+}
+
 /** Returns every build that is the best one for some budget, in ascending order of `minBudgetJpy`. */
 export function createSuggestions(partsByCategory, workload) {
   const processors = pruneProcessors(getEligibleProcessors(partsByCategory, workload));
   const builds = completePairs(processors, partsByCategory, workload);
-  return omitSuperseded(
-    workload.tiers.flatMap((tier) =>
-      keepImprovements(createTierSuggestions({ builds, tier, partsByCategory, workload })),
-    ),
+  const suggestions = workload.tiers.flatMap((tier) =>
+    keepImprovements(createTierSuggestions({ builds, tier, partsByCategory, workload })),
   );
+  return omitRepeated(omitSuperseded(suggestions));
 }
 
 /** Returns the suggestion for `budgetJpy` and the first one that needs a higher budget. Either may be null. */
