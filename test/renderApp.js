@@ -14,10 +14,9 @@ export function advanceTime(durationMs = SETTLE_DURATION_MS) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-async function mountApp(services) {
+export async function mountApp(services) {
   await render(<App services={services} />);
   await advanceTime();
-  await screen.findByLabelText(/^(Settings|設定)$/);
   return services;
 }
 

@@ -22,20 +22,16 @@ export function ItemSummary({ item, spokenNotes = [], onPress, style, children }
     <Touchable label={label} onPress={onPress} style={[styles.summary, style]}>
       <PartThumbnail part={item.part} size="small" />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <View style={styles.texts}>
-            <Text variant="caption" color={colors.textMuted}>
-              {slotTitle}
-            </Text>
-            <Text weight="semibold" numberOfLines={3}>
-              {item.part.name}
-            </Text>
-          </View>
-          {!isNarrow && price}
-        </View>
+        <Text variant="caption" color={colors.textMuted}>
+          {slotTitle}
+        </Text>
+        <Text weight="semibold" numberOfLines={3}>
+          {item.part.name}
+        </Text>
         {isNarrow && price}
         {children}
       </View>
+      {!isNarrow && price}
     </Touchable>
   );
 }
@@ -43,5 +39,4 @@ export function ItemSummary({ item, spokenNotes = [], onPress, style, children }
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: spacing.md, paddingVertical: 10 },
   texts: { flex: 1, gap: spacing.xxs },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -48,7 +48,6 @@ export const BuildListItem = memo(function BuildListItem({ buildId, onOpen, onSt
   return (
     <Swipeable
       ref={swipeableRef}
-      testID={`swipeable-${buildId}`}
       overshootRight={false}
       renderRightActions={() => <SwipeDeleteButton onPress={requestDeletion} />}
       containerStyle={styles.swipeable}

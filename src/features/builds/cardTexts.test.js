@@ -1,0 +1,18 @@
+import { getMainPartsText, getUpdatedText } from './cardTexts';
+import { createGpu, createItems } from '../../../test/partFactories';
+import { createI18n } from '../../infrastructure/i18n/createI18n';
+
+const { t } = createI18n('en');
+
+test.each([
+  ['2027-01-10T00:00', 'Today'],
+  ['2027-01-09T23:59', 'Yesterday'],
+  ['2027-01-08T23:59', 'Jan 8'],
+  ['2026-12-31T12:00', 'Dec 31, 2026'],
+])('on 2027-01-10, an update at %s reads "%s"', (updatedAt, expectedText) => {
+  expect(getUpdatedText(t, { updatedAt, now: new Date('2027-01-10T00:30'), language: 'en' })).toBe(expectedText);
+});
+
+test('a GPU without a chipset is shown by its name', () => {
+  expect(getMainPartsText(t, createItems([createGpu({ name: 'Old card', chipset: null })]))).toBe('Old card');
+});

@@ -1,0 +1,129 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressMenuAction } from '../../../../test/editorActions';
+import { createCpu, createGpu } from '../../../../test/partFactories';
+import { openBuild, openTab, press, renderApp, typeText } from '../../../../test/renderApp';
+
+async function renderBuilds(builds) {
+  const services = await renderApp({ parts: [createCpu(), ...builds.flatMap((build) => build.parts ?? [])], builds });
+  await openTab('Builds');
+  return services;
+}
+
+async function renameBuild(currentName, newName) {
+  await pressMenuAction(currentName, 'Rename');
+  await typeText('Name', newName);
+  await press('Save');
+}
+
+function getListedNames() {
+  return screen.getAllByText(/^PC /).map((text) => text.props.children);
+}
+
+test('a card shows the name, main parts, total, status, date and Compare mark', async () => {
+  const parts = [
+    createCpu({ name: 'Chip 7', priceJpy: 40000 }),
+    createGpu({ chipset: 'GeForce GX 1', priceJpy: 60000 }),
+  ];
+
+  await renderBuilds([{ name: 'PC 1', parts, inCompare: true }]);
+
+  expect(
+    screen.getByRole('button', { name: 'PC 1, Chip 7 · GX 1, ¥100,000, Incomplete, Today, In Compare' }),
+  ).toBeOnTheScreen();
+});
+
+test('a new build that is left without an edit stores nothing', async () => {
+  const { storage } = await renderBuilds([]);
+  const valuesBefore = new Map(storage.values);
+
+  await press('New build');
+  await press('Back');
+
+  expect(screen.getByText('No builds yet — start one')).toBeOnTheScreen();
+  expect(storage.values).toEqual(valuesBefore);
+});
+
+test.each([
+  ['Recent', ['PC 9', 'PC 2', 'PC 10']],
+  ['Price', ['PC 10', 'PC 9', 'PC 2']],
+  ['Name', ['PC 2', 'PC 9', 'PC 10']],
+])('sorting by "%s" lists %j', async (sortTitle, expectedNames) => {
+  await renderBuilds([
+    { name: 'PC 10', parts: [createCpu({ priceJpy: 10000 })] },
+    { name: 'PC 2', parts: [createCpu({ priceJpy: 30000 })] },
+    { name: 'PC 9', parts: [createCpu({ priceJpy: 20000 })] },
+  ]);
+
+  await press('Sort builds: Recent');
+  await press(sortTitle, 'radio');
+
+  expect(getListedNames()).toEqual(expectedNames);
+});
+
+describe('renaming', () => {
+  test('shows the name exactly as typed', async () => {
+    const name = '{{name}} <b>$t(common.yes) $& 🎮';
+    await renderBuilds([{ name: 'PC 1' }]);
+
+    await renameBuild('PC 1', name);
+    await pressMenuAction(name, 'Delete');
+
+    expect(screen.getByText(`Delete “${name}”?`)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['\u3000', 'Enter a name.'],
+    ['a'.repeat(41), 'Use 40 characters or fewer.'],
+  ])('refuses %j with its cause', async (name, message) => {
+    await renderBuilds([{ name: 'PC 1' }]);
+
+    await renameBuild('PC 1', name);
+
+    expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
+  });
+});
+
+describe('duplicating', () => {
+  test('adds a copy to the list', async () => {
+    await renderBuilds([{ name: 'PC 1' }]);
+
+    await pressMenuAction('PC 1', 'Duplicate');
+
+    expect(getListedNames().sort()).toEqual(['PC 1', 'PC 1 (copy)']);
+  });
+
+  test('in the editor offers to open the copy', async () => {
+    await renderBuilds([{ name: 'PC 1' }]);
+    await openBuild('PC 1');
+    await pressMenuAction('PC 1', 'Duplicate');
+
+    await press('Open');
+
+    expect(screen.getByRole('heading', { name: 'PC 1 (copy)' })).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  test.each([
+    ['Delete', ['PC 2']],
+    ['Cancel', ['PC 2', 'PC 1']],
+  ])('and answering "%s" leaves %j', async (answer, expectedNames) => {
+    await renderBuilds([{ name: 'PC 1' }, { name: 'PC 2' }]);
+    await pressMenuAction('PC 1', 'Delete');
+
+    await press(answer);
+
+    expect(getListedNames()).toEqual(expectedNames);
+  });
+
+  test('in the editor returns to the list', async () => {
+    await renderBuilds([{ name: 'PC 1' }]);
+    await openBuild('PC 1');
+    await pressMenuAction('PC 1', 'Delete');
+
+    await press('Delete');
+
+    expect(screen.getByText('No builds yet — start one')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderEditor } from '../../../test/editorActions';
+import {
+  createCase,
+  createCooler,
+  createCpu,
+  createMemory,
+  createMotherboard,
+  createStorage,
+} from '../../../test/partFactories';
+import { press } from '../../../test/renderApp';
+
+const am5Cpu = createCpu({ socket: 'AM5', memoryTypes: ['DDR4', 'DDR5'] });
+const am4Motherboard = createMotherboard({ socket: 'AM4', memoryType: 'DDR4' });
+const am5Motherboard = createMotherboard({ name: 'AM5 board', socket: 'AM5', memoryType: 'DDR5' });
+
+test('two taps swap a part and solve the problem', async () => {
+  await renderEditor({ parts: [am5Cpu, am4Motherboard], otherParts: [am5Motherboard] });
+
+  await press('See fixes');
+  await press('Swap: AM5 board');
+
+  expect(screen.getByRole('heading', { name: 'CPU socket: Pass' })).toBeOnTheScreen();
+});
+
+test('a conflict offers swaps with their price difference', async () => {
+  await renderEditor({
+    parts: [createCooler({ heightMm: 160, priceJpy: 8000 }), createCase({ maxCoolerHeightMm: 75 })],
+    otherParts: [createCooler({ heightMm: 70, priceJpy: 6500 })],
+  });
+
+  await press('See fixes');
+
+  expect(screen.getByText('−¥1,500')).toBeOnTheScreen();
+});
+
+test('"See all" opens the picker with compatible parts only', async () => {
+  await renderEditor({ parts: [am5Cpu, am4Motherboard], otherParts: [am5Motherboard] });
+
+  await press('See fixes');
+  await press('Change the motherboard: See all');
+
+  expect(screen.getByRole('checkbox', { name: 'Compatible only' })).toBeChecked();
+});
+
+test('too many modules are fixed by a lower quantity', async () => {
+  await renderEditor({
+    parts: [createMotherboard({ memorySlots: 4 }), createMemory({ modules: 2 })],
+    memoryQuantity: 3,
+  });
+
+  await press('See fixes');
+  await press(/^Apply/);
+
+  expect(screen.getByLabelText('2 kits')).toBeOnTheScreen();
+});
+
+test('too many drives are fixed by removing one', async () => {
+  const drive = createStorage({ name: 'SSD', kind: 'NVMe' });
+  await renderEditor({ parts: [createMotherboard({ m2Slots: 1 }), drive, drive] });
+
+  await press('See fixes');
+  await press('Remove: SSD');
+
+  expect(screen.getAllByText('SSD')).toHaveLength(1);
+});
+
+test('a swap that causes another problem says what must change next', async () => {
+  await renderEditor({ parts: [am5Cpu, am4Motherboard, createMemory({ type: 'DDR4' })], otherParts: [am5Motherboard] });
+
+  await press('See fixes');
+
+  expect(screen.getByText('Then change the memory')).toBeOnTheScreen();
+});
+
+test('the sheet says so when no single change solves the problem', async () => {
+  await renderEditor({ parts: [am5Cpu, am4Motherboard] });
+
+  await press('See fixes');
+
+  expect(screen.getByText(/^No single change solves this/)).toBeOnTheScreen();
+});
