@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSearchIndex } from './useSearchIndex';
 import { EMPTY_CRITERIA, filterParts } from '../listing/filterParts';
 import { getFilters } from '../listing/filterTable';
-import { DEFAULT_SORT_NAME, getSortNames, sortParts } from '../listing/sortTable';
+import { DEFAULT_SORT_NAME, getSortNames, SCORE_SORT_NAMES, sortParts } from '../listing/sortTable';
 import { searchParts } from '../search/searchParts';
 
 /**
@@ -63,6 +63,7 @@ export function usePartListing({
   return {
     options,
     isCategoryLocked: lockedCategory !== null,
+    isSortedByScore: SCORE_SORT_NAMES.includes(sortName),
     clearCount,
     filters,
     queryMatches,

@@ -1,3 +1,4 @@
+import without from 'lodash/without';
 import xor from 'lodash/xor';
 
 /** `selectedValues` maps a filter's name to its chosen values. A null price leaves that end of the range open. */
@@ -45,24 +46,27 @@ function countValues(parts, { getValue }) {
   return counters;
 }
 
+function getOptions(parts, filter, otherFilters, criteria) {
+  const selectedValues = criteria.selectedValues[filter.name] ?? [];
+  const remainingParts = filterParts(parts, otherFilters, criteria);
+  const unfilteredCounters = countValues(parts, filter);
+  const counters = remainingParts === parts ? unfilteredCounters : countValues(remainingParts, filter);
+
+  return [...new Set([...unfilteredCounters.keys(), ...selectedValues])].sort(filter.compareValues).map((value) => ({
+    value,
+    count: counters.get(value)?.count ?? 0,
+    unfilteredCount: unfilteredCounters.get(value)?.count ?? 0,
+    isSelected: selectedValues.includes(value),
+  }));
+}
+
 /**
  * Returns each filter that `parts` have a value for, with its options. An option's `count` is the number of parts that
  * have its value and pass every other filter. Options stay listed at 0, so that the sheet does not shift.
  */
 export function getFacets(parts, filters, criteria) {
   return filters
-    .map((filter) => {
-      const selectedValues = criteria.selectedValues[filter.name] ?? [];
-      const otherFilters = filters.filter((otherFilter) => otherFilter !== filter);
-      const counters = countValues(filterParts(parts, otherFilters, criteria), filter);
-      const values = [...new Set([...countValues(parts, filter).keys(), ...selectedValues])].sort(filter.compareValues);
-      const options = values.map((value) => ({
-        value,
-        count: counters.get(value)?.count ?? 0,
-        isSelected: selectedValues.includes(value),
-      }));
-      return { filter, options };
-    })
+    .map((filter) => ({ filter, options: getOptions(parts, filter, without(filters, filter), criteria) }))
     .filter(({ options }) => options.length > 0);
 }
 

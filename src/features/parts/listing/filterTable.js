@@ -1,4 +1,8 @@
-import { FORM_FACTORS_LARGEST_FIRST, getEfficiencyTier } from '../../../components/parts/derivedSpecs';
+import {
+  FORM_FACTORS_LARGEST_FIRST,
+  getEfficiencyTier,
+  getLargestFormFactor,
+} from '../../../components/parts/derivedSpecs';
 import { formatSpecValue } from '../../../components/parts/specValue';
 
 // A filter is `{ name, labelKey, getValue(part), formatValue(t, value), compareValues(first, second) }`.
@@ -6,10 +10,12 @@ import { formatSpecValue } from '../../../components/parts/specValue';
 
 const COLORS = ['black', 'white', 'other'];
 const EFFICIENCY_TIERS = ['Standard', 'Bronze', 'Silver', 'Gold', 'Platinum', 'Titanium'];
-const GPU_LENGTH_LIMITS_MM = [200, 250, 280, 300, 330];
 
 function compareAscending(first, second) {
-  return typeof first === 'number' ? first - second : first.toLowerCase().localeCompare(second.toLowerCase());
+  if (typeof first === 'number') {
+    return first - second;
+  }
+  return first.toLowerCase() < second.toLowerCase() ? -1 : 1;
 }
 
 function createListComparator(orderedValues) {
@@ -32,6 +38,14 @@ const COLOR_FILTER = {
   compareValues: createListComparator(COLORS),
 };
 
+/** A part has the value of every limit that its size is within. */
+function createSizeLimits(specName, limitsMm) {
+  return {
+    getValue: ({ specs }) => specs[specName] && limitsMm.filter((limitMm) => specs[specName] <= limitMm),
+    formatValue: (t, limitMm) => t('parts.filters.sizeLimit', { limitMm }),
+  };
+}
+
 const AVAILABILITY = { compareValues: createListComparator([true, false]) };
 const FORM_FACTOR = { compareValues: createListComparator(FORM_FACTORS_LARGEST_FIRST) };
 
@@ -43,10 +57,7 @@ const SPEC_FILTERS = {
   gpu: {
     chipset: { formatValue: (t, chipset) => chipset.replace(/^(GeForce|Radeon) /, '') },
     vramGb: {},
-    lengthMm: {
-      getValue: ({ specs }) => GPU_LENGTH_LIMITS_MM.filter((limitMm) => specs.lengthMm <= limitMm),
-      formatValue: (t, limitMm) => t('parts.filters.maxLength', { limitMm }),
-    },
+    lengthMm: createSizeLimits('lengthMm', [200, 250, 280, 300, 330]),
   },
   storage: { kind: {}, capacityGb: {}, interface: {} },
   psu: {
@@ -58,8 +69,22 @@ const SPEC_FILTERS = {
     formFactor: {},
     modularity: {},
   },
-  case: { supportedFormFactors: FORM_FACTOR, radiatorSizesMm: {} },
-  cooler: { type: { compareValues: createListComparator(['air', 'AIO']) }, radiatorSizeMm: {}, sockets: {} },
+  case: {
+    size: {
+      ...FORM_FACTOR,
+      labelKey: 'parts.fields.caseSize',
+      getValue: ({ specs }) => getLargestFormFactor(specs),
+      formatValue: (t, formFactor) => formFactor,
+    },
+    supportedFormFactors: FORM_FACTOR,
+    radiatorSizesMm: {},
+  },
+  cooler: {
+    type: { compareValues: createListComparator(['air', 'AIO']) },
+    radiatorSizeMm: {},
+    heightMm: createSizeLimits('heightMm', [80, 130, 155, 160, 165]),
+    sockets: {},
+  },
 };
 
 function createSpecFilter(category, specName, overrides) {

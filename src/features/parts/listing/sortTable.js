@@ -1,10 +1,12 @@
+import { getNameSortKey } from '../../../infrastructure/nameSortKey';
+
 export const DEFAULT_SORT_NAME = 'bestMatch';
 
 const COMMON_SORT_NAMES = [DEFAULT_SORT_NAME, 'priceAscending', 'priceDescending', 'name'];
-const SCORED_SORT_NAMES = [...COMMON_SORT_NAMES, 'performance', 'performancePerYen'];
-const SORT_NAMES_BY_CATEGORY = { cpu: SCORED_SORT_NAMES, gpu: SCORED_SORT_NAMES };
+export const SCORE_SORT_NAMES = ['performance', 'performancePerYen'];
+const EXTRA_SORT_NAMES_BY_CATEGORY = { cpu: SCORE_SORT_NAMES, gpu: SCORE_SORT_NAMES };
 
-// Both sorts pack each part's index into its key, which lets the engine sort without calling a comparator.
+// In both sorts a key identifies its part, which lets the engine sort the keys without calling a comparator.
 
 function sortByInteger(parts, getKey) {
   const { length } = parts;
@@ -12,9 +14,22 @@ function sortByInteger(parts, getKey) {
   return parts.map((_, rank) => parts[packedKeys[rank] - Math.floor(packedKeys[rank] / length) * length]);
 }
 
+const nameKeysByPart = new WeakMap();
+
+/** Returns the cached, unique key that orders `part` by name. */
+export function getPartNameKey(part) {
+  let nameKey = nameKeysByPart.get(part);
+  if (!nameKey) {
+    nameKey = [getNameSortKey(part.name), part.id].join('\0');
+    nameKeysByPart.set(part, nameKey);
+  }
+  return nameKey;
+}
+
 function sortByName(parts) {
-  const packedKeys = parts.map((part, index) => `${part.name.toLowerCase()}\0${index}`).sort();
-  return packedKeys.map((packedKey) => parts[packedKey.slice(packedKey.lastIndexOf('\0') + 1)]);
+  const partsByKey = new Map();
+  parts.forEach((part) => partsByKey.set(getPartNameKey(part), part));
+  return [...partsByKey.keys()].sort().map((nameKey) => partsByKey.get(nameKey));
 }
 
 function getScorePerBillionYen({ perfScore, priceJpy }) {
@@ -32,7 +47,7 @@ const SORT_FUNCTIONS = {
 
 /** @param {string | null} category null for all categories */
 export function getSortNames(category) {
-  return SORT_NAMES_BY_CATEGORY[category] ?? COMMON_SORT_NAMES;
+  return [...COMMON_SORT_NAMES, ...(EXTRA_SORT_NAMES_BY_CATEGORY[category] ?? [])];
 }
 
 export function sortParts(parts, sortName) {

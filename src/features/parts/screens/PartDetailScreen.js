@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -19,6 +20,9 @@ import { PartSummary } from '../components/detail/PartSummary';
 import { PerformanceCard } from '../components/detail/PerformanceCard';
 import { RetailerButtons } from '../components/detail/RetailerButtons';
 import { SpecList } from '../components/detail/SpecList';
+
+// The scroll offset at which the name below the illustration passes under the header.
+const NAME_SCROLL_OFFSET = 250;
 
 function MissingPartScreen() {
   const { t } = useTranslation();
@@ -42,6 +46,7 @@ export function PartDetailScreen({ route }) {
     selectBuildItems(state, buildId).find((buildItem) => buildItem.part.id === partId),
   );
   const part = item?.part ?? catalogPart;
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
 
   if (!part) {
     return <MissingPartScreen />;
@@ -61,8 +66,12 @@ export function PartDetailScreen({ route }) {
   }
 
   return (
-    <Screen header={<StackHeader />} footer={renderAction()}>
-      <ScreenScrollView contentContainerStyle={styles.content}>
+    <Screen header={<StackHeader title={isNameScrolledOut ? part.name : undefined} />} footer={renderAction()}>
+      <ScreenScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
+        contentContainerStyle={styles.content}
+      >
         <PartHero part={part} />
         <PartSummary part={part} isCustom={item?.isCustom} isDiscontinued={item?.isDiscontinued} />
         <RetailerButtons part={part} />

@@ -41,13 +41,14 @@ export function PartPickerScreen({ navigation, route }) {
     ({ item: part }) => (
       <PickerRow
         part={part}
+        isScoreShown={listing.isSortedByScore}
         problems={getProblems(part)}
         currentItem={currentItem}
         onPress={() => navigation.navigate(ROUTES.partDetail, { partId: part.id, buildId, pickerPosition: position })}
         onPick={pickPart}
       />
     ),
-    [buildId, position, currentItem, getProblems, navigation, pickPart],
+    [buildId, position, currentItem, getProblems, listing.isSortedByScore, navigation, pickPart],
   );
 
   function openCustomPartForm(initialName) {
@@ -57,7 +58,7 @@ export function PartPickerScreen({ navigation, route }) {
   const header = (
     <StackHeader hasCloseIcon title={t(`parts.picker.titles.${slot}`)}>
       <TextButton
-        icon="pencil-plus-outline"
+        icon="plus"
         title={t('parts.picker.customPart')}
         onPress={() => openCustomPartForm()}
         style={styles.customPartButton}
@@ -77,7 +78,7 @@ export function PartPickerScreen({ navigation, route }) {
         emptyAction={
           <Button
             variant="tinted"
-            icon="pencil-plus-outline"
+            icon="plus"
             title={t('parts.picker.addCustomPart')}
             onPress={() => openCustomPartForm(listing.options.query.trim())}
           />

@@ -14,7 +14,10 @@ export function PartsScreen({ navigation }) {
   const { t } = useTranslation();
   const listing = usePartListing();
   const openDetail = useCallback((part) => navigation.navigate(ROUTES.partDetail, { partId: part.id }), [navigation]);
-  const renderItem = useCallback(({ item }) => <PartRow part={item} onPress={openDetail} />, [openDetail]);
+  const renderItem = useCallback(
+    ({ item }) => <PartRow part={item} isScoreShown={listing.isSortedByScore} onPress={openDetail} />,
+    [listing.isSortedByScore, openDetail],
+  );
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.Parts')} />}>

@@ -29,12 +29,13 @@ export function createSearchIndex(parts) {
 
 function addField(searchIndex, kind, fieldText) {
   const words = getNormalizedWords(fieldText);
-  words.forEach((word) => {
-    searchIndex.vocabulary.add(word);
-    searchIndex.boundaries += WORD_BOUNDARY.padEnd(word.length);
-  });
+  let boundaries = '';
+  for (let index = 0; index < words.length; index += 1) {
+    searchIndex.vocabulary.add(words[index]);
+    boundaries += WORD_BOUNDARY.padEnd(words[index].length);
+  }
   searchIndex.text += words.join('') + FIELD_SEPARATOR;
-  searchIndex.boundaries += WORD_BOUNDARY;
+  searchIndex.boundaries += boundaries + WORD_BOUNDARY;
 
   const field = { kind, partIndices: [] };
   searchIndex.fieldsByKind[kind].set(fieldText, field);
@@ -50,8 +51,8 @@ function indexFields(searchIndex, partIndex, kind, fieldTexts) {
   });
 }
 
-/** Indexes up to `partCount` more parts; the default fits in a frame. Returns whether any part is left. */
-export function indexNextParts(searchIndex, partCount = 100) {
+/** Indexes up to `partCount` more parts. */
+export function indexNextParts(searchIndex, partCount) {
   const { parts, indexedPartCount } = searchIndex;
   const endIndex = Math.min(indexedPartCount + partCount, parts.length);
   for (let partIndex = indexedPartCount; partIndex < endIndex; partIndex += 1) {
@@ -61,7 +62,6 @@ export function indexNextParts(searchIndex, partCount = 100) {
     indexFields(searchIndex, partIndex, 'secondary', secondary);
   }
   searchIndex.indexedPartCount = endIndex;
-  return endIndex < parts.length;
 }
 
 /** Returns the `{ kind, partIndices }` of the field that contains `offset` of `text`. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/Button';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 
-const MAX_SUGGESTED_CATEGORY_COUNT = 3;
+const MAX_CATEGORY_BUTTON_COUNT = 3;
 
 /** Returns `[category, matchCount]` pairs, best match first, if the query matches only outside the chosen category. */
 function getOtherCategoryMatches({ options, queryMatches }) {
@@ -12,7 +12,7 @@ function getOtherCategoryMatches({ options, queryMatches }) {
   if (options.category === null || matchCounts[options.category]) {
     return [];
   }
-  return Object.entries(matchCounts).slice(0, MAX_SUGGESTED_CATEGORY_COUNT);
+  return Object.entries(matchCounts);
 }
 
 function getMessage(t, { queryMatches }, otherCategoryMatches) {
@@ -27,7 +27,7 @@ function getMessage(t, { queryMatches }, otherCategoryMatches) {
 export function NoPartsMatch({ listing, children }) {
   const { t } = useTranslation();
   const otherCategoryMatches = getOtherCategoryMatches(listing);
-  const linkedMatches = listing.isCategoryLocked ? [] : otherCategoryMatches;
+  const linkedMatches = listing.isCategoryLocked ? [] : otherCategoryMatches.slice(0, MAX_CATEGORY_BUTTON_COUNT);
 
   return (
     <EmptyState icon="magnify" title={t('parts.empty.title')} message={getMessage(t, listing, otherCategoryMatches)}>

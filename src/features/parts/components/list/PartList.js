@@ -29,7 +29,6 @@ export function PartList({ listing, renderItem, header, emptyAction, bottomInset
   return (
     <FlashList
       ref={listRef}
-      testID="part-list"
       data={listing.parts}
       renderItem={renderItem}
       keyExtractor={getPartId}

@@ -8,38 +8,70 @@ import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { useIsNarrowLayout } from '../../../../components/ui/useIsNarrowLayout';
 import { formatYen } from '../../../../infrastructure/formatters';
-import { colors, spacing } from '../../../../infrastructure/theme';
+import { categoryColors, colors, spacing } from '../../../../infrastructure/theme';
 
-/** `badges` and `priceNote` go below the key spec and the price. `action` is a button at the end of the row. */
-export const PartRow = memo(function PartRow({ part, badges, priceNote, action, onPress }) {
+function InlineFigures({ keySpec, price, priceNote, badges }) {
+  return (
+    <>
+      <View style={styles.line}>
+        {keySpec}
+        <View style={styles.trailing}>{price}</View>
+      </View>
+      <View style={styles.notes}>
+        {badges}
+        {priceNote && <View style={styles.trailing}>{priceNote}</View>}
+      </View>
+    </>
+  );
+}
+
+function StackedFigures({ keySpec, price, priceNote, badges }) {
+  return (
+    <>
+      {keySpec}
+      <View style={styles.line}>
+        {price}
+        {priceNote}
+      </View>
+      {badges}
+    </>
+  );
+}
+
+/** `badges` and `priceNote` are optional elements. `action` is a button at the end of the row. */
+export const PartRow = memo(function PartRow({ part, isScoreShown, badges, priceNote, action, onPress }) {
   const { t } = useTranslation();
   const isNarrowLayout = useIsNarrowLayout();
+  const figures = {
+    keySpec: (
+      <Text variant="detail" color={colors.textMuted}>
+        {getKeySpecText(t, part)}
+      </Text>
+    ),
+    price: <Text variant="price">{formatYen(part.priceJpy)}</Text>,
+    priceNote,
+    badges: badges && <View style={styles.badges}>{badges}</View>,
+  };
 
   return (
     <View style={styles.row}>
       <Touchable onPress={() => onPress(part)} style={styles.details}>
         <PartThumbnail part={part} size={isNarrowLayout ? 'small' : 'medium'} />
         <View style={styles.texts}>
-          <Text variant="caption" color={colors.textMuted}>
-            {part.maker}
-          </Text>
+          <View style={styles.line}>
+            <Text variant="caption" color={colors.textMuted}>
+              {part.maker}
+            </Text>
+            {isScoreShown && part.perfScore !== null && (
+              <Text variant="caption" weight="semibold" color={categoryColors[part.category]} style={styles.trailing}>
+                {t('parts.list.score', { perfScore: part.perfScore })}
+              </Text>
+            )}
+          </View>
           <Text variant="name" numberOfLines={isNarrowLayout ? 3 : 2}>
             {part.name}
           </Text>
-          <View style={styles.line}>
-            <Text variant="detail" color={colors.textMuted}>
-              {getKeySpecText(t, part)}
-            </Text>
-            <Text variant="price" style={styles.price}>
-              {formatYen(part.priceJpy)}
-            </Text>
-          </View>
-          {(badges || priceNote) && (
-            <View style={styles.notes}>
-              <View style={styles.badges}>{badges}</View>
-              {priceNote}
-            </View>
-          )}
+          {isNarrowLayout && action ? <StackedFigures {...figures} /> : <InlineFigures {...figures} />}
         </View>
       </Touchable>
       {action}
@@ -60,7 +92,7 @@ const styles = StyleSheet.create({
   details: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto' },
   notes: { flexDirection: 'row', gap: spacing.sm },
-  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
 });

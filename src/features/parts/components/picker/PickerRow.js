@@ -11,7 +11,7 @@ import { PartRow } from '../list/PartRow';
 import { ProblemBadges } from '../ProblemBadges';
 
 /** `currentItem` is the item that picking `part` replaces, if any. */
-export function PickerRow({ part, problems, currentItem, onPress, onPick }) {
+export function PickerRow({ part, problems, currentItem, onPick, ...rowProps }) {
   const { t } = useTranslation();
   const isCurrent = currentItem?.part.id === part.id;
 
@@ -37,7 +37,7 @@ export function PickerRow({ part, problems, currentItem, onPress, onPick }) {
       badges={badges}
       priceNote={currentItem && !isCurrent && <PriceDifference part={part} currentItem={currentItem} />}
       action={pickButton}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

@@ -1,0 +1,148 @@
+import { test } from './fixtures';
+import catalogSnapshot from '../../assets/catalog.json';
+import { getCatalogPart, getSampleBuilds } from '../../dev/sampleBuilds';
+import { CATEGORIES } from '../../redux/catalog/categories';
+
+const GPU = getCatalogPart('gpu-msi-rtx-5070-ti-ventus-3x-oc-16gb');
+const DRIVE = getCatalogPart('storage-wd-black-sn7100-1tb');
+
+function search({ app, page }, query) {
+  return page.getByRole('searchbox', { name: app.t('parts.search.label') }).fill(query);
+}
+
+function selectCategory(app, category) {
+  return app.press(app.t(`common.shortCategories.${category}`), 'radio');
+}
+
+function pressText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
+}
+
+async function openDetail({ app, page }, part) {
+  await search({ app, page }, part.name);
+  await pressText(page, part.name);
+}
+
+async function openEditor({ app, page }, build) {
+  await app.launch({ builds: [build] });
+  await app.openTab('Builds');
+  await pressText(page, build.name);
+}
+
+function openPicker(app, slot) {
+  return app.press(`${app.t(`common.categories.${slot}`)}: ${app.t('editor.slots.choose')}`);
+}
+
+test('list', async ({ app, page }) => {
+  await app.launch();
+  await app.capture('parts-list');
+  await selectCategory(app, 'gpu');
+  await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
+  await app.capture('parts-list-sort');
+  await app.press(app.t('parts.sort.orders.performance'), 'radio');
+  await app.capture('parts-list-by-performance');
+  await search({ app, page }, 'コルセア');
+  await app.capture('parts-list-other-categories');
+  await search({ app, page }, 'zzz');
+  await app.capture('parts-list-no-match');
+});
+
+test('filters', async ({ app, page }) => {
+  await app.launch();
+  await app.press(app.t('parts.filters.title'));
+  await app.capture('parts-filters-all');
+  await app.press(app.t('common.close'));
+  for (const category of CATEGORIES) {
+    await selectCategory(app, category);
+    await app.press(app.t('parts.filters.title'));
+    await app.capture(`parts-filters-${category}`);
+    await app.press(app.t('common.close'));
+  }
+
+  await selectCategory(app, 'motherboard');
+  await app.press(app.t('parts.filters.title'));
+  await app.press(/^AM5/, 'checkbox');
+  await app.scrollTo(page.getByText(app.t('parts.filters.price.minPriceJpy')));
+  await page.getByLabel(app.t('parts.filters.price.minPriceJpy')).fill('20000');
+  await page.getByLabel(app.t('parts.filters.price.maxPriceJpy')).fill('3000');
+  await app.capture('parts-filters-price-error');
+  await page.getByLabel(app.t('parts.filters.price.maxPriceJpy')).fill('30000');
+  await app.capture('parts-filters-selected');
+  await app.press(app.t('common.close'));
+  await app.capture('parts-list-filtered');
+});
+
+test('detail', async ({ app, page }) => {
+  await app.launch();
+  await openDetail({ app, page }, GPU);
+  await app.capture('parts-detail');
+  await app.press(app.t('parts.addToBuild.title'));
+  await app.capture('parts-add-no-builds');
+  await app.press(app.t('common.close'));
+
+  for (const partId of ['cpu-9800x3d', 'case-nzxt-h5-flow-2024-black', 'cooler-noctua-nh-d15-g2']) {
+    const part = getCatalogPart(partId);
+    await app.press(app.t('common.back'));
+    await openDetail({ app, page }, part);
+    await app.scrollTo(page.getByText(app.t('parts.detail.specifications'), { exact: true }));
+    await app.capture(`parts-detail-${part.category}`);
+  }
+});
+
+test('add to build', async ({ app, page }) => {
+  const samples = getSampleBuilds(app.language);
+  await app.launch({ builds: [...Object.values(samples), { name: 'NAS', parts: Array(4).fill(DRIVE) }] });
+  await openDetail({ app, page }, getCatalogPart('cpu-9800x3d'));
+  await app.press(app.t('parts.addToBuild.title'));
+  await app.capture('parts-add');
+  await app.press(app.t('builds.newBuild'));
+  await app.capture('parts-add-done');
+  await app.press(app.t('common.back'));
+  await openDetail({ app, page }, DRIVE);
+  await app.press(app.t('parts.addToBuild.title'));
+  await app.capture('parts-add-drive');
+});
+
+test('picker', async ({ app, page }) => {
+  await openEditor({ app, page }, { name: 'AM5', parts: [getCatalogPart('cpu-9800x3d'), GPU] });
+  await openPicker(app, 'motherboard');
+  await search({ app, page }, 'wifi');
+  await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
+  await app.press(app.t('parts.sort.orders.priceAscending'), 'radio');
+  await app.capture('parts-picker');
+  await app.press(app.t('parts.picker.compatibleOnly'), 'checkbox');
+  await app.capture('parts-picker-compatible-only');
+  await pressText(page, 'B840M EAGLE WIFI6');
+  await app.capture('parts-detail-from-picker');
+  await app.press(app.t('common.back'));
+  await search({ app, page }, 'B450 Steel Legend');
+  await app.capture('parts-picker-no-match');
+  await app.press(app.t('common.close'));
+
+  await openPicker(app, 'psu');
+  await search({ app, page }, 'bronze');
+  await app.capture('parts-picker-psu');
+  await app.press(app.t('common.close'));
+
+  await app.press(app.t('builds.actions.open', { name: GPU.name }));
+  await app.press(app.t('editor.menu.replace'));
+  await app.capture('parts-picker-replace');
+});
+
+test('custom and discontinued parts', async ({ app, page }) => {
+  const customCooler = {
+    category: 'cooler',
+    name: '虎徹 Mark II',
+    priceJpy: 3500,
+    specs: { type: 'air', sockets: ['AM4', 'AM5'], maxTdpW: 150, heightMm: null, radiatorSizeMm: null },
+  };
+  await page.route('**/catalog/parts*', (route) =>
+    route.fulfill({ json: { version: catalogSnapshot.version + 1, parts: [], removedIds: [GPU.id] } }),
+  );
+  await openEditor({ app, page }, { name: 'AM4', parts: [GPU], customParts: [customCooler] });
+  await pressText(page, GPU.name);
+  await app.capture('parts-detail-discontinued');
+  await app.press(app.t('common.back'));
+  await pressText(page, customCooler.name);
+  await app.capture('parts-detail-custom');
+});

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+
+import { MAX_BUILD_COUNT } from '../../../../../redux/builds/limits';
+import { createCpu, createMotherboard, createStorage } from '../../../../../test/partFactories';
+import { press, renderApp } from '../../../../../test/renderApp';
+
+jest.mock('../../../../../redux/builds/limits', () => ({
+  ...jest.requireActual('../../../../../redux/builds/limits'),
+  MAX_BUILD_COUNT: 100,
+}));
+
+const cpu = createCpu({ name: 'Ryzen 7', socket: 'AM5' });
+const intelCpu = createCpu({ name: 'Core i5', socket: 'LGA1700' });
+const am5Board = createMotherboard({ socket: 'AM5' });
+const intelBoard = createMotherboard({ socket: 'LGA1700' });
+const drive = createStorage({ name: 'SN7100' });
+
+async function openSheet(part, builds = []) {
+  await renderApp({ parts: [cpu, intelCpu, am5Board, intelBoard, drive], builds });
+  await press(new RegExp(part.name));
+  await press('Add to build');
+}
+
+function createBuildsUpToLimit() {
+  return times(MAX_BUILD_COUNT, (index) => ({ name: `PC ${index}` }));
+}
+
+test('says for each build whether the part fits', async () => {
+  await openSheet(cpu, [
+    { name: 'AMD PC', parts: [am5Board] },
+    { name: 'Intel PC', parts: [intelBoard] },
+  ]);
+
+  expect(screen.getByRole('button', { name: /AMD PC/ })).toHaveTextContent(/Fits this build/);
+  expect(screen.getByRole('button', { name: /Intel PC/ })).toHaveTextContent(/Different socket/);
+});
+
+test('replaces the part that it named', async () => {
+  await openSheet(cpu, [{ name: 'My PC', parts: [intelCpu] }]);
+  await press(/Replaces Core i5/);
+  await press('Open build');
+
+  expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
+  expect(screen.queryByText('Core i5')).not.toBeOnTheScreen();
+});
+
+test('starts a new build with the part', async () => {
+  await openSheet(cpu);
+  await press('New build');
+  await press('Open build');
+
+  expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
+});
+
+test('still opens the build after the detail screen has closed', async () => {
+  await openSheet(cpu);
+  await press('New build');
+  await press('Back');
+  await press('Open build');
+
+  expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
+});
+
+test('adds a drive beside the existing ones', async () => {
+  await openSheet(drive, [{ name: 'My PC', parts: [drive, drive, drive] }]);
+  await press(/Adds drive 4/);
+  await press('Open build');
+
+  expect(screen.getAllByRole('button', { name: 'Actions for SN7100' })).toHaveLength(4);
+});
+
+test('refuses a fifth drive, and says why', async () => {
+  await openSheet(drive, [{ name: 'My PC', parts: [drive, drive, drive, drive] }]);
+
+  expect(screen.getByText(/Already has 4 drives/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /My PC/ })).not.toBeOnTheScreen();
+});
+
+test('says when a build already has the part', async () => {
+  await openSheet(cpu, [{ name: 'My PC', parts: [cpu] }]);
+
+  expect(screen.getByText('Already has this part')).toBeOnTheScreen();
+});
+
+test('refuses a new build at the limit, and says why', async () => {
+  await openSheet(cpu, createBuildsUpToLimit());
+  await press('New build');
+
+  expect(screen.getByText(`You have reached ${MAX_BUILD_COUNT} builds`)).toBeOnTheScreen();
+});
+
+test('mounts only about a screenful of builds', async () => {
+  await openSheet(cpu, createBuildsUpToLimit());
+
+  expect(screen.getAllByText(/^PC \d+$/).length).toBeLessThanOrEqual(20);
+});

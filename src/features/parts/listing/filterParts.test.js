@@ -1,0 +1,81 @@
+import { EMPTY_CRITERIA, filterParts, getFacets } from './filterParts';
+import { getFilters } from './filterTable';
+import { createCase, createGpu, createMotherboard, createPsu } from '../../../../test/partFactories';
+
+function applyCriteria(parts, criteria) {
+  return filterParts(parts, getFilters(parts[0].category), { ...EMPTY_CRITERIA, ...criteria });
+}
+
+function getCounts(parts, filterName, criteria) {
+  const facets = getFacets(parts, getFilters(parts[0].category), { ...EMPTY_CRITERIA, ...criteria });
+  return facets.find(({ filter }) => filter.name === filterName)?.options.map(({ value, count }) => [value, count]);
+}
+
+const am5Board = createMotherboard({ socket: 'AM5', hasWifi: true, priceJpy: 30_000 });
+const am4Board = createMotherboard({ socket: 'AM4', hasWifi: false, priceJpy: 10_000 });
+const intelBoard = createMotherboard({ socket: 'LGA1851', hasWifi: null, priceJpy: 20_000 });
+const BOARDS = [am5Board, am4Board, intelBoard];
+
+describe('filterParts', () => {
+  test('accepts any selected value of one filter', () => {
+    expect(applyCriteria(BOARDS, { selectedValues: { socket: ['AM4', 'AM5'] } })).toEqual([am5Board, am4Board]);
+  });
+
+  test('requires every filter that has a selection', () => {
+    expect(applyCriteria(BOARDS, { selectedValues: { socket: ['AM4', 'AM5'], hasWifi: [true] } })).toEqual([am5Board]);
+  });
+
+  test('does not take an unknown value for false', () => {
+    expect(applyCriteria(BOARDS, { selectedValues: { hasWifi: [false] } })).toEqual([am4Board]);
+  });
+
+  test('includes both ends of the price range', () => {
+    expect(applyCriteria(BOARDS, { minPriceJpy: 10_000, maxPriceJpy: 20_000 })).toEqual([am4Board, intelBoard]);
+  });
+
+  test('leaves a null end of the price range open', () => {
+    expect(applyCriteria(BOARDS, { minPriceJpy: 20_001 })).toEqual([am5Board]);
+  });
+
+  test('matches any element of a list spec', () => {
+    const cases = [[240, 360], [240], null].map((radiatorSizesMm) => createCase({ radiatorSizesMm }));
+
+    expect(applyCriteria(cases, { selectedValues: { radiatorSizesMm: [360] } })).toEqual([cases[0]]);
+  });
+
+  test('treats a GPU length as an inclusive limit', () => {
+    const gpus = [170, 300, 301].map((lengthMm) => createGpu({ lengthMm }));
+
+    expect(applyCriteria(gpus, { selectedValues: { lengthMm: [300] } })).toEqual([gpus[0], gpus[1]]);
+  });
+});
+
+describe('getFacets', () => {
+  test('counts an option under the other filters', () => {
+    expect(getCounts(BOARDS, 'hasWifi', { selectedValues: { socket: ['AM5'] } })).toEqual([
+      [true, 1],
+      [false, 0],
+    ]);
+  });
+
+  test('counts an option regardless of its own filter', () => {
+    expect(getCounts(BOARDS, 'socket', { selectedValues: { socket: ['AM5'] } })).toContainEqual(['AM4', 1]);
+  });
+
+  test('lists a selected value that no part has', () => {
+    expect(getCounts(BOARDS, 'socket', { selectedValues: { socket: ['LGA1700'] } })).toContainEqual(['LGA1700', 0]);
+  });
+
+  test('omits a filter whose value is unknown for every part', () => {
+    expect(getCounts(BOARDS, 'color')).toBeUndefined();
+  });
+
+  test('groups PSU ratings by tier, lowest first', () => {
+    const psus = ['80 PLUS Gold', 'Cybenetics Gold', '80 PLUS Silver'].map((rating) => createPsu({ rating }));
+
+    expect(getCounts(psus, 'rating')).toEqual([
+      ['Silver', 1],
+      ['Gold', 2],
+    ]);
+  });
+});

@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createGpu } from '../../../../test/partFactories';
+import { advanceTime, openBuild, press, renderApp } from '../../../../test/renderApp';
+
+async function openDetail(partOverrides, serviceOverrides) {
+  const services = await renderApp({ parts: [createGpu({ name: 'RTX 5070', ...partOverrides })], ...serviceOverrides });
+  await press(/RTX 5070/);
+  return services;
+}
+
+test('shows the price with its date and notice', async () => {
+  await openDetail({ priceJpy: 247_800, priceDate: '2026-12-05' });
+
+  expect(screen.getByText('¥247,800')).toBeOnTheScreen();
+  expect(screen.getByText('as of Dec 5, 2026')).toBeOnTheScreen();
+  expect(screen.getByText('Reference price. Retailer prices may differ.')).toBeOnTheScreen();
+});
+
+test('calls the score a relative estimate', async () => {
+  await openDetail({ perfScore: 73 });
+
+  expect(screen.getByLabelText('Performance: 73 out of 100, a relative estimate')).toBeOnTheScreen();
+});
+
+test('omits the score of a part without one', async () => {
+  await openDetail({ perfScore: null });
+
+  expect(screen.queryByText('Performance')).not.toBeOnTheScreen();
+});
+
+test.each([null, 'http://www.amazon.co.jp/s?k=5070'])('hides the Amazon button for the link %s', async (amazonUrl) => {
+  await openDetail({ amazonUrl, rakutenUrl: 'https://search.rakuten.co.jp/search/mall/5070/' });
+
+  expect(screen.queryByRole('button', { name: 'Amazon' })).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Rakuten' })).toBeOnTheScreen();
+});
+
+test('shows a toast when the browser does not open', async () => {
+  const { browser } = await openDetail({ rakutenUrl: 'https://search.rakuten.co.jp/search/mall/5070/' });
+  browser.openUrl.mockRejectedValue(new Error('no browser is installed'));
+  await press('Rakuten');
+
+  expect(screen.getByText('Couldn’t open Rakuten')).toBeOnTheScreen();
+});
+
+test('says so when a sync removes the open part', async () => {
+  const { promise, resolve } = Promise.withResolvers();
+  await openDetail({ id: 'gpu-removed' }, { catalogClient: { fetchCatalogChanges: () => promise } });
+  await act(async () => resolve({ version: 2, parts: [], removedIds: ['gpu-removed'] }));
+  await advanceTime();
+
+  expect(screen.getByText('This part is no longer listed')).toBeOnTheScreen();
+});
+
+describe('a discontinued part of a build', () => {
+  beforeEach(async () => {
+    const gpu = createGpu({ name: 'RTX 3060', lengthMm: 242 });
+    await renderApp({
+      parts: [gpu, createGpu({ name: 'RTX 5060' })],
+      builds: [{ name: 'My PC', parts: [gpu] }],
+      catalogClient: { fetchCatalogChanges: async () => ({ version: 2, parts: [], removedIds: [gpu.id] }) },
+    });
+    await openBuild('My PC');
+    await press(/RTX 3060.*¥/);
+  });
+
+  test('is marked and keeps its specs', () => {
+    expect(screen.getByText('Discontinued')).toBeOnTheScreen();
+    expect(screen.getByText('242 mm')).toBeOnTheScreen();
+  });
+
+  test('can be replaced', async () => {
+    await press('Choose a replacement');
+    await press('Choose RTX 5060');
+
+    expect(screen.getByRole('button', { name: 'Actions for RTX 5060' })).toBeOnTheScreen();
+  });
+});
+
+describe('a custom part of a build', () => {
+  const name = 'GTX {{count}} $t(common.back)';
+
+  beforeEach(async () => {
+    const customGpu = { category: 'gpu', name, priceJpy: 8000, specs: { boardPowerW: 120, lengthMm: 250 } };
+    await renderApp({ parts: [createGpu()], builds: [{ name: 'My PC', customParts: [customGpu] }] });
+    await openBuild('My PC');
+    await press(/GTX.*¥/);
+  });
+
+  test('shows its name as typed', () => {
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  });
+
+  test('shows only the specs that were entered', () => {
+    expect(screen.getByText('250 mm')).toBeOnTheScreen();
+    expect(screen.queryByText('Video memory')).not.toBeOnTheScreen();
+  });
+
+  test('leads to its edit form', async () => {
+    await press('Edit custom part');
+
+    expect(screen.getByDisplayValue(name)).toBeOnTheScreen();
+  });
+});

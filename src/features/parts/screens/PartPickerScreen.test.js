@@ -1,0 +1,161 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCase,
+  createCooler,
+  createCpu,
+  createGpu,
+  createMemory,
+  createMotherboard,
+  createPsu,
+} from '../../../../test/partFactories';
+import { getListedNames } from '../../../../test/partQueries';
+import { openBuild, press, renderApp, typeText } from '../../../../test/renderApp';
+
+const cpu = createCpu({ name: 'Ryzen 7', socket: 'AM5', tdpW: 120 });
+const am5Board = createMotherboard({ name: 'B850 Pro', socket: 'AM5', priceJpy: 25_000 });
+const intelBoard = createMotherboard({ name: 'B760 Pro', socket: 'LGA1700', priceJpy: 12_000 });
+const PARTS = [cpu, am5Board, intelBoard];
+
+async function openEditor(build, parts = PARTS) {
+  const services = await renderApp({ parts, builds: [{ name: 'My PC', ...build }] });
+  await openBuild('My PC');
+  return services;
+}
+
+async function openMotherboardPicker() {
+  const services = await openEditor({ parts: [cpu] });
+  await press('Motherboard: Choose…');
+  return services;
+}
+
+async function replacePart(part) {
+  await press(`Actions for ${part.name}`);
+  await press(/^Replace/);
+}
+
+function getRow(part) {
+  return screen.getByRole('button', { name: new RegExp(`${part.name}.*¥`) });
+}
+
+test('lists only the category of its slot', async () => {
+  await openMotherboardPicker();
+
+  expect(getListedNames(PARTS).sort()).toEqual(['B760 Pro', 'B850 Pro']);
+});
+
+test('gives the reason on an incompatible row only', async () => {
+  await openMotherboardPicker();
+
+  expect(getRow(intelBoard)).toHaveTextContent(/Different socket/);
+  expect(getRow(am5Board)).not.toHaveTextContent(/Different socket/);
+});
+
+test('names the part that the rows are checked against', async () => {
+  await openMotherboardPicker();
+
+  expect(screen.getByText('2 parts · Checked against Ryzen 7')).toBeOnTheScreen();
+});
+
+test('badges a conflict that is not one of the five checks', async () => {
+  const slimCase = createCase({ maxCoolerHeightMm: 75 });
+  const towerCooler = createCooler({ heightMm: 160 });
+  await openEditor({ parts: [slimCase] }, [slimCase, towerCooler]);
+  await press('CPU cooler: Choose…');
+
+  expect(getRow(towerCooler)).toHaveTextContent(/Too tall/);
+});
+
+test('hides badged rows with "Compatible only"', async () => {
+  await openMotherboardPicker();
+  await press('Compatible only', 'checkbox');
+
+  expect(getListedNames(PARTS)).toEqual(['B850 Pro']);
+});
+
+test('puts even an incompatible part in the build with one tap', async () => {
+  await openMotherboardPicker();
+  await press('Choose B760 Pro');
+
+  expect(screen.getByRole('button', { name: 'Actions for B760 Pro' })).toBeOnTheScreen();
+});
+
+test('signals a pick with a haptic', async () => {
+  const { haptics } = await openMotherboardPicker();
+  await press('Choose B850 Pro');
+
+  expect(haptics.signalSelection).toHaveBeenCalledTimes(1);
+});
+
+test('picks a part from its detail screen', async () => {
+  await openMotherboardPicker();
+  await press(/B850 Pro.*¥/);
+  await press('Choose this part');
+
+  expect(screen.getByRole('button', { name: 'Actions for B850 Pro' })).toBeOnTheScreen();
+});
+
+test('shows the recommended wattage when picking a PSU', async () => {
+  const gpu = createGpu({ boardPowerW: 300 });
+  await openEditor({ parts: [cpu, gpu] }, [cpu, gpu, createPsu()]);
+  await press('Power supply: Choose…');
+
+  expect(screen.getByText('Recommended for this build: 650 W or more')).toBeOnTheScreen();
+});
+
+describe('when the slot is filled', () => {
+  test('lists the current part first, marked', async () => {
+    await openEditor({ parts: [intelBoard] });
+    await replacePart(intelBoard);
+
+    expect(getListedNames(PARTS)).toEqual(['B760 Pro', 'B850 Pro']);
+    expect(getRow(intelBoard)).toHaveTextContent(/In this build/);
+  });
+
+  test('shows the price difference from the current part', async () => {
+    await openEditor({ parts: [am5Board] });
+    await replacePart(am5Board);
+
+    expect(getRow(intelBoard)).toHaveTextContent(/−¥13,000/);
+  });
+
+  test('takes the difference from an entered price', async () => {
+    await openEditor({ parts: [am5Board], priceOverrides: { motherboard: 10_000 } });
+    await replacePart(am5Board);
+
+    expect(getRow(intelBoard)).toHaveTextContent(/\+¥2,000/);
+  });
+
+  test('multiplies the difference by the number of memory kits', async () => {
+    const kits = [10_000, 13_000].map((priceJpy) => createMemory({ priceJpy }));
+    await openEditor({ parts: [kits[0]], memoryQuantity: 2 }, kits);
+    await replacePart(kits[0]);
+
+    expect(getRow(kits[1])).toHaveTextContent(/\+¥6,000/);
+  });
+});
+
+describe('custom part', () => {
+  test('opens its form from the header', async () => {
+    await openMotherboardPicker();
+    await press('Custom');
+
+    expect(screen.getByRole('heading', { name: 'Add a custom part' })).toBeOnTheScreen();
+  });
+
+  test('takes its name from a query without matches', async () => {
+    await openMotherboardPicker();
+    await typeText('Search parts', 'B450 Tomahawk ');
+    await press('Add a custom part');
+
+    expect(screen.getByDisplayValue('B450 Tomahawk')).toBeOnTheScreen();
+  });
+});
+
+test('says that a query matches in another category, without leading there', async () => {
+  await openMotherboardPicker();
+  await typeText('Search parts', 'ryzen');
+
+  expect(screen.getByText('Your search has matches outside this category: CPU.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /show 1 match/ })).not.toBeOnTheScreen();
+});
