@@ -3,9 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../test/createMemoryStorage';
 import { createTestServices } from '../test/createTestServices';
 import { mountApp, openTab, press, renderApp } from '../test/renderApp';
-import { BuildsScreen } from './features/builds/screens/BuildsScreen';
 
-jest.mock('./features/builds/screens/BuildsScreen', () => ({ BuildsScreen: jest.fn() }));
+jest.mock('./features/builds/screens/BuildsScreen', () => ({
+  BuildsScreen() {
+    throw new Error('Injected render failure');
+  },
+}));
 
 test('the first launch follows the device language', async () => {
   await renderApp({ device: { languageCode: 'ja' } });
@@ -31,9 +34,6 @@ test('the splash screen hides when loading has finished', async () => {
 describe('when a screen throws', () => {
   beforeEach(() => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    BuildsScreen.mockImplementation(() => {
-      throw new Error('Injected render failure');
-    });
   });
   afterEach(() => console.error.mockRestore());
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 import { Portal } from 'react-native-paper';
+import Toast from 'react-native-toast-message';
 
 import { useRegisterOverlay } from '../../contexts/OverlayContext';
 
@@ -19,6 +20,11 @@ export function Overlay({ onClose, children }) {
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOverlay());
     return () => subscription.remove();
+  }, []);
+
+  // The action of an earlier toast could navigate behind the overlay.
+  useEffect(() => {
+    Toast.hide();
   }, []);
 
   return <Portal>{children}</Portal>;

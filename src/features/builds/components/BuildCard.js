@@ -17,7 +17,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useIsNarrowLayout } from '../../../components/ui/useIsNarrowLayout';
 import { useServices } from '../../../contexts/ServicesContext';
 import { formatYen } from '../../../infrastructure/formatters';
-import { colors, spacing } from '../../../infrastructure/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../infrastructure/theme';
 import { getMainPartsText, getUpdatedText } from '../cardTexts';
 
 // Inside a Swipeable only gesture-handler's Pressable is cancelled by the swipe.
@@ -46,18 +46,18 @@ export function BuildCard({ build, onOpen, onOpenMenu }) {
       >
         <BuildDiagram items={items} slotResults={getSlotResults(evaluation.problems)} width={isNarrow ? 76 : 106} />
         <View style={styles.texts}>
-          <View style={styles.nameRow}>
-            <Text variant="section" numberOfLines={2} style={styles.name}>
-              {build.name}
+          <Text variant="section" numberOfLines={2} style={styles.name}>
+            {build.name}
+          </Text>
+          <Text variant={isNarrow ? 'caption' : 'detail'} color={colors.textMuted} numberOfLines={2}>
+            {mainPartsText}
+          </Text>
+          <View style={styles.totalRow}>
+            <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              {totalText}
             </Text>
             {build.inCompare && <Icon name="chart-bar" size={18} color={colors.accent} />}
           </View>
-          <Text variant="detail" color={colors.textMuted} numberOfLines={2}>
-            {mainPartsText}
-          </Text>
-          <Text variant="sheetTitle" style={styles.total}>
-            {totalText}
-          </Text>
           <View style={styles.statusRow}>
             <StatusBadge evaluation={evaluation} />
             <Text variant="caption" color={colors.textMuted}>
@@ -83,9 +83,8 @@ export function BuildCard({ build, onOpen, onOpenMenu }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs, marginRight: spacing.xl },
-  name: { flex: 1 },
-  total: { marginVertical: 6 },
+  name: { marginRight: spacing.xl },
+  totalRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: 6 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

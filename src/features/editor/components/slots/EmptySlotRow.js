@@ -9,9 +9,9 @@ import { colors, radii, spacing } from '../../../../infrastructure/theme';
 import { HelpText, HelpToggle } from '../HelpToggle';
 
 const SLOT_ICONS = {
-  cpu: 'memory',
+  cpu: 'cpu-64-bit',
   motherboard: 'developer-board',
-  memory: 'expansion-card-variant',
+  memory: 'memory',
   gpu: 'expansion-card',
   storage: 'harddisk',
   psu: 'power-plug',
