@@ -7,7 +7,7 @@ import { getCatalogPart, getSampleBuilds } from '../../dev/sampleBuilds';
 async function openEditor(app, page, build) {
   await app.launch({ builds: [build] });
   await app.openTab('Builds');
-  await page.getByText(build.name ?? `${app.t('builds.defaultName')} 1`).click();
+  await page.getByText(build.name ?? 'Build 1').click();
 }
 
 async function captureSection(app, page, section, name) {

@@ -1,14 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
 import catalogSnapshot from '../../assets/catalog.json';
 import { SAMPLES_STORED_KEY } from '../../dev/sampleBuilds';
-import { storeBuilds } from '../../dev/storeBuilds';
 import { createI18n } from '../../src/infrastructure/i18n/createI18n';
-import { scheduler } from '../../src/infrastructure/services/scheduler';
-import { createMemoryStorage } from '../../test/createMemoryStorage';
+import { createStorageEntries } from '../support/createStorageEntries';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 600;
@@ -16,22 +13,6 @@ const ANIMATION_TIMEOUT_MS = 600;
 // Messages of libraries and of the browser itself.
 const IGNORED_CONSOLE_PATTERN =
   /props\.pointerEvents is deprecated|"shadow\*" style props|useNativeDriver|Failed to load resource/;
-
-async function createStorageEntries(builds, languageCode) {
-  const storage = createMemoryStorage();
-  // Strictly increasing, so that the order of the builds is the same in every run.
-  let nowMs = Date.now();
-  const services = {
-    storage,
-    catalogSnapshot,
-    scheduler,
-    clock: { getNow: () => new Date((nowMs += 1)) },
-    idGenerator: { generateId: randomUUID },
-    device: { languageCode },
-  };
-  await storeBuilds(services, builds);
-  return Object.fromEntries(await storage.multiGet(await storage.getAllKeys()));
-}
 
 function scrollElementToTop(element) {
   let scrollView = element.parentElement;
@@ -54,7 +35,7 @@ function createAppDriver(page, language, projectName) {
 
     /** `editStorage` may change the stored `{ key: text }` entries before the app reads them. */
     async launch({ builds = [], editStorage } = {}) {
-      const entries = { ...(await createStorageEntries(builds, language)), [SAMPLES_STORED_KEY]: 'true' };
+      const entries = { ...(await createStorageEntries({ builds })), [SAMPLES_STORED_KEY]: 'true' };
       editStorage?.(entries);
       await page.addInitScript((initialEntries) => Object.assign(localStorage, initialEntries), entries);
       await page.goto('/');
