@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { openTab, press, renderApp } from '../../../../test/renderApp';
 import {
@@ -105,7 +105,11 @@ describe('Restore from a backup', () => {
   });
 
   test('is busy while the file is read', async () => {
-    await chooseFile({ sizeBytes: 1, readText: () => new Promise(() => {}) });
+    const { files } = await openSettings();
+    files.pickFile.mockResolvedValue({ sizeBytes: 1, readText: () => new Promise(() => {}) });
+
+    // Unlike `press`, userEvent does not await the handler's promise.
+    await userEvent.press(screen.getByRole('button', { name: 'Restore from a backup' }));
 
     expect(screen.getByRole('button', { name: 'Restore from a backup' })).toBeBusy();
   });

@@ -1,0 +1,52 @@
+import axios from 'axios';
+
+import { createCpu } from './partFactories';
+import { openBuild, openTab, press, renderApp } from './renderApp';
+import { createCatalog } from './storedDataFactories';
+import { createCatalogClient } from '../src/infrastructure/api/catalogClient';
+
+const cpu = createCpu({ name: 'Saved CPU', updatedAt: '2027-01-02T00:00:00Z' });
+const sendAxiosRequest = jest.fn(async () => ({ status: 200, data: createCatalog() }));
+const callNetworkGlobal = jest.fn();
+
+beforeAll(() => {
+  axios.defaults.adapter = sendAxiosRequest;
+  Object.assign(globalThis, {
+    fetch: callNetworkGlobal,
+    XMLHttpRequest: callNetworkGlobal,
+    WebSocket: callNetworkGlobal,
+  });
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await renderApp({
+    parts: [cpu],
+    builds: ['First', 'Second'].map((name) => ({ name, parts: [cpu], inCompare: true })),
+    catalogClient: createCatalogClient({ baseUrl: 'https://catalog.invalid' }),
+  });
+});
+
+test('the catalog call is the only network request of a visit to every tab', async () => {
+  await openTab('Parts');
+  await press(/Saved CPU/);
+  await press('Back');
+  await openTab('Compare');
+  await openTab('Settings');
+  await press('Export a backup');
+  await press('About Kumiki');
+  await press('Back');
+  await openBuild('First');
+  await press('Share');
+
+  expect(sendAxiosRequest).toHaveBeenCalledTimes(1);
+  expect(callNetworkGlobal).not.toHaveBeenCalled();
+});
+
+test('the catalog call carries only the cursor', () => {
+  const [request] = sendAxiosRequest.mock.lastCall;
+
+  expect(axios.getUri(request)).toBe('https://catalog.invalid/catalog/parts?updatedAfter=2027-01-02T00:00:00Z');
+  expect(Object.keys(request.headers.toJSON())).toEqual(['Accept']);
+  expect(request).toMatchObject({ method: 'get', data: undefined, withCredentials: false });
+});
