@@ -1,7 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { evaluateBuild } from './evaluateBuild';
 import { selectBuildItems } from '../builds/selectors';
 
-/** `(state, buildId)`. The result keeps its identity as long as the build's items do. */
-export const selectBuildEvaluation = createSelector([selectBuildItems], evaluateBuild);
+const evaluateItems = weakMapMemoize(evaluateBuild);
+
+/** The result keeps its identity as long as the build's items do. */
+export function selectBuildEvaluation(state, buildId) {
+  return evaluateItems(selectBuildItems(state, buildId));
+}

@@ -11,7 +11,7 @@ function isHdd(part) {
 /**
  * Returns a function that assesses replacing `item` with a part. Its result is null unless the swap solves the problem
  * without relying on an unknown spec. `nextSlots` holds a slot to change for each problem or missing-part advisory that
- * the swap adds. `remainingProblemCount` omits problems between other parts, which no such swap solves.
+ * the swap adds. `remainingProblemCount` counts those and the unsolved problems that the item is involved in.
  */
 export function createSwapAssessor({ parts, item, problemCode }) {
   const findProblems = createProblemFinder(item.slot);
