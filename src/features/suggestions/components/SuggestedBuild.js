@@ -35,6 +35,7 @@ const SuggestedPartRow = memo(function SuggestedPartRow({ part }) {
 export function SuggestedBuild({ budgetJpy, suggestion, nextSuggestion }) {
   const { t } = useTranslation();
   const unspentJpy = budgetJpy - suggestion.totalPriceJpy;
+  const hasCooler = suggestion.parts.some(({ category }) => category === 'cooler');
 
   return (
     <>
@@ -51,6 +52,11 @@ export function SuggestedBuild({ budgetJpy, suggestion, nextSuggestion }) {
           {suggestion.parts.map((part) => (
             <SuggestedPartRow key={part.category} part={part} />
           ))}
+          {!hasCooler && (
+            <Text variant="explanation" color={colors.textSecondary} style={styles.bundledCooler}>
+              {t('suggestions.bundledCooler')}
+            </Text>
+          )}
         </ListCard>
         <Text variant="caption" color={colors.textMuted}>
           {t('suggestions.footnote')}
@@ -62,4 +68,5 @@ export function SuggestedBuild({ budgetJpy, suggestion, nextSuggestion }) {
 
 const styles = StyleSheet.create({
   cards: { gap: spacing.md },
+  bundledCooler: { padding: spacing.md },
 });
