@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +9,11 @@ import { formatYen, UNKNOWN_VALUE_TEXT } from '../../../infrastructure/formatter
 import { colors, compareSeriesColors, spacing } from '../../../infrastructure/theme';
 
 const SCORED_SLOTS = ['cpu', 'gpu'];
+
+// A name is sized so that a word such as VENGEANCE stays on one line.
+const LONG_WORD_WIDTH_EM = 6.2;
+const MIN_NAME_FONT_SIZE = 11;
+const MAX_NAME_FONT_SIZE = 13;
 
 function getItemTexts(t, item) {
   const { slot, part, quantity, isDiscontinued } = item;
@@ -26,6 +32,7 @@ function getItemTexts(t, item) {
 function SlotCell({ title, cell, seriesColor, layout }) {
   const { t } = useTranslation();
   const itemTexts = cell.items.map((item) => getItemTexts(t, item));
+  const nameFontSize = clamp(layout.contentWidth / LONG_WORD_WIDTH_EM, MIN_NAME_FONT_SIZE, MAX_NAME_FONT_SIZE);
   const emptyText = cell.items.length === 0 && t('compare.parts.none');
   const spokenTexts = itemTexts.flatMap(({ name, score, price, notes }) => [name, score, price, ...notes]);
 
@@ -39,15 +46,15 @@ function SlotCell({ title, cell, seriesColor, layout }) {
       {emptyText && <CellText color={colors.textMuted}>{emptyText}</CellText>}
       {itemTexts.map(({ name, score, price, notes }, position) => (
         <View key={position} style={styles.item}>
-          <CellText variant={layout.isDense ? 'caption' : 'detail'} color={colors.textSecondary}>
-            {name}
-          </CellText>
+          <Figure text={price} maxWidth={layout.contentWidth} variant="detail" />
           {score && (
             <CellText weight="semibold" color={seriesColor}>
               {score}
             </CellText>
           )}
-          <Figure text={price} maxWidth={layout.contentWidth} variant="detail" />
+          <CellText color={colors.textSecondary} style={{ fontSize: nameFontSize }}>
+            {name}
+          </CellText>
           {notes.map((note) => (
             <CellText key={note} color={colors.textMuted}>
               {note}

@@ -39,5 +39,5 @@ export function ShareButtons({ text }) {
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '30%' },
+  button: { flexGrow: 1, minWidth: '27%', paddingHorizontal: 6 },
 });

@@ -27,6 +27,10 @@ function getItemLine(t, item) {
   ].join('');
 }
 
+function getExplanationLine(t, finding) {
+  return `→ ${getPlainExplanation(t, finding)}`;
+}
+
 function getCheckLines(t, checkName, { result, findings }) {
   const problems = findings.filter((finding) => EXPLAINED_RESULTS.includes(finding.result));
   return [
@@ -34,12 +38,12 @@ function getCheckLines(t, checkName, { result, findings }) {
       check: t(`compatibility.checks.${checkName}.title`),
       result: t(`compatibility.results.${result}`),
     }),
-    ...problems.map((problem) => getPlainExplanation(t, problem)),
+    ...problems.map((problem) => getExplanationLine(t, problem)),
   ];
 }
 
 function getAdvisoryLines(t, advisory) {
-  return [t('share.text.advisory', { title: getAdvisoryTitle(t, advisory) }), getPlainExplanation(t, advisory)];
+  return [t('share.text.advisory', { title: getAdvisoryTitle(t, advisory) }), getExplanationLine(t, advisory)];
 }
 
 /** Returns the build's name, parts, totals, check results and advisories as plain text. */

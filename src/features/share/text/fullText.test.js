@@ -16,7 +16,7 @@ test('lists the name, parts, total, power and the five results', () => {
   expect(getLines([cpu], { name: 'Desk' })).toEqual([
     'Desk',
     '',
-    'CPU: AMD Ryzen – ¥30,000',
+    '[CPU] AMD Ryzen – ¥30,000',
     '',
     'Total: ¥30,000 (reference prices)',
     'Estimated power: 115 W',
@@ -35,10 +35,10 @@ test('writes a slot in Japanese as a shop lists it', () => {
 });
 
 test.each([
-  ['a quantity', { quantity: 2 }, 'Memory: Crucial Pro ×2 – ¥24,000'],
-  ['an entered price', { quantity: 2, priceOverrideJpy: 9000 }, 'Memory: Crucial Pro ×2 – ¥18,000 (entered price)'],
-  ['an owned part', { priceOverrideJpy: 0 }, 'Memory: Crucial Pro (already owned)'],
-  ['a discontinued part', { isDiscontinued: true }, 'Memory: Crucial Pro (discontinued) – ¥12,000'],
+  ['a quantity', { quantity: 2 }, '[Memory] Crucial Pro ×2 – ¥24,000'],
+  ['an entered price', { quantity: 2, priceOverrideJpy: 9000 }, '[Memory] Crucial Pro ×2 – ¥18,000 (entered price)'],
+  ['an owned part', { priceOverrideJpy: 0 }, '[Memory] Crucial Pro (already owned)'],
+  ['a discontinued part', { isDiscontinued: true }, '[Memory] Crucial Pro (discontinued) – ¥12,000'],
 ])('marks %s', (description, memoryFields, expectedLine) => {
   expect(getLines([memory], { itemFields: { memory: memoryFields } })).toContain(expectedLine);
 });
@@ -82,5 +82,5 @@ test('shows a custom part by its name as typed, with its price marked as entered
 
   const lines = getLines([customCpu], { itemFields: { cpu: { isCustom: true } } });
 
-  expect(lines).toContain(`CPU: ${TEMPLATE_LIKE_NAME} – ¥500 (entered price)`);
+  expect(lines).toContain(`[CPU] ${TEMPLATE_LIKE_NAME} – ¥500 (entered price)`);
 });
