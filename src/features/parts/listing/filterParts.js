@@ -48,14 +48,12 @@ function countValues(parts, { getValue }) {
 
 function getOptions(parts, filter, otherFilters, criteria) {
   const selectedValues = criteria.selectedValues[filter.name] ?? [];
-  const remainingParts = filterParts(parts, otherFilters, criteria);
-  const unfilteredCounters = countValues(parts, filter);
-  const counters = remainingParts === parts ? unfilteredCounters : countValues(remainingParts, filter);
+  const counters = countValues(filterParts(parts, otherFilters, criteria), filter);
+  const knownValues = [...new Set(parts.map(filter.getValue))].flat().filter((value) => value !== null);
 
-  return [...new Set([...unfilteredCounters.keys(), ...selectedValues])].sort(filter.compareValues).map((value) => ({
+  return [...new Set([...knownValues, ...selectedValues])].sort(filter.compareValues).map((value) => ({
     value,
     count: counters.get(value)?.count ?? 0,
-    unfilteredCount: unfilteredCounters.get(value)?.count ?? 0,
     isSelected: selectedValues.includes(value),
   }));
 }

@@ -100,7 +100,7 @@ test('shows the recommended wattage when picking a PSU', async () => {
   await openEditor({ parts: [cpu, gpu] }, [cpu, gpu, createPsu()]);
   await press('Power supply: Choose…');
 
-  expect(screen.getByText('Recommended for this build: 650 W or more')).toBeOnTheScreen();
+  expect(screen.getByText('Recommended: 650 W or more')).toBeOnTheScreen();
 });
 
 describe('when the slot is filled', () => {

@@ -36,10 +36,12 @@ function getAliasTargets(word) {
 function createTerm(word, vocabulary) {
   const targets = getAliasTargets(word);
   if (targets.length > 0) {
-    return { alternatives: targets.map((target) => [target]), isWholeWord: true };
+    // A Latin alias may also be a word of a name, as R5 is in Define R5.
+    const texts = isAscii(word) ? [...targets, word] : targets;
+    return { alternatives: texts.map((text) => [text]), isWholeWord: true };
   }
   const compoundWords = NUMBER_PATTERN.test(word) ? undefined : splitCompound(word, vocabulary);
-  return { alternatives: compoundWords?.length > 1 ? [[word], compoundWords] : [[word]], isWholeWord: false };
+  return { alternatives: compoundWords?.length > 1 ? [[word], uniq(compoundWords)] : [[word]], isWholeWord: false };
 }
 
 function getUnit(words, index) {
@@ -80,5 +82,5 @@ export function createTermLists(words, vocabulary) {
     words.map((word) => createTerm(word, vocabulary)), // "5070 ギガバイト", "rtx 5"
     [{ alternatives: [[words.join('')]], isWholeWord: false }], // "cc 9011278 ww"
   ];
-  return uniqWith(termLists, isEqual);
+  return uniqWith(termLists, isEqual).map((terms) => uniqWith(terms, isEqual));
 }

@@ -16,6 +16,11 @@ function getVendor(socketOrChipset) {
   return VENDORS_BY_PREFIX[socketOrChipset.match(/^[a-z]*/i)[0]];
 }
 
+/** Returns "PC5-48000" for DDR5-6000: a module transfers 8 bytes at a time. */
+function getModuleStandard(memoryType, speedMts) {
+  return `${memoryType.replace('DDR', 'PC')}-${speedMts * 8}`;
+}
+
 /** `keywords` say what a part is. `secondaryKeywords` say what it belongs to or supports, and rank last. */
 const KEYWORD_TABLE = {
   cpu: ({ socket, generation, cores, memoryTypes, hasIgpu }, name) => ({
@@ -28,7 +33,12 @@ const KEYWORD_TABLE = {
   }),
   memory: ({ type, capacityGb, modules, speedMts, casLatency }) => ({
     keywords: ['RAM', type, `${capacityGb}GB`, `${speedMts}MHz`, casLatency && `CL${casLatency}`],
-    secondaryKeywords: [`${capacityGb / modules}GBx${modules}`, `x${modules}`, `${modules}枚`],
+    secondaryKeywords: [
+      `${capacityGb / modules}GBx${modules}`,
+      `x${modules}`,
+      `${modules}枚`,
+      getModuleStandard(type, speedMts),
+    ],
   }),
   gpu: ({ chipset, vramGb, fanCount }) => ({
     keywords: ['graphics card', chipset, `${vramGb}GB`],
@@ -36,7 +46,7 @@ const KEYWORD_TABLE = {
   }),
   storage: ({ kind, capacityGb, interface: busInterface }) => ({
     keywords: [DRIVE_KEYWORDS[kind], capacityGb >= 1000 ? `${capacityGb / 1000}TB` : `${capacityGb}GB`],
-    secondaryKeywords: [busInterface.replace(/^PCIe (\d)\.0$/, 'PCIe$1.0 PCIe$1 Gen$1')],
+    secondaryKeywords: [`${capacityGb}GB`, busInterface.replace(/^PCIe (\d)\.0$/, 'PCIe$1.0 PCIe$1 Gen$1')],
   }),
   psu: ({ wattage, rating, formFactor, modularity }) => ({
     keywords: ['power supply', `${wattage}W`, rating],

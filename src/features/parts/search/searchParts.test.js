@@ -59,6 +59,8 @@ describe.each(
       '16GB×2': ['memory'],
       'nvidia ti': ['rtx5070ti'],
     },
+    'matches other notations of a spec': { '16g*2': ['memory'], 'PC5-48000': ['memory'], '2000gb': ['nvme'] },
+    'expands the abbreviation of a series': { 'r7 9800x3d': ['ryzen7'], 'u7 265kf': ['ultra265kf'] },
     'does not take microATX for ATX': { 'atx motherboard': ['atxBoard'], 'micro atx motherboard': ['microAtxBoard'] },
     'ignores case and width': { 'ＲＴＸ　５０７０　ｔＩ': ['rtx5070ti'], ﾉｸﾁｭｱ: ['airCooler'] },
     'ignores word order': { 'ti msi 5070': ['rtx5070ti'], '7 ryzen': ['ryzen7'] },

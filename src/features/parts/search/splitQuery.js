@@ -5,6 +5,8 @@ import { isAscii, normalizeText } from './normalizeText';
 
 // While a kana is being typed in romaji, the field ends with its consonants: "らいｚ".
 const PENDING_ROMAJI_PATTERN = /([ぁ-ゖ]ー?)([b-df-hj-np-tv-z])\2?[hsy]?$/;
+// "16GB*2" is two modules of 16 GB.
+const MULTIPLICATION_PATTERN = /(\d)gb?\*(?=\d)/i;
 const SCRIPT_RUN_PATTERN = /[ -~]+|[^ -~]+/g;
 
 function isAliasPrefix(text) {
@@ -39,6 +41,7 @@ export function splitQuery(query) {
   const words = query
     .normalize('NFKC')
     .replace(PENDING_ROMAJI_PATTERN, '$1')
+    .replace(MULTIPLICATION_PATTERN, '$1GBx')
     .split(/\s+/)
     .flatMap((chunk) => normalizeText(chunk).match(SCRIPT_RUN_PATTERN) ?? [])
     .flatMap((run) => (isAscii(run) ? run : splitJapaneseText(run)));

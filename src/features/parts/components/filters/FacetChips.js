@@ -13,9 +13,9 @@ import { colors, spacing } from '../../../../infrastructure/theme';
 const MAX_UNCOLLAPSED_OPTION_COUNT = 12;
 const COLLAPSED_OPTION_COUNT = 8;
 
-/** Returns the selected options and the most common ones, in their own order. */
+/** Returns the selected options and those with the most parts, in their own order. */
 function getCollapsedOptions(options) {
-  const commonOptions = sortBy(options, (option) => -option.unfilteredCount).slice(0, COLLAPSED_OPTION_COUNT);
+  const commonOptions = sortBy(options, (option) => -option.count).slice(0, COLLAPSED_OPTION_COUNT);
   return options.filter((option) => option.isSelected || commonOptions.includes(option));
 }
 

@@ -62,6 +62,6 @@ test('shows a long list of filter options in full on request', async () => {
   await press('Filters');
   expect(screen.getAllByRole('checkbox')).toHaveLength(8);
 
-  await press('All 20');
+  await press('Show all 20');
   expect(screen.getAllByRole('checkbox')).toHaveLength(20);
 });
