@@ -3,12 +3,8 @@ import catalogSnapshot from '../../assets/catalog.json';
 import { MAX_BUILD_COUNT } from '../../redux/builds/limits';
 import { createSavedBuilds, createStorageWithBuilds } from '../../test/storedDataFactories';
 
-// In a browser, a list in a covered screen measures its rows as empty and mounts all of them.
-const KEEP_COVERED_LAYOUT_CSS = '#root [style*="display: none"] { display: flex !important; visibility: hidden }';
-
-async function openSuggestion(app, page, launchOptions) {
+async function openSuggestion(app, launchOptions) {
   await app.launch(launchOptions);
-  await page.addStyleTag({ content: KEEP_COVERED_LAYOUT_CSS });
   await app.openTab('Builds');
   await app.press(app.t('builds.suggest'));
 }
@@ -21,7 +17,7 @@ test('budgets and workloads', async ({ app, page }) => {
     await budgetInput.blur();
   }
 
-  await openSuggestion(app, page);
+  await openSuggestion(app);
   await app.capture('suggestions-default');
 
   await app.press(app.t('suggestions.budget.edit', { budget: 250_000 }));
@@ -53,14 +49,14 @@ test('no possible build', async ({ app, page }) => {
     route.fulfill({ json: { version: catalogSnapshot.version + 1, parts: [], removedIds } }),
   );
 
-  await openSuggestion(app, page);
+  await openSuggestion(app);
   await app.capture('suggestions-unavailable');
 });
 
 test('build limit', async ({ app, page }) => {
   const { values } = createStorageWithBuilds(createSavedBuilds(MAX_BUILD_COUNT));
 
-  await openSuggestion(app, page, { editStorage: (entries) => Object.assign(entries, Object.fromEntries(values)) });
+  await openSuggestion(app, { editStorage: (entries) => Object.assign(entries, Object.fromEntries(values)) });
   await app.press(app.t('suggestions.save'));
   await app.capture('suggestions-build-limit');
 });
