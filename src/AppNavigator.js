@@ -20,6 +20,12 @@ const Stack = createNativeStackNavigator();
 
 const PAPER_SETTINGS = { icon: (iconProps) => <Icon {...iconProps} /> };
 
+// A task with a close button. These are cards, since a native modal would cover the sheets and toasts.
+const TASK_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 300 };
+
+// The back swipe of iOS would compete with the budget slider.
+const SUGGESTION_OPTIONS = { ...TASK_OPTIONS, gestureEnabled: false };
+
 function StackNavigator() {
   const isOverlayOpen = useIsOverlayOpen();
 
@@ -28,10 +34,10 @@ function StackNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
         <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
-        <Stack.Screen name={ROUTES.partPicker} component={PartPickerScreen} />
-        <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} />
+        <Stack.Screen name={ROUTES.partPicker} component={PartPickerScreen} options={TASK_OPTIONS} />
+        <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.editor} component={EditorScreen} />
-        <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} />
+        <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} options={SUGGESTION_OPTIONS} />
         <Stack.Screen name={ROUTES.about} component={AboutScreen} />
         <Stack.Screen
           name={ROUTES.share}

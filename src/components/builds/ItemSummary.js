@@ -23,7 +23,7 @@ export function ItemSummary({ item, spokenNotes = [], onPress, style, children }
       <PartThumbnail part={item.part} size="small" />
       <View style={styles.texts}>
         <Text variant="caption" color={colors.textMuted}>
-          {slotTitle}
+          {[slotTitle, item.part.maker].filter(Boolean).join(' · ')}
         </Text>
         <Text weight="semibold" numberOfLines={3}>
           {item.part.name}
