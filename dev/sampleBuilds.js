@@ -57,20 +57,24 @@ const SAMPLES = {
   },
 };
 
+function findCatalogPart(partId) {
+  return catalogSnapshot.parts.find(({ id }) => id === partId);
+}
+
 export function getCatalogPart(partId) {
-  const part = catalogSnapshot.parts.find(({ id }) => id === partId);
+  const part = findCatalogPart(partId);
   if (!part) {
     throw new Error(`partId=${partId} is not in assets/catalog.json`);
   }
   return part;
 }
 
-/** Returns `{ gaming, white, warning, error }`, each a build description for `storeBuilds`. */
+/** Returns `{ gaming, white, warning, error }`, build descriptions without any part that left the catalog. */
 export function getSampleBuilds(language) {
   return Object.fromEntries(
     Object.entries(SAMPLES).map(([key, { names, partIds }]) => [
       key,
-      { name: names[language] ?? names.en, parts: partIds.map(getCatalogPart) },
+      { name: names[language] ?? names.en, parts: partIds.map(findCatalogPart).filter(Boolean) },
     ]),
   );
 }
