@@ -7,11 +7,9 @@ const DATE_PATTERNS = {
   ja: { date: 'YYYY年M月D日', monthDay: 'M月D日', dateTime: 'M月D日 H:mm' },
 };
 
-// Japanese and English group digits alike.
-const integerFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 0 });
-
+// Japanese and English group digits alike. Intl.NumberFormat would load locale data during the launch.
 export function formatInteger(value) {
-  return integerFormat.format(value);
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 export function formatYen(amountJpy) {
