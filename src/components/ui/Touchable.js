@@ -12,7 +12,8 @@ export function Touchable({
   return (
     <PressableComponent
       role={role}
-      aria-label={label}
+      // gesture-handler's Pressable passes its props straight to a native view, which does not read aria-label.
+      accessibilityLabel={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
