@@ -10,7 +10,7 @@ export const PROPERTY_SEED = 20270110;
 
 export const snapshotPartsByCategory = groupBy(snapshot.parts, 'category');
 
-export function createPartArbitrary(category) {
+function createPartArbitrary(category) {
   const parts = snapshotPartsByCategory[category];
   return fc.noBias(fc.nat(parts.length - 1)).map((index) => parts[index]);
 }

@@ -132,7 +132,7 @@ test('picker', async ({ app, page }) => {
 test('custom and discontinued parts', async ({ app, page }) => {
   const customCooler = {
     category: 'cooler',
-    name: '虎徹 Mark II',
+    name: app.language === 'ja' ? '前のPCのクーラー' : 'Cooler from my old PC',
     priceJpy: 3500,
     specs: { type: 'air', sockets: ['AM4', 'AM5'], maxTdpW: 150, heightMm: null, radiatorSizeMm: null },
   };

@@ -14,6 +14,11 @@ export function getTotalPriceJpy(items) {
   return sumBy(items, getItemPriceJpy);
 }
 
+/** Returns how the build's total changes when `part` replaces `item`. */
+export function getReplacementDifferenceJpy(item, part) {
+  return getItemPriceJpy({ part, quantity: item.quantity }) - getItemPriceJpy(item);
+}
+
 export function isOwned(item) {
   return item.priceOverrideJpy === 0;
 }

@@ -6,7 +6,7 @@ export const ROUTES = {
   compare: 'Compare',
   settings: 'Settings',
 
-  partDetail: 'PartDetail', // { partId, buildId?, pickerPosition? }
+  partDetail: 'PartDetail', // { partId, buildId?, itemPosition?, pickerPosition? }
   partPicker: 'PartPicker', // { buildId, slot, position, isCompatibleOnly? }
   customPart: 'CustomPart', // { buildId, slot, position, isEditing?, initialName? }
   editor: 'Editor', // { buildId }

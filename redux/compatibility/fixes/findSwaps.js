@@ -4,7 +4,7 @@ import uniqWith from 'lodash/uniqWith';
 
 import { createSwapAssessor } from './swapAssessor';
 import { compareDistances, compareSwaps, createDistanceMeasure, isCleanSwap } from './swapOrder';
-import { getItemPriceJpy } from '../../builds/itemPrice';
+import { getReplacementDifferenceJpy } from '../../builds/itemPrice';
 import { memoizeByRuleSpecs } from '../memoizeByRuleSpecs';
 
 const MAX_SWAP_COUNT = 3;
@@ -46,7 +46,7 @@ export function findSwaps({ parts, item, problem, candidates }) {
 
   return (allowsFurtherChange ? swaps : swaps.filter(isCleanSwap)).map(({ part, nextSlots }) => ({
     part,
-    priceDifferenceJpy: getItemPriceJpy({ part, quantity: item.quantity }) - getItemPriceJpy(item),
+    priceDifferenceJpy: getReplacementDifferenceJpy(item, part),
     nextSlots: uniq(nextSlots),
   }));
 }

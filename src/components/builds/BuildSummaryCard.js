@@ -1,4 +1,4 @@
-import { useId, useMemo } from 'react';
+import { memo, useId, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -46,7 +46,7 @@ function describeDiagram(t, items, slotResults) {
 }
 
 /** Without `onPressCheck` the five check icons are not buttons. */
-export function BuildSummaryCard({ items, evaluation, onPressCheck }) {
+export const BuildSummaryCard = memo(function BuildSummaryCard({ items, evaluation, onPressCheck }) {
   const { t } = useTranslation();
   const contentWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const diagramWidth = Math.min(contentWidth * 0.52, contentWidth - MIN_FIGURES_WIDTH, MAX_DIAGRAM_WIDTH);
@@ -94,7 +94,7 @@ export function BuildSummaryCard({ items, evaluation, onPressCheck }) {
       <CheckStrip checks={evaluation.checks} onPressCheck={onPressCheck} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LayoutAnimationConfig, ZoomIn } from 'react-native-reanimated';
@@ -11,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 
 const RESULT_CHANGE_ANIMATION = ZoomIn.duration(MOTION_DURATION_MS);
 
-function CheckIndicator({ checkName, result, onPress }) {
+const CheckIndicator = memo(function CheckIndicator({ checkName, result, onPress }) {
   const { t } = useTranslation();
   const { icon, color } = RESULT_APPEARANCE[result];
   const label = `${t(`compatibility.checks.${checkName}.title`)}: ${t(`compatibility.results.${result}`)}`;
@@ -35,7 +36,7 @@ function CheckIndicator({ checkName, result, onPress }) {
       {content}
     </View>
   );
-}
+});
 
 export function CheckStrip({ checks, onPressCheck }) {
   return (
@@ -55,6 +56,6 @@ export function CheckStrip({ checks, onPressCheck }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
+  strip: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderTopWidth: 1, borderTopColor: colors.border },
   indicator: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: 10 },
 });

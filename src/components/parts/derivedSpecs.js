@@ -9,3 +9,8 @@ export function getLargestFormFactor({ supportedFormFactors }) {
 export function getEfficiencyTier({ rating }) {
   return rating && rating.split(' ').pop();
 }
+
+/** Returns "RTX 5070 Ti" for "GeForce RTX 5070 Ti". */
+export function shortenGpuChipset(chipset) {
+  return chipset.replace(/^(GeForce|Radeon) /, '');
+}

@@ -1,15 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from './Backdrop';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
-import { colors, MOTION_DURATION_MS, radii, spacing } from '../../infrastructure/theme';
-
-const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
+import { colors, radii, spacing } from '../../infrastructure/theme';
 
 /**
  * A dialog that is open while it is mounted. Without `onConfirm` it has only a Close button.
@@ -33,14 +30,7 @@ export function Dialog({
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top }]}>
         <Backdrop onPress={Keyboard.dismiss} />
-        <Animated.View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          entering={ENTERING_ANIMATION}
-          onAccessibilityEscape={onClose}
-          style={styles.dialog}
-        >
+        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
@@ -68,7 +58,7 @@ export function Dialog({
               />
             )}
           </View>
-        </Animated.View>
+        </View>
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -26,7 +26,7 @@ export function SheetFrame({ title, subtitle, footer, hasOwnList = false, onClos
   }, []);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
       <Backdrop onPress={onClose} />
       <Animated.View entering={ENTERING_ANIMATION} exiting={EXITING_ANIMATION} style={heightStyle}>
         <Animated.View

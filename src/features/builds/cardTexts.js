@@ -1,14 +1,13 @@
 import dayjs from 'dayjs';
 
+import { shortenGpuChipset } from '../../components/parts/derivedSpecs';
 import { formatDate } from '../../infrastructure/formatters';
-
-const GPU_BRAND_PATTERN = /^(GeForce|Radeon) /;
 
 /** Returns "Ryzen 7 9800X3D · RTX 5070 Ti". */
 export function getMainPartsText(t, items) {
   const cpu = items.find((item) => item.slot === 'cpu')?.part;
   const gpu = items.find((item) => item.slot === 'gpu')?.part;
-  const gpuName = gpu?.specs.chipset?.replace(GPU_BRAND_PATTERN, '') ?? gpu?.name;
+  const gpuName = gpu?.specs.chipset ? shortenGpuChipset(gpu.specs.chipset) : gpu?.name;
 
   return [cpu?.name, gpuName].filter(Boolean).join(' · ') || t('builds.card.noMainParts');
 }

@@ -22,7 +22,7 @@ const SPEC_FIELDS = {
     { name: 'hasIgpu', options: BOOLEAN_OPTIONS },
     { name: 'includesCooler', options: BOOLEAN_OPTIONS, isOptional: true },
     { name: 'cores', min: 1, max: 256 },
-    { name: 'tdpW', min: 1, max: 600, unit: 'W' },
+    { name: 'tdpW', min: 1, max: 600, unit: 'W', hasHint: true },
   ],
   motherboard: [
     { name: 'socket', isSocket: true },
@@ -37,7 +37,7 @@ const SPEC_FIELDS = {
     { name: 'modules', options: [1, 2, 4] },
   ],
   gpu: [
-    { name: 'boardPowerW', min: 1, max: 1000, unit: 'W' },
+    { name: 'boardPowerW', min: 1, max: 1000, unit: 'W', hasHint: true },
     { name: 'lengthMm', min: 100, max: 500, unit: 'mm' },
   ],
   storage: [{ name: 'kind', options: zStorageKind.options }],
@@ -55,7 +55,7 @@ const SPEC_FIELDS = {
   cooler: [
     { name: 'type', options: zCoolerType.options },
     { name: 'sockets', isSocket: true, isMultiple: true },
-    { name: 'maxTdpW', min: 1, max: 1000, unit: 'W' },
+    { name: 'maxTdpW', min: 1, max: 1000, unit: 'W', hasHint: true },
     { name: 'heightMm', min: 25, max: 300, unit: 'mm', isOptional: true, appliesTo: (specs) => specs.type === 'air' },
     {
       name: 'radiatorSizeMm',

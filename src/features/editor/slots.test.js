@@ -41,6 +41,16 @@ test('a row opens the detail of its part', async () => {
   expect(screen.getByText('12 threads')).toBeOnTheScreen();
 });
 
+test('the detail of a row leads to replacing its part', async () => {
+  await renderEditor({ parts: [createCpu({ name: 'Old chip' })], otherParts: [createCpu({ name: 'New chip' })] });
+  await press(/^CPU: Old chip/);
+
+  await press('Replace');
+  await press('Choose New chip');
+
+  expect(screen.getByRole('button', { name: /^CPU: New chip/ })).toBeOnTheScreen();
+});
+
 test('a row with a problem says so', async () => {
   await renderEditor({ parts: [createCpu({ socket: 'AM4' }), createMotherboard({ socket: 'AM5' })] });
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 // Leaves the heading or the end of the previous row visible above the check.
@@ -11,15 +11,18 @@ export function useScrollToCheck() {
   const contentRef = useRef(null);
   const rowsRef = useRef({});
 
-  function registerCheckRow(checkName, row) {
+  const registerCheckRow = useCallback((checkName, row) => {
     rowsRef.current[checkName] = row;
-  }
+  }, []);
 
-  function scrollToCheck(checkName) {
-    rowsRef.current[checkName].measureLayout(contentRef.current, (left, top) => {
-      scrollViewRef.current.scrollTo({ y: top - SCROLL_MARGIN, animated: !isMotionReduced });
-    });
-  }
+  const scrollToCheck = useCallback(
+    (checkName) => {
+      rowsRef.current[checkName].measureLayout(contentRef.current, (left, top) => {
+        scrollViewRef.current.scrollTo({ y: top - SCROLL_MARGIN, animated: !isMotionReduced });
+      });
+    },
+    [isMotionReduced],
+  );
 
   return { scrollViewRef, contentRef, registerCheckRow, scrollToCheck };
 }

@@ -1,5 +1,4 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { LayoutAnimation } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { BuildListItem } from './BuildListItem';
 import { BuildActionOverlay } from '../../../components/builds/actions/BuildActionOverlay';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { ROUTES } from '../../../infrastructure/routes';
 import { selectSortedBuildIds } from '../sortBuilds';
 
@@ -27,14 +27,12 @@ export function BuildList({ sortOrder }) {
     }
   }
 
-  // maintainVisibleContentPosition would leave a new or just edited build above the viewport.
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={buildIds}
         keyExtractor={(buildId) => buildId}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item: buildId }) => (
           <BuildListItem buildId={buildId} onOpen={openBuild} onStartAction={setAction} />
         )}

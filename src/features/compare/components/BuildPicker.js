@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import partition from 'lodash/partition';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,8 @@ import { selectComparedBuildIds, selectSavedBuilds } from '../../../../redux/bui
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { colors, spacing } from '../../../infrastructure/theme';
-
-// A build added at the top must come into view instead of staying above the first visible row.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function renderRow({ item: build }) {
   return <BuildPickerRow buildId={build.id} isSelected={build.inCompare} />;
@@ -30,12 +27,11 @@ function BuildList({ header }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={orderedBuilds}
       keyExtractor={(build) => build.id}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={styles.list}
     />
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,12 +7,12 @@ import { useCompareAction } from '../../../components/builds/actions/useCompareA
 import { Button } from '../../../components/ui/Button';
 import { ROUTES } from '../../../infrastructure/routes';
 
-export function EditorFooter({ build }) {
+export const EditorFooter = memo(function EditorFooter({ buildId, inCompare }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toggleCompare = useCompareAction();
 
-  const compareButtonProps = build.inCompare
+  const compareButtonProps = inCompare
     ? {
         variant: 'tinted',
         icon: 'check',
@@ -22,16 +23,16 @@ export function EditorFooter({ build }) {
 
   return (
     <>
-      <Button {...compareButtonProps} onPress={() => toggleCompare(build.id)} style={styles.compareButton} />
+      <Button {...compareButtonProps} onPress={() => toggleCompare(buildId)} style={styles.compareButton} />
       <Button
         icon="export-variant"
         title={t('editor.share')}
-        onPress={() => navigation.navigate(ROUTES.share, { buildId: build.id })}
+        onPress={() => navigation.navigate(ROUTES.share, { buildId })}
         style={styles.shareButton}
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   compareButton: { flex: 1, minWidth: 168 },

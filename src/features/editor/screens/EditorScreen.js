@@ -39,7 +39,7 @@ export function EditorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={<EditorFooter build={build} />}>
+    <Screen header={header} footer={<EditorFooter buildId={buildId} inCompare={build.inCompare} />}>
       <EditorBody key={buildId} buildId={buildId} />
       <BuildActionOverlay action={action} onChangeAction={setAction} onBeforeDelete={() => navigation.goBack()} />
     </Screen>

@@ -2,6 +2,7 @@ import {
   FORM_FACTORS_LARGEST_FIRST,
   getEfficiencyTier,
   getLargestFormFactor,
+  shortenGpuChipset,
 } from '../../../components/parts/derivedSpecs';
 import { formatSpecValue } from '../../../components/parts/specValue';
 
@@ -55,7 +56,7 @@ const SPEC_FILTERS = {
   motherboard: { socket: {}, chipset: {}, formFactor: FORM_FACTOR, memoryType: {}, hasWifi: AVAILABILITY },
   memory: { type: {}, capacityGb: {}, modules: {}, speedMts: {} },
   gpu: {
-    chipset: { formatValue: (t, chipset) => chipset.replace(/^(GeForce|Radeon) /, '') },
+    chipset: { formatValue: (t, chipset) => shortenGpuChipset(chipset) },
     vramGb: {},
     lengthMm: createSizeLimits('lengthMm', [200, 250, 280, 300, 330]),
   },

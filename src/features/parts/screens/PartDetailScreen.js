@@ -38,12 +38,14 @@ function MissingPartScreen() {
   );
 }
 
-/** `buildId` supplies a part that is not in the catalog. `pickerPosition` is set when the picker opened the screen. */
+/** With `buildId`, the editor passes `itemPosition` and the picker `pickerPosition`. */
 export function PartDetailScreen({ route }) {
-  const { partId, buildId, pickerPosition } = route.params;
+  const { partId, buildId, itemPosition, pickerPosition } = route.params;
   const catalogPart = useSelector((state) => selectPartById(state, partId));
   const item = useSelector((state) =>
-    selectBuildItems(state, buildId).find((buildItem) => buildItem.part.id === partId),
+    selectBuildItems(state, buildId).find(
+      (buildItem) => buildItem.part.id === partId && buildItem.position === itemPosition,
+    ),
   );
   const part = item?.part ?? catalogPart;
   const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
@@ -62,7 +64,12 @@ export function PartDetailScreen({ route }) {
     if (pickerPosition !== undefined) {
       return <ChoosePartButton part={part} buildId={buildId} position={pickerPosition} />;
     }
-    return <AddToBuildButton part={part} />;
+    return (
+      <>
+        {item && <ReplacePartButton isSecondary buildId={buildId} item={item} />}
+        <AddToBuildButton part={part} />
+      </>
+    );
   }
 
   return (

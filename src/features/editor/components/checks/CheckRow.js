@@ -1,8 +1,10 @@
-import { Fragment, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { Fragment, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FindingRow } from './FindingRow';
+import { PowerBar } from './PowerBar';
 import { SeeFixesButton } from './SeeFixesButton';
 import { getCheckProblems } from '../../../../../redux/compatibility/checks/checkResult';
 import { getExplanation } from '../../../../components/compatibility/findingTexts';
@@ -10,7 +12,8 @@ import { RESULT_APPEARANCE } from '../../../../components/compatibility/resultAp
 import { RichText } from '../../../../components/ui/RichText';
 import { HelpText, HelpToggle } from '../HelpToggle';
 
-export function CheckRow({ ref, checkName, check, chart, onSeeFixes }) {
+// Compared by value, because every evaluation creates new check objects.
+export const CheckRow = memo(function CheckRow({ checkName, check, powerFigures, registerRow, onSeeFixes }) {
   const { t } = useTranslation();
   const [isHelpExpanded, setIsHelpExpanded] = useState(false);
   const title = t(`compatibility.checks.${checkName}.title`);
@@ -18,7 +21,7 @@ export function CheckRow({ ref, checkName, check, chart, onSeeFixes }) {
 
   return (
     <FindingRow
-      ref={ref}
+      ref={(row) => registerRow(checkName, row)}
       appearance={RESULT_APPEARANCE[check.result]}
       title={title}
       titleAccessory={
@@ -35,13 +38,13 @@ export function CheckRow({ ref, checkName, check, chart, onSeeFixes }) {
       {check.findings.map((finding) => (
         <Fragment key={finding.code}>
           <RichText>{getExplanation(t, finding)}</RichText>
-          {chart}
+          {powerFigures && <PowerBar {...powerFigures} />}
           {hasProblems && <SeeFixesButton problem={finding} onSeeFixes={onSeeFixes} />}
         </Fragment>
       ))}
     </FindingRow>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   // Keeps the full touch target without making the title row taller.

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from './CheckRow';
-import { PowerBar } from './PowerBar';
 import { CHECK_NAMES } from '../../../../../redux/compatibility/checks/checkNames';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
@@ -11,9 +10,7 @@ export function CheckSection({ items, evaluation, registerCheckRow, onSeeFixes }
   const { checks, power, estimatedPowerW } = evaluation;
   const passCount = CHECK_NAMES.filter((checkName) => checks[checkName].result === 'pass').length;
   const psu = items.find((item) => item.slot === 'psu')?.part;
-  const powerBar = checks.psu.result !== 'notChecked' && (
-    <PowerBar power={power} estimatedPowerW={estimatedPowerW} wattage={psu.specs.wattage} />
-  );
+  const powerFigures = checks.psu.result !== 'notChecked' && { power, estimatedPowerW, wattage: psu.specs.wattage };
 
   return (
     <>
@@ -25,10 +22,10 @@ export function CheckSection({ items, evaluation, registerCheckRow, onSeeFixes }
         {CHECK_NAMES.map((checkName) => (
           <CheckRow
             key={checkName}
-            ref={(row) => registerCheckRow(checkName, row)}
+            registerRow={registerCheckRow}
             checkName={checkName}
             check={checks[checkName]}
-            chart={checkName === 'psu' && powerBar}
+            powerFigures={checkName === 'psu' && powerFigures}
             onSeeFixes={onSeeFixes}
           />
         ))}

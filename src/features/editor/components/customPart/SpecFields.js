@@ -21,7 +21,14 @@ function SpecField({ control, category, field }) {
   };
 
   if (isTypedField(field)) {
-    return <FormTextField {...fieldProps} inputMode="numeric" suffix={field.unit} />;
+    return (
+      <FormTextField
+        {...fieldProps}
+        hint={field.hasHint && t(`customPart.specHints.${field.name}`)}
+        inputMode="numeric"
+        suffix={field.unit}
+      />
+    );
   }
   return (
     <FormChoiceField

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ const SLOT_ICONS = {
   cooler: 'fan',
 };
 
-export function EmptySlotRow({ slot, hint, onPress }) {
+export const EmptySlotRow = memo(function EmptySlotRow({ slot, hint, onChoosePart }) {
   const { t } = useTranslation();
   const [isHelpExpanded, setIsHelpExpanded] = useState(false);
   const slotTitle = t(`common.categories.${slot}`);
@@ -30,7 +30,7 @@ export function EmptySlotRow({ slot, hint, onPress }) {
         <Touchable
           label={`${slotTitle}: ${t('editor.slots.choose')}`}
           accessibilityHint={hint}
-          onPress={onPress}
+          onPress={() => onChoosePart({ slot, position: 0 })}
           style={styles.button}
         >
           <View style={styles.placeholder}>
@@ -55,7 +55,7 @@ export function EmptySlotRow({ slot, hint, onPress }) {
       {isHelpExpanded && <HelpText style={styles.help}>{t(`editor.slots.help.${slot}`)}</HelpText>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +12,8 @@ import { IconButton } from '../../../../components/ui/IconButton';
 import { Text } from '../../../../components/ui/Text';
 import { colors, spacing } from '../../../../infrastructure/theme';
 
-export function ItemRow({ item, problems, itemActions, onOpenMenu }) {
+// Compared by value, because every evaluation creates new problem objects.
+export const ItemRow = memo(function ItemRow({ item, problems, itemActions, onOpenMenu }) {
   const { t } = useTranslation();
   const badges = getItemBadges(t, item);
   const notes = getItemNotes(t, item, problems);
@@ -53,7 +56,7 @@ export function ItemRow({ item, problems, itemActions, onOpenMenu }) {
       )}
     </View>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -28,14 +28,13 @@ export function SlotSection({ items, evaluation, itemActions }) {
 
   function renderSlotRows(slot) {
     const slotItems = items.filter((item) => item.slot === slot);
-    const addPart = () => itemActions.openPicker({ slot, position: slotItems.length });
     if (slotItems.length === 0) {
       return (
         <EmptySlotRow
           key={slot}
           slot={slot}
           hint={getEmptySlotHint(t, slot, { items, evaluation })}
-          onPress={addPart}
+          onChoosePart={itemActions.openPicker}
         />
       );
     }
@@ -55,7 +54,7 @@ export function SlotSection({ items, evaluation, itemActions }) {
           key="addDrive"
           icon="plus"
           title={t('editor.slots.addDrive')}
-          onPress={addPart}
+          onPress={() => itemActions.openPicker({ slot, position: slotItems.length })}
           style={styles.addDrive}
         />,
       );

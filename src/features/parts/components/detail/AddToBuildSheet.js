@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,6 +10,7 @@ import { useCreateBuild } from '../../../../components/builds/useCreateBuild';
 import { Button } from '../../../../components/ui/Button';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { showToast } from '../../../../components/ui/showToast';
+import { VirtualList } from '../../../../components/ui/VirtualList';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { ROUTES } from '../../../../infrastructure/routes';
 import { spacing } from '../../../../infrastructure/theme';
@@ -67,7 +67,7 @@ export function AddToBuildSheet({ part, onClose }) {
       onClose={onClose}
     >
       {isVirtualized ? (
-        <FlashList
+        <VirtualList
           data={builds}
           keyExtractor={(build) => build.id}
           renderItem={({ item }) => <BuildOption build={item} part={part} onSelect={addToBuild} />}

@@ -46,14 +46,15 @@ export function EditCustomPartButton({ buildId, item: { slot, position } }) {
   );
 }
 
-export function ReplacePartButton({ buildId, item: { slot, position } }) {
+export function ReplacePartButton({ buildId, item: { slot, position }, isSecondary = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <Button
       icon="swap-horizontal"
-      title={t('parts.detail.replace')}
+      variant={isSecondary ? 'secondary' : 'primary'}
+      title={t(isSecondary ? 'parts.detail.replaceShort' : 'parts.detail.replace')}
       onPress={() => navigation.navigate(ROUTES.partPicker, { buildId, slot, position })}
       style={styles.button}
     />
@@ -61,5 +62,5 @@ export function ReplacePartButton({ buildId, item: { slot, position } }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

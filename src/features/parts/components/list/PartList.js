@@ -1,13 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NoPartsMatch } from './NoPartsMatch';
+import { VirtualList } from '../../../../components/ui/VirtualList';
 import { spacing } from '../../../../infrastructure/theme';
-
-// FlashList would otherwise follow the visible part to its position in the next result.
-const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 function getPartId(part) {
   return part.id;
@@ -27,7 +24,7 @@ export function PartList({ listing, renderItem, header, emptyAction, bottomInset
   }, [listing.options]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={listing.parts}
       renderItem={renderItem}
@@ -35,7 +32,6 @@ export function PartList({ listing, renderItem, header, emptyAction, bottomInset
       getItemType={getPartCategory}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={listing.parts.length > 0 ? header : undefined}
       ListEmptyComponent={

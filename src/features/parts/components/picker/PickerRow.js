@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getItemPriceJpy } from '../../../../../redux/builds/itemPrice';
+import { getReplacementDifferenceJpy } from '../../../../../redux/builds/itemPrice';
 import { Badge } from '../../../../components/ui/Badge';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Text } from '../../../../components/ui/Text';
@@ -43,7 +43,7 @@ export function PickerRow({ part, problems, currentItem, onPick, ...rowProps }) 
 }
 
 function PriceDifference({ part, currentItem }) {
-  const differenceJpy = getItemPriceJpy({ part, quantity: currentItem.quantity }) - getItemPriceJpy(currentItem);
+  const differenceJpy = getReplacementDifferenceJpy(currentItem, part);
 
   return (
     <Text variant="caption" weight="semibold" color={differenceJpy < 0 ? colors.pass : colors.textSecondary}>

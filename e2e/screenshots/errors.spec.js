@@ -1,0 +1,31 @@
+import { test } from './fixtures';
+import catalogSnapshot from '../../assets/catalog.json';
+
+test('a part that is removed while its detail is open', async ({ app, page }) => {
+  const [part] = catalogSnapshot.parts;
+  const syncRoute = Promise.withResolvers();
+  await page.route('**/catalog/parts*', syncRoute.resolve);
+  await app.launch();
+  await page.getByRole('searchbox').fill(part.name);
+  await page.getByText(part.name, { exact: true }).click();
+
+  await (
+    await syncRoute.promise
+  ).fulfill({ json: { version: catalogSnapshot.version + 1, parts: [], removedIds: [part.id] } });
+  await app.capture('parts-detail-removed');
+});
+
+test('a screen that throws', async ({ app, page }) => {
+  await app.launch();
+  // Expo's development overlay would cover the error screen.
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
+  await page.evaluate(() => {
+    // Search orders its matches in a Uint32Array.
+    window.Uint32Array = undefined;
+  });
+  await page.getByRole('searchbox').fill('ryzen');
+
+  await page.getByText(app.t('common.crash.title')).waitFor();
+  await app.capture('error-screen');
+  app.consoleProblems.length = 0;
+});
