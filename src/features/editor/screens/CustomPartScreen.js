@@ -25,7 +25,7 @@ export function CustomPartScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const items = useSelector((state) => selectBuildItems(state, buildId));
-  const editedPart = isEditing ? findItem(items, { slot, position }).part : null;
+  const editedPart = isEditing ? findItem(items, { slot, position })?.part : null;
   const { control, handleSubmit, formState } = useForm({
     defaultValues: createFormValues(slot, editedPart, initialName),
   });
