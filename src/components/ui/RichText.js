@@ -1,6 +1,9 @@
 import { Text } from './Text';
 import { colors } from '../../infrastructure/theme';
 
+const UNIT_SPACE_PATTERN = / (?=(W|mm)$)/;
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Shows a translation in which `**value**` marks emphasis. Never pass it text that a user typed. */
 export function RichText({ variant = 'explanation', color = colors.textSecondary, children, ...textProps }) {
   return (
@@ -10,7 +13,7 @@ export function RichText({ variant = 'explanation', color = colors.textSecondary
           segment
         ) : (
           <Text key={index} variant={variant} weight="semibold">
-            {segment}
+            {segment.replace(UNIT_SPACE_PATTERN, NO_BREAK_SPACE)}
           </Text>
         ),
       )}
