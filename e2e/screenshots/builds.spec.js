@@ -1,6 +1,7 @@
 import { BUILD_WITH_MISSING_PARTS, createCatalogBuild, getLongestBuild } from './extremeBuilds';
 import { test } from './fixtures';
 import { getSampleBuilds } from '../../dev/sampleBuilds';
+import { dragBy } from '../support/dragBy';
 
 test('empty list and new build', async ({ app, page }) => {
   await app.launch();
@@ -32,13 +33,9 @@ test('list and actions', async ({ app, page }) => {
   await app.capture('builds-rename-error');
   await app.press(app.t('common.cancel'));
 
-  const { y } = await page.getByText(white.name).boundingBox();
-  await page.getByText(white.name).hover();
-  await page.mouse.down();
-  await page.mouse.move(20, y, { steps: 12 });
-  await page.mouse.up();
+  await dragBy(page, page.getByText(gaming.name), { deltaX: -160 });
   await app.capture('builds-swipe');
-  await page.mouse.click(page.viewportSize().width - 60, y + 30);
+  await page.getByText(app.t('common.delete'), { exact: true }).first().click();
   await app.capture('builds-delete');
   await app.press(app.t('common.delete'));
   await app.capture('builds-deleted');

@@ -19,6 +19,10 @@ test('OK build and prices', async ({ app, page }) => {
   await openEditor(app, page, getSampleBuilds(app.language).gaming);
   await app.capture('editor-ok');
 
+  await app.press(/^CPU: /);
+  await app.capture('parts-detail-from-editor');
+  await app.press(app.t('common.back'));
+
   await app.press(app.t('builds.actions.open', { name: getCatalogPart('cpu-9800x3d').name }));
   await app.capture('editor-item-menu');
   await app.press(app.t('editor.menu.enterPrice'));
