@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { DiagramHeaders, NameHeaders } from './ColumnHeaders';
@@ -13,7 +14,7 @@ import { compareMetrics } from '../compareMetrics';
 
 const NAME_HEADERS_INDEX = 1;
 
-export function Comparison({ builds }) {
+export const Comparison = memo(function Comparison({ builds }) {
   const navigation = useNavigation();
   const layout = getColumnLayout(useWindowDimensions().width, builds.length);
   const openBuild = (buildId) => navigation.navigate(ROUTES.editor, { buildId });
@@ -34,4 +35,4 @@ export function Comparison({ builds }) {
       <PartsTable builds={builds} layout={layout} />
     </ScrollView>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -17,7 +17,8 @@ const MIN_COMPARED_BUILD_COUNT = 2;
 export function CompareScreen() {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const builds = useSelector(selectComparedBuilds, shallowEqual);
+  // Deferred, because this screen stays mounted behind the editor and must not delay an edit there.
+  const builds = useDeferredValue(useSelector(selectComparedBuilds, shallowEqual));
   const hasEnoughSavedBuilds = useSelector((state) => selectBuildCount(state) >= MIN_COMPARED_BUILD_COUNT);
   const selectedCount = builds.length;
   const canCompare = selectedCount >= MIN_COMPARED_BUILD_COUNT;
