@@ -7,6 +7,7 @@ import { findMissingPartAdvisories } from './advisories/missingParts';
 import { getBuildParts, hasCoreParts } from './buildParts';
 import { isFail } from './checks/checkResult';
 import { CHECKS } from './checks/checks';
+import { getSlotResults } from './itemProblems';
 import { getPowerDraw, getRecommendedPsuW, sumPowerDraw } from './power';
 import { collectProblems } from './problems';
 
@@ -50,6 +51,7 @@ export function evaluateBuild(items) {
     performanceScore: getPerformanceScore(parts),
     checks,
     problems,
+    slotResults: getSlotResults(problems),
     advisories: [...conflicts, ...findMissingPartAdvisories(parts), ...findInfoAdvisories(parts, checks)],
     skippedFits: findSkippedFits(parts),
   };

@@ -1,4 +1,4 @@
-import { memo, useId, useMemo } from 'react';
+import { memo, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -7,7 +7,6 @@ import { CheckStrip } from './CheckStrip';
 import { BuildDiagram } from './diagram/BuildDiagram';
 import { StatusBadge } from './StatusBadge';
 import { hasUserPrice } from '../../../redux/builds/itemPrice';
-import { getSlotResults } from '../../../redux/compatibility/itemProblems';
 import { formatYen } from '../../infrastructure/formatters';
 import { colors, spacing, textVariants } from '../../infrastructure/theme';
 import { Card } from '../ui/Card';
@@ -51,7 +50,7 @@ export const BuildSummaryCard = memo(function BuildSummaryCard({ items, evaluati
   const contentWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const diagramWidth = Math.min(contentWidth * 0.52, contentWidth - MIN_FIGURES_WIDTH, MAX_DIAGRAM_WIDTH);
 
-  const slotResults = useMemo(() => getSlotResults(evaluation.problems), [evaluation.problems]);
+  const { slotResults } = evaluation;
   const totalText = formatYen(evaluation.totalPriceJpy);
   const fittingFontSize = Math.floor((contentWidth - diagramWidth) / (totalText.length * DIGIT_WIDTH_EM));
 

@@ -1,12 +1,12 @@
 import dayjs from 'dayjs';
 
+import { getBuildParts } from '../../../redux/compatibility/buildParts';
 import { shortenGpuChipset } from '../../components/parts/derivedSpecs';
 import { formatDate } from '../../infrastructure/formatters';
 
 /** Returns "Ryzen 7 9800X3D · RTX 5070 Ti". */
 export function getMainPartsText(t, items) {
-  const cpu = items.find((item) => item.slot === 'cpu')?.part;
-  const gpu = items.find((item) => item.slot === 'gpu')?.part;
+  const { cpu, gpu } = getBuildParts(items);
   const gpuName = gpu?.specs.chipset ? shortenGpuChipset(gpu.specs.chipset) : gpu?.name;
 
   return [cpu?.name, gpuName].filter(Boolean).join(' · ') || t('builds.card.noMainParts');

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectBuildById, selectBuildItems, selectComparedBuildIds } from '../../../redux/builds/selectors';
-import { getSlotResults } from '../../../redux/compatibility/itemProblems';
 import { selectBuildEvaluation } from '../../../redux/compatibility/selectors';
 
 /** `(state, buildId)`. Returns what Compare shows of a build, with the same identity until that changes. */
@@ -12,7 +11,7 @@ export const selectEvaluatedBuild = createSelector(
     selectBuildItems,
     selectBuildEvaluation,
   ],
-  (id, name, items, evaluation) => ({ id, name, items, evaluation, slotResults: getSlotResults(evaluation.problems) }),
+  (id, name, items, evaluation) => ({ id, name, items, evaluation }),
 );
 
 /** Returns a new array on every call, so compare its results with `shallowEqual`. */

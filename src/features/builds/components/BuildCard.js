@@ -4,7 +4,6 @@ import { Pressable } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
 import { selectBuildItems } from '../../../../redux/builds/selectors';
-import { getSlotResults } from '../../../../redux/compatibility/itemProblems';
 import { selectBuildEvaluation } from '../../../../redux/compatibility/selectors';
 import { BuildDiagram } from '../../../components/builds/diagram/BuildDiagram';
 import { StatusBadge } from '../../../components/builds/StatusBadge';
@@ -44,7 +43,7 @@ export function BuildCard({ build, onOpen, onOpenMenu }) {
         onPress={onOpen}
         style={styles.card}
       >
-        <BuildDiagram items={items} slotResults={getSlotResults(evaluation.problems)} width={isNarrow ? 76 : 106} />
+        <BuildDiagram items={items} slotResults={evaluation.slotResults} width={isNarrow ? 76 : 106} />
         <View style={styles.texts}>
           <Text variant="section" numberOfLines={2} style={styles.name}>
             {build.name}

@@ -17,7 +17,7 @@ import { selectEvaluatedBuild } from '../selectors';
 export const BuildPickerRow = memo(function BuildPickerRow({ buildId, isSelected }) {
   const { t } = useTranslation();
   const toggleCompare = useToggleCompare();
-  const { name, items, evaluation, slotResults } = useSelector((state) => selectEvaluatedBuild(state, buildId));
+  const { name, items, evaluation } = useSelector((state) => selectEvaluatedBuild(state, buildId));
   const totalText = formatYen(evaluation.totalPriceJpy);
 
   return (
@@ -28,7 +28,7 @@ export const BuildPickerRow = memo(function BuildPickerRow({ buildId, isSelected
       onPress={() => toggleCompare(buildId)}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <BuildDiagram items={items} slotResults={slotResults} width={56} />
+      <BuildDiagram items={items} slotResults={evaluation.slotResults} width={56} />
       <View style={styles.summary}>
         <Text variant="name" numberOfLines={3}>
           {name}

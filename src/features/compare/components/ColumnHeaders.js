@@ -13,9 +13,9 @@ export function DiagramHeaders({ builds, layout, onOpenBuild }) {
   const diagramWidth = Math.min(layout.contentWidth, MAX_DIAGRAM_WIDTH);
   return (
     <View aria-hidden style={[styles.row, { paddingHorizontal: layout.rowInset }]}>
-      {builds.map(({ id, items, slotResults }) => (
+      {builds.map(({ id, items, evaluation }) => (
         <Touchable key={id} tabIndex={-1} onPress={() => onOpenBuild(id)} style={getColumnStyle(layout)}>
-          <BuildDiagram items={items} slotResults={slotResults} width={diagramWidth} />
+          <BuildDiagram items={items} slotResults={evaluation.slotResults} width={diagramWidth} />
         </Touchable>
       ))}
     </View>

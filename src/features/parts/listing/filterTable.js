@@ -5,11 +5,11 @@ import {
   shortenGpuChipset,
 } from '../../../components/parts/derivedSpecs';
 import { formatSpecValue } from '../../../components/parts/specValue';
+import { zColor, zCoolerType } from '../../../infrastructure/api/generated/schemas';
 
 // A filter is `{ name, labelKey, getValue(part), formatValue(t, value), compareValues(first, second) }`.
 // `getValue` returns one value, a list of values, or null when the part's value is unknown.
 
-const COLORS = ['black', 'white', 'other'];
 const EFFICIENCY_TIERS = ['Standard', 'Bronze', 'Silver', 'Gold', 'Platinum', 'Titanium'];
 
 function compareAscending(first, second) {
@@ -36,7 +36,7 @@ const COLOR_FILTER = {
   labelKey: 'parts.fields.color',
   getValue: (part) => part.color,
   formatValue: (t, color) => t(`parts.colors.${color}`),
-  compareValues: createListComparator(COLORS),
+  compareValues: createListComparator(zColor.options),
 };
 
 /** A part has the value of every limit that its size is within. */
@@ -81,7 +81,7 @@ const SPEC_FILTERS = {
     radiatorSizesMm: {},
   },
   cooler: {
-    type: { compareValues: createListComparator(['air', 'AIO']) },
+    type: { compareValues: createListComparator(zCoolerType.options) },
     radiatorSizeMm: {},
     heightMm: createSizeLimits('heightMm', [80, 130, 155, 160, 165]),
     sockets: {},

@@ -1,10 +1,9 @@
 import { getQuantitySuffix, getSlotPrefix, getStatusLine, getTotalLine } from './sharedLines';
 import { getItemPriceJpy, hasUserPrice, isOwned } from '../../../../redux/builds/itemPrice';
 import { CHECK_NAMES } from '../../../../redux/compatibility/checks/checkNames';
+import { getCheckProblems } from '../../../../redux/compatibility/checks/checkResult';
 import { getAdvisoryTitle, getPlainExplanation } from '../../../components/compatibility/findingTexts';
 import { formatYen } from '../../../infrastructure/formatters';
-
-const EXPLAINED_RESULTS = ['fail', 'warn'];
 
 function getPriceSuffix(t, item) {
   if (isOwned(item)) {
@@ -31,14 +30,13 @@ function getExplanationLine(t, finding) {
   return `→ ${getPlainExplanation(t, finding)}`;
 }
 
-function getCheckLines(t, checkName, { result, findings }) {
-  const problems = findings.filter((finding) => EXPLAINED_RESULTS.includes(finding.result));
+function getCheckLines(t, checkName, check) {
   return [
     t('share.text.check', {
       check: t(`compatibility.checks.${checkName}.title`),
-      result: t(`compatibility.results.${result}`),
+      result: t(`compatibility.results.${check.result}`),
     }),
-    ...problems.map((problem) => getExplanationLine(t, problem)),
+    ...getCheckProblems(check).map((problem) => getExplanationLine(t, problem)),
   ];
 }
 

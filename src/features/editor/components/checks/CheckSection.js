@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { CheckRow } from './CheckRow';
+import { getBuildParts } from '../../../../../redux/compatibility/buildParts';
 import { CHECK_NAMES } from '../../../../../redux/compatibility/checks/checkNames';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
@@ -9,7 +10,7 @@ export function CheckSection({ items, evaluation, registerCheckRow, onSeeFixes }
   const { t } = useTranslation();
   const { checks, power, estimatedPowerW } = evaluation;
   const passCount = CHECK_NAMES.filter((checkName) => checks[checkName].result === 'pass').length;
-  const psu = items.find((item) => item.slot === 'psu')?.part;
+  const { psu } = getBuildParts(items);
   const powerFigures = checks.psu.result !== 'notChecked' && { power, estimatedPowerW, wattage: psu.specs.wattage };
 
   return (

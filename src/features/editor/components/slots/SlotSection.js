@@ -7,6 +7,7 @@ import { ItemMenu } from './ItemMenu';
 import { ItemRow } from './ItemRow';
 import { MAX_DRIVE_COUNT } from '../../../../../redux/builds/limits';
 import { CATEGORIES } from '../../../../../redux/catalog/categories';
+import { getBuildParts } from '../../../../../redux/compatibility/buildParts';
 import { getItemProblems } from '../../../../../redux/compatibility/itemProblems';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
@@ -14,7 +15,7 @@ import { TextButton } from '../../../../components/ui/TextButton';
 import { sizes } from '../../../../infrastructure/theme';
 
 function getEmptySlotHint(t, slot, { items, evaluation }) {
-  const cpuSpecs = items.find((item) => item.slot === 'cpu')?.part.specs;
+  const cpuSpecs = getBuildParts(items).cpu?.specs;
   const { recommendedPsuW } = evaluation.power;
   const hasHint = { gpu: cpuSpecs?.hasIgpu, psu: recommendedPsuW !== null, cooler: cpuSpecs?.includesCooler };
 
