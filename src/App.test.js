@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createMemoryStorage } from '../test/createMemoryStorage';
 import { createTestServices } from '../test/createTestServices';
-import { mountApp, openTab, press, renderApp } from '../test/renderApp';
+import { mountApp, openTab, pressControl, renderApp } from '../test/renderApp';
 
 jest.mock('./features/builds/screens/BuildsScreen', () => ({
   BuildsScreen() {
@@ -41,7 +41,7 @@ describe('when a screen throws', () => {
     await renderApp();
     await openTab('Builds');
 
-    await press('Back to the start');
+    await pressControl('Back to the start');
 
     expect(screen.getByRole('heading', { name: 'Parts' })).toBeOnTheScreen();
   });
@@ -51,7 +51,7 @@ describe('when a screen throws', () => {
     const valuesBefore = new Map(storage.values);
 
     await openTab('Builds');
-    await press('Back to the start');
+    await pressControl('Back to the start');
 
     expect(storage.values).toEqual(valuesBefore);
   });

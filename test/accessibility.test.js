@@ -1,8 +1,8 @@
 import { isHiddenFromAccessibility, screen, within } from '@testing-library/react-native';
 
-import { createCompleteParts, pressMenuAction } from './editorActions';
-import { createCpu, createMotherboard } from './partFactories';
-import { openBuild, openTab, press, renderApp } from './renderApp';
+import { pressMenuAction } from './editorActions';
+import { createCompleteParts, createCpu, createMotherboard } from './partFactories';
+import { openBuild, openTab, pressControl, renderApp } from './renderApp';
 
 const CONTROL_PROP_NAMES = ['onClick', 'onPress', 'onChangeText'];
 
@@ -26,16 +26,16 @@ function hasLabel(element) {
 async function pressInEditor(...names) {
   await openBuild('PC 1');
   for (const name of names) {
-    await press(name);
+    await pressControl(name);
   }
 }
 
 test.each([
   ['Parts', () => {}],
-  ['the filters', () => press(/^Filter/)],
+  ['the filters', () => pressControl(/^Filter/)],
   ['Builds', () => openTab('Builds')],
   ['the rename dialog', () => openTab('Builds').then(() => pressMenuAction('PC 1', 'Rename'))],
-  ['the suggestion', () => openTab('Builds').then(() => press('Suggest one for my budget'))],
+  ['the suggestion', () => openTab('Builds').then(() => pressControl('Suggest one for my budget'))],
   ['Compare', () => openTab('Compare')],
   ['Settings', () => openTab('Settings')],
   ['the editor', () => pressInEditor()],

@@ -1,32 +1,6 @@
-import {
-  createCase,
-  createCooler,
-  createCpu,
-  createGpu,
-  createMemory,
-  createMotherboard,
-  createPsu,
-  createStorage,
-} from './partFactories';
-import { openBuild, press, renderApp } from './renderApp';
+import { openBuild, pressControl, renderApp } from './renderApp';
 
 export const BUILD_NAME = 'Desk PC';
-
-/** Returns a compatible part for each slot. `replacements` maps a slot to another part, or to null for none. */
-export function createCompleteParts(replacements = {}) {
-  const partsBySlot = {
-    cpu: createCpu(),
-    motherboard: createMotherboard(),
-    memory: createMemory(),
-    gpu: createGpu(),
-    storage: createStorage(),
-    psu: createPsu(),
-    case: createCase(),
-    cooler: createCooler(),
-    ...replacements,
-  };
-  return Object.values(partsBySlot).filter(Boolean);
-}
 
 /** Opens a saved build of `parts` in the editor. The catalog holds `parts` and `otherParts`. */
 export async function renderEditor({ parts = [], otherParts = [], services, ...buildOptions } = {}) {
@@ -40,16 +14,16 @@ export async function renderEditor({ parts = [], otherParts = [], services, ...b
 }
 
 export async function fillSlot(slotTitle, part) {
-  await press(`${slotTitle}: Choose…`);
-  await press(`Choose ${part.name}`);
+  await pressControl(`${slotTitle}: Choose…`);
+  await pressControl(`Choose ${part.name}`);
 }
 
 export async function pressMenuAction(name, actionTitle) {
-  await press(`Actions for ${name}`);
-  await press(actionTitle);
+  await pressControl(`Actions for ${name}`);
+  await pressControl(actionTitle);
 }
 
 export async function replacePart(currentPart, newPart) {
   await pressMenuAction(currentPart.name, 'Replace');
-  await press(`Choose ${newPart.name}`);
+  await pressControl(`Choose ${newPart.name}`);
 }

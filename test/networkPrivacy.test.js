@@ -1,7 +1,7 @@
 import axios from 'axios';
 
 import { createCpu } from './partFactories';
-import { openBuild, openTab, press, renderApp } from './renderApp';
+import { openBuild, openTab, pressControl, renderApp } from './renderApp';
 import { createCatalog } from './storedDataFactories';
 import { createCatalogClient } from '../src/infrastructure/api/catalogClient';
 
@@ -29,15 +29,15 @@ beforeEach(async () => {
 
 test('the catalog call is the only network request of a visit to every tab', async () => {
   await openTab('Parts');
-  await press(/Saved CPU/);
-  await press('Back');
+  await pressControl(/Saved CPU/);
+  await pressControl('Back');
   await openTab('Compare');
   await openTab('Settings');
-  await press('Export a backup');
-  await press('About Kumiki');
-  await press('Back');
+  await pressControl('Export a backup');
+  await pressControl('About Kumiki');
+  await pressControl('Back');
   await openBuild('First');
-  await press('Share');
+  await pressControl('Share');
 
   expect(sendAxiosRequest).toHaveBeenCalledTimes(1);
   expect(callNetworkGlobal).not.toHaveBeenCalled();

@@ -119,3 +119,19 @@ export function createItems(parts, { memoryQuantity = 1 } = {}) {
   }
   return items;
 }
+
+/** Returns a compatible part for each slot. `replacements` maps a slot to another part, or to null for none. */
+export function createCompleteParts(replacements = {}) {
+  const partsBySlot = {
+    cpu: createCpu(),
+    motherboard: createMotherboard(),
+    memory: createMemory(),
+    gpu: createGpu(),
+    storage: createStorage(),
+    psu: createPsu(),
+    case: createCase(),
+    cooler: createCooler(),
+    ...replacements,
+  };
+  return Object.values(partsBySlot).filter(Boolean);
+}

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestServices } from './createTestServices';
+import { createCatalog } from './storedDataFactories';
 import { storeBuilds } from '../dev/storeBuilds';
 import { App } from '../src/App';
 
@@ -26,7 +27,7 @@ export async function mountApp(services) {
  */
 export async function renderApp({ parts, builds = [], ...serviceOverrides } = {}) {
   const services = createTestServices({
-    ...(parts && { catalogSnapshot: { version: 1, removedIds: [], parts } }),
+    ...(parts && { catalogSnapshot: createCatalog({ parts }) }),
     ...serviceOverrides,
   });
   if (builds.length > 0) {
@@ -41,7 +42,7 @@ export async function relaunchApp(services) {
   return mountApp(services);
 }
 
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }

@@ -6,7 +6,7 @@ import { CATEGORIES } from '../../redux/catalog/categories';
 const GPU = getCatalogPart('gpu-msi-rtx-5070-ti-ventus-3x-oc-16gb');
 const DRIVE = getCatalogPart('storage-wd-black-sn7100-1tb');
 
-function search({ app, page }, query) {
+function enterQuery({ app, page }, query) {
   return page.getByRole('searchbox', { name: app.t('parts.search.label') }).fill(query);
 }
 
@@ -19,7 +19,7 @@ function pressText(page, text) {
 }
 
 async function openDetail({ app, page }, part) {
-  await search({ app, page }, part.name);
+  await enterQuery({ app, page }, part.name);
   await pressText(page, part.name);
 }
 
@@ -41,9 +41,9 @@ test('list', async ({ app, page }) => {
   await app.capture('parts-list-sort');
   await app.press(app.t('parts.sort.orders.performance'), 'radio');
   await app.capture('parts-list-by-performance');
-  await search({ app, page }, 'コルセア');
+  await enterQuery({ app, page }, 'コルセア');
   await app.capture('parts-list-other-categories');
-  await search({ app, page }, 'zzz');
+  await enterQuery({ app, page }, 'zzz');
   await app.capture('parts-list-no-match');
 });
 
@@ -106,7 +106,7 @@ test('add to build', async ({ app, page }) => {
 test('picker', async ({ app, page }) => {
   await openEditor({ app, page }, { name: 'AM5', parts: [getCatalogPart('cpu-9800x3d'), GPU] });
   await openPicker(app, 'motherboard');
-  await search({ app, page }, 'wifi');
+  await enterQuery({ app, page }, 'wifi');
   await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
   await app.press(app.t('parts.sort.orders.priceAscending'), 'radio');
   await app.capture('parts-picker');
@@ -115,12 +115,12 @@ test('picker', async ({ app, page }) => {
   await pressText(page, 'B840M EAGLE WIFI6');
   await app.capture('parts-detail-from-picker');
   await app.press(app.t('common.back'));
-  await search({ app, page }, 'B450 Steel Legend');
+  await enterQuery({ app, page }, 'B450 Steel Legend');
   await app.capture('parts-picker-no-match');
   await app.press(app.t('common.close'));
 
   await openPicker(app, 'psu');
-  await search({ app, page }, 'bronze');
+  await enterQuery({ app, page }, 'bronze');
   await app.capture('parts-picker-psu');
   await app.press(app.t('common.close'));
 

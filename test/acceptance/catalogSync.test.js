@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CatalogRequestError } from '../../src/infrastructure/api/catalogClient';
 import { createCpu } from '../partFactories';
-import { advanceTime, openTab, press, relaunchApp, renderApp } from '../renderApp';
+import { advanceTime, openTab, pressControl, relaunchApp, renderApp } from '../renderApp';
 import { createCatalog } from '../storedDataFactories';
 
 const BANNER_TEXT = 'Couldn’t update the catalog. Showing saved parts.';
@@ -25,7 +25,7 @@ describe('with the server unreachable and the last sync two days old', () => {
   });
 
   test('existing parts remain usable', async () => {
-    await press(/Saved CPU/);
+    await pressControl(/Saved CPU/);
 
     expect(screen.getByRole('button', { name: 'Add to build' })).toBeOnTheScreen();
   });
@@ -37,7 +37,7 @@ describe('with the server unreachable and the last sync two days old', () => {
   });
 
   test('a dismissed banner stays hidden on other tabs', async () => {
-    await press('Dismiss');
+    await pressControl('Dismiss');
     await openTab('Builds');
 
     expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();

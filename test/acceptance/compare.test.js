@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCase, createCpu, createGpu, createMemory, createMotherboard, createPsu } from '../partFactories';
-import { openBuild, openTab, press, relaunchApp, renderApp } from '../renderApp';
+import { openBuild, openTab, pressControl, relaunchApp, renderApp } from '../renderApp';
 
 const budgetCpu = createCpu({ name: 'Six', priceJpy: 20000, perfScore: 50, cores: 6, tdpW: 65 });
 const fastCpu = createCpu({ name: 'Sixteen', priceJpy: 90000, perfScore: 90, cores: 16, tdpW: 170 });
@@ -26,8 +26,8 @@ function getCellLabels(rowTitle) {
 
 async function addToCompareFromEditor(name) {
   await openBuild(name);
-  await press('Add to compare');
-  await press('Back');
+  await pressControl('Add to compare');
+  await pressControl('Back');
 }
 
 test('two builds added to Compare show price, score, cores and power, with the best values marked', async () => {
@@ -56,16 +56,16 @@ describe('with four builds in Compare', () => {
     await renderApp({ parts, builds });
     await openBuild('Fast');
 
-    await press('Add to compare');
+    await pressControl('Add to compare');
 
     expect(screen.getByText('Remove one first')).toBeOnTheScreen();
   });
 
   test('selecting a fifth in the picker is refused with "Remove one first"', async () => {
     await openCompare(builds);
-    await press('Edit · 4 of 4');
+    await pressControl('Edit · 4 of 4');
 
-    await press(/^Fast,/, 'checkbox');
+    await pressControl(/^Fast,/, 'checkbox');
 
     expect(screen.getByText('Remove one first')).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: /^Fast,/ })).not.toBeChecked();
@@ -73,10 +73,10 @@ describe('with four builds in Compare', () => {
 
   test('deselecting a build in the picker removes its column', async () => {
     await openCompare(builds);
-    await press('Edit · 4 of 4');
+    await pressControl('Edit · 4 of 4');
 
-    await press(/^B,/, 'checkbox');
-    await press('Done');
+    await pressControl(/^B,/, 'checkbox');
+    await pressControl('Done');
 
     expect(getCellLabels('Total price')).toEqual(['A, Total price, ¥0', 'C, Total price, ¥0', 'D, Total price, ¥0']);
   });
@@ -86,7 +86,7 @@ describe('the empty state', () => {
   test('leads to a new build when none is saved', async () => {
     await openCompare([]);
 
-    await press('New build');
+    await pressControl('New build');
 
     expect(screen.getByRole('heading', { name: 'Build 1' })).toBeOnTheScreen();
   });
@@ -94,7 +94,7 @@ describe('the empty state', () => {
   test('leads to a duplicate of the only build', async () => {
     await openCompare([budgetBuild]);
 
-    await press('Duplicate my build');
+    await pressControl('Duplicate my build');
 
     expect(screen.getByRole('heading', { name: 'Budget (copy)' })).toBeOnTheScreen();
   });
@@ -102,8 +102,8 @@ describe('the empty state', () => {
   test('starts the comparison once two builds are picked', async () => {
     await openCompare([budgetBuild, fastBuild]);
 
-    await press(/^Budget,/, 'checkbox');
-    await press(/^Fast,/, 'checkbox');
+    await pressControl(/^Budget,/, 'checkbox');
+    await pressControl(/^Fast,/, 'checkbox');
 
     expect(getCellLabels('Total price')).toHaveLength(2);
   });
@@ -150,7 +150,7 @@ describe('the table', () => {
   test('hides equal slots with "Differences only"', async () => {
     await openCompare(markCompared(budgetBuild, fastBuild));
 
-    await press('Differences only', 'switch');
+    await pressControl('Differences only', 'switch');
 
     expect(getCellLabels('(CPU|Graphics card|Memory)')).toEqual([
       'Budget, CPU, Six, Score 50, ¥20,000',
@@ -161,7 +161,7 @@ describe('the table', () => {
   test('says so when "Differences only" leaves nothing', async () => {
     await openCompare(markCompared(budgetBuild, { ...budgetBuild, name: 'Twin' }));
 
-    await press('Differences only', 'switch');
+    await pressControl('Differences only', 'switch');
 
     expect(screen.getByText('These builds have the same parts at the same prices.')).toBeOnTheScreen();
   });
@@ -170,7 +170,7 @@ describe('the table', () => {
     const name = '{{name}} <b>$t(common.back) $& 🎮';
     await openCompare(markCompared({ ...budgetBuild, name }, fastBuild));
 
-    await press(`Open ${name}`);
+    await pressControl(`Open ${name}`);
 
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
@@ -179,7 +179,7 @@ describe('the table', () => {
 describe('the selection', () => {
   test('survives a relaunch', async () => {
     const services = await openCompare([...markCompared(budgetBuild), fastBuild]);
-    await press(/^Fast,/, 'checkbox');
+    await pressControl(/^Fast,/, 'checkbox');
 
     await relaunchApp(services);
     await openTab('Compare');
@@ -189,21 +189,21 @@ describe('the selection', () => {
 
   test('follows an edit without moving a column', async () => {
     await openCompare(markCompared({ name: 'Kit', parts: [createMemory({ priceJpy: 40000 })] }, budgetBuild));
-    await press('Open Kit');
+    await pressControl('Open Kit');
 
-    await press('More memory kits');
-    await press('Back');
+    await pressControl('More memory kits');
+    await pressControl('Back');
 
     expect(getCellLabels('Total price')).toEqual(['Kit, Total price, ¥80,000', 'Budget, Total price, ¥70,000, best']);
   });
 
   test('follows a deletion', async () => {
     await openCompare(markCompared(budgetBuild, fastBuild, { name: 'Spare' }));
-    await press('Open Spare');
+    await pressControl('Open Spare');
 
-    await press('Actions for Spare');
-    await press('Delete');
-    await press('Delete');
+    await pressControl('Actions for Spare');
+    await pressControl('Delete');
+    await pressControl('Delete');
 
     expect(getCellLabels('Total price')).toEqual(['Budget, Total price, ¥70,000, best', 'Fast, Total price, ¥140,000']);
   });

@@ -10,7 +10,7 @@ import {
   createPsu,
   createStorage,
 } from '../partFactories';
-import { openTab, press, renderApp } from '../renderApp';
+import { openTab, pressControl, renderApp } from '../renderApp';
 
 describe('an LGA1700 motherboard added to a new build with an AM5 CPU', () => {
   beforeEach(async () => {
@@ -18,7 +18,7 @@ describe('an LGA1700 motherboard added to a new build with an AM5 CPU', () => {
     const motherboard = createMotherboard({ socket: 'LGA1700' });
     await renderApp({ parts: [cpu, motherboard] });
     await openTab('Builds');
-    await press('New build');
+    await pressControl('New build');
     await fillSlot('CPU', cpu);
     await fillSlot('Motherboard', motherboard);
   });

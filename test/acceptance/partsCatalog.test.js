@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createCpu, createGpu } from '../partFactories';
 import { getListedNames } from '../partQueries';
-import { openTab, press, renderApp, typeText } from '../renderApp';
+import { openTab, pressControl, renderApp, typeText } from '../renderApp';
 
 test('a fresh install without a network lists at least 142 parts and no builds', async () => {
   const networkError = Object.assign(new Error('network is unreachable'), { kind: 'network' });
@@ -23,12 +23,12 @@ test('the GPU chip and a partial model name list only matching GPUs, until they 
   ];
   await renderApp({ parts });
 
-  await press('GPU', 'radio');
+  await pressControl('GPU', 'radio');
   await typeText('Search parts', '760');
   expect(getListedNames(parts)).toEqual(['Radeon RX 7600']);
 
-  await press('Clear search');
-  await press('All', 'radio');
+  await pressControl('Clear search');
+  await pressControl('All', 'radio');
   expect(getListedNames(parts)).toHaveLength(3);
 });
 
@@ -36,8 +36,8 @@ test('the Amazon button opens the page of the part in the system browser', async
   const amazonUrl = 'https://www.amazon.co.jp/s?k=Ryzen+5+7600';
   const { browser } = await renderApp({ parts: [createCpu({ name: 'Ryzen 5 7600', amazonUrl })] });
 
-  await press(/Ryzen 5 7600/);
-  await press('Amazon');
+  await pressControl(/Ryzen 5 7600/);
+  await pressControl('Amazon');
 
   expect(browser.openUrl).toHaveBeenCalledWith(amazonUrl);
 });

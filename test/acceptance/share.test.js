@@ -1,32 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import {
-  createCase,
-  createCooler,
-  createCpu,
-  createGpu,
-  createMemory,
-  createMotherboard,
-  createPsu,
-  createStorage,
-} from '../partFactories';
-import { openBuild, press, renderApp } from '../renderApp';
+import { createCompleteParts } from '../partFactories';
+import { openBuild, pressControl, renderApp } from '../renderApp';
 
-const parts = [
-  createCpu(),
-  createMotherboard(),
-  createMemory(),
-  createGpu(),
-  createStorage(),
-  createPsu(),
-  createCase(),
-  createCooler(),
-];
+const parts = createCompleteParts();
 
 async function openShareSheet(build = { name: 'Desk', parts }) {
   const services = await renderApp({ parts, builds: [build] });
   await openBuild(build.name);
-  await press('Share');
+  await pressControl('Share');
   return services;
 }
 
@@ -46,7 +28,7 @@ test('the preview of a complete build lists every part, the total and the five c
 test('Share opens the system dialog with the previewed text', async () => {
   const { sharing } = await openShareSheet();
 
-  await press('Share as text');
+  await pressControl('Share as text');
 
   expect(sharing.shareText).toHaveBeenCalledWith(getPreviewText());
   expect(screen.getByText('Text passed to the share dialog')).toBeOnTheScreen();
@@ -55,8 +37,8 @@ test('Share opens the system dialog with the previewed text', async () => {
 test('the short format is the one sent once it is selected', async () => {
   const { sharing } = await openShareSheet();
 
-  await press('Short, for X', 'radio');
-  await press('Share as text');
+  await pressControl('Short, for X', 'radio');
+  await pressControl('Share as text');
 
   expect(getPreviewText()).toMatch(/#自作PC$/);
   expect(sharing.shareText).toHaveBeenCalledWith(getPreviewText());
@@ -65,7 +47,7 @@ test('the short format is the one sent once it is selected', async () => {
 test('Copy puts the previewed text on the clipboard', async () => {
   const { clipboard } = await openShareSheet();
 
-  await press('Copy');
+  await pressControl('Copy');
 
   expect(clipboard.copyText).toHaveBeenCalledWith(getPreviewText());
   expect(screen.getByText('Copied to the clipboard')).toBeOnTheScreen();
@@ -75,7 +57,7 @@ test('File puts the name in the content as typed, and not in the file name', asy
   const name = '../{{total}} <b>$t(x) 🎮';
   const { files } = await openShareSheet({ name, parts });
 
-  await press('Share as a text file');
+  await pressControl('Share as a text file');
 
   expect(getPreviewText().split('\n')[0]).toBe(name);
   expect(files.shareFile).toHaveBeenCalledWith({
@@ -89,7 +71,7 @@ test('dismissing the system dialog shows no toast', async () => {
   const { sharing } = await openShareSheet();
   sharing.shareText.mockResolvedValue('dismissed');
 
-  await press('Share as text');
+  await pressControl('Share as text');
 
   expect(screen.queryByText(/share dialog/)).not.toBeOnTheScreen();
 });
@@ -114,7 +96,7 @@ test.each([
   const services = await openShareSheet();
   services[serviceName][methodName].mockRejectedValue(new Error('unavailable'));
 
-  await press(buttonName);
+  await pressControl(buttonName);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -122,9 +104,9 @@ test.each([
 test('a failed dialog offers to copy the text', async () => {
   const { clipboard, sharing } = await openShareSheet();
   sharing.shareText.mockRejectedValue(new Error('unavailable'));
-  await press('Share as text');
+  await pressControl('Share as text');
 
-  await press('Copy text');
+  await pressControl('Copy text');
 
   expect(clipboard.copyText).toHaveBeenCalledWith(getPreviewText());
 });
@@ -140,7 +122,7 @@ test('the text is in the language of the app', async () => {
   await renderApp({ parts, builds: [{ name: 'Desk', parts }], device: { languageCode: 'ja' } });
   await openBuild('Desk');
 
-  await press('共有');
+  await pressControl('共有');
 
   expect(screen.getByText(/合計 ¥80,000（参考価格）/)).toBeOnTheScreen();
 });

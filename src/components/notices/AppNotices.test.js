@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { createMemoryStorage } from '../../../test/createMemoryStorage';
-import { advanceTime, openTab, press, renderApp } from '../../../test/renderApp';
+import { advanceTime, openTab, pressControl, renderApp } from '../../../test/renderApp';
 import { createSavedBuild, createStorageWithBuilds } from '../../../test/storedDataFactories';
 
 const SAVE_FAILURE_TEXT = /changes aren’t saved/;
@@ -20,8 +20,8 @@ describe('when a write fails', () => {
     storage = createStorageWithBuilds([createSavedBuild({ name: 'Gaming' })]);
     await openBuildsTab(storage);
     storage.failWrites();
-    await press('Actions for Gaming');
-    await press('Add to compare');
+    await pressControl('Actions for Gaming');
+    await pressControl('Add to compare');
   });
 
   test('shows a notice that cannot be dismissed', () => {
@@ -34,7 +34,7 @@ describe('when a write fails', () => {
   });
 
   test('reports a Retry that fails again', async () => {
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText('Still can’t save')).toBeOnTheScreen();
   });
@@ -42,7 +42,7 @@ describe('when a write fails', () => {
   test('removes the notice after a successful Retry', async () => {
     storage.failWrites(false);
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(screen.queryByText(SAVE_FAILURE_TEXT)).not.toBeOnTheScreen();
   });
@@ -74,7 +74,7 @@ test('Retry after a failed read lists the stored builds', async () => {
   expect(screen.getByText(/Couldn’t load all of your builds/)).toBeOnTheScreen();
   storage.failReads(false);
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Gaming')).toBeOnTheScreen();
   expect(screen.queryByText(/Couldn’t load all of your builds/)).not.toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('with unreadable builds', () => {
   });
 
   test('the notice can be dismissed', async () => {
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(screen.queryByText(/damaged/)).not.toBeOnTheScreen();
   });

@@ -3,11 +3,11 @@ import { BackHandler } from 'react-native';
 
 import { BUILD_NAME, renderEditor } from '../../../test/editorActions';
 import { createCpu } from '../../../test/partFactories';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 
 async function openMenuSheet() {
   await renderEditor({ parts: [createCpu()] });
-  await press(`Actions for ${BUILD_NAME}`);
+  await pressControl(`Actions for ${BUILD_NAME}`);
 }
 
 test('a sheet hides the screen behind it from screen readers', async () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 
-import { createCompleteParts, fillSlot, renderEditor } from '../../../test/editorActions';
+import { fillSlot, renderEditor } from '../../../test/editorActions';
 import {
   createCase,
+  createCompleteParts,
   createCooler,
   createCpu,
   createGpu,
@@ -11,7 +12,7 @@ import {
   createPsu,
   createStorage,
 } from '../../../test/partFactories';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 
 const am4Cpu = createCpu({ socket: 'AM4' });
 const am5Motherboard = createMotherboard({ socket: 'AM5' });
@@ -26,7 +27,7 @@ test('a check icon scrolls to just above its explanation', async () => {
   await renderEditor({ parts: [createCpu()] });
   View.prototype.measureLayout.mockImplementationOnce((content, onMeasured) => onMeasured(0, 900));
 
-  await press('Case: Not checked');
+  await pressControl('Case: Not checked');
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 848, animated: true });
 });
@@ -34,7 +35,7 @@ test('a check icon scrolls to just above its explanation', async () => {
 test('a check explains itself on request', async () => {
   await renderEditor({ parts: [createCpu()] });
 
-  await press('About: CPU socket check');
+  await pressControl('About: CPU socket check');
 
   expect(screen.getByText(/The socket is where the CPU sits/)).toBeOnTheScreen();
 });
@@ -70,7 +71,7 @@ test('an OK build says what it still needs', async () => {
 test('a missing-part advisory opens the picker of its slot', async () => {
   await renderEditor({ parts: createCompleteParts({ storage: null }), otherParts: [createStorage({ name: 'SSD' })] });
 
-  await press('Choose a drive');
+  await pressControl('Choose a drive');
 
   expect(screen.getByRole('button', { name: 'Choose SSD' })).toBeOnTheScreen();
 });

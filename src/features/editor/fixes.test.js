@@ -9,7 +9,7 @@ import {
   createMotherboard,
   createStorage,
 } from '../../../test/partFactories';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 
 const am5Cpu = createCpu({ socket: 'AM5', memoryTypes: ['DDR4', 'DDR5'] });
 const am4Motherboard = createMotherboard({ socket: 'AM4', memoryType: 'DDR4' });
@@ -18,8 +18,8 @@ const am5Motherboard = createMotherboard({ name: 'AM5 board', socket: 'AM5', mem
 test('two taps swap a part and solve the problem', async () => {
   await renderEditor({ parts: [am5Cpu, am4Motherboard], otherParts: [am5Motherboard] });
 
-  await press('See fixes');
-  await press('Swap: AM5 board');
+  await pressControl('See fixes');
+  await pressControl('Swap: AM5 board');
 
   expect(screen.getByRole('heading', { name: 'CPU socket: Pass' })).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test('a conflict offers swaps with their price difference', async () => {
     otherParts: [createCooler({ heightMm: 70, priceJpy: 6500 })],
   });
 
-  await press('See fixes');
+  await pressControl('See fixes');
 
   expect(screen.getByText('−¥1,500')).toBeOnTheScreen();
 });
@@ -38,8 +38,8 @@ test('a conflict offers swaps with their price difference', async () => {
 test('"See all" opens the picker with compatible parts only', async () => {
   await renderEditor({ parts: [am5Cpu, am4Motherboard], otherParts: [am5Motherboard] });
 
-  await press('See fixes');
-  await press('Change the motherboard: See all');
+  await pressControl('See fixes');
+  await pressControl('Change the motherboard: See all');
 
   expect(screen.getByRole('checkbox', { name: 'Compatible only' })).toBeChecked();
 });
@@ -50,8 +50,8 @@ test('too many modules are fixed by a lower quantity', async () => {
     memoryQuantity: 3,
   });
 
-  await press('See fixes');
-  await press(/^Apply/);
+  await pressControl('See fixes');
+  await pressControl(/^Apply/);
 
   expect(screen.getByLabelText('2 kits')).toBeOnTheScreen();
 });
@@ -60,8 +60,8 @@ test('too many drives are fixed by removing one', async () => {
   const drive = createStorage({ name: 'SSD', kind: 'NVMe' });
   await renderEditor({ parts: [createMotherboard({ m2Slots: 1 }), drive, drive] });
 
-  await press('See fixes');
-  await press('Remove: SSD');
+  await pressControl('See fixes');
+  await pressControl('Remove: SSD');
 
   expect(screen.getAllByText('SSD')).toHaveLength(1);
 });
@@ -69,7 +69,7 @@ test('too many drives are fixed by removing one', async () => {
 test('a swap that causes another problem says what must change next', async () => {
   await renderEditor({ parts: [am5Cpu, am4Motherboard, createMemory({ type: 'DDR4' })], otherParts: [am5Motherboard] });
 
-  await press('See fixes');
+  await pressControl('See fixes');
 
   expect(screen.getByText('Then change the memory')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('a swap that causes another problem says what must change next', async () =
 test('the sheet says so when no single change solves the problem', async () => {
   await renderEditor({ parts: [am5Cpu, am4Motherboard] });
 
-  await press('See fixes');
+  await pressControl('See fixes');
 
   expect(screen.getByText(/^No single change solves this/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressMenuAction, renderEditor } from '../../../test/editorActions';
 import { createCpu, createGpu } from '../../../test/partFactories';
-import { press, typeText } from '../../../test/renderApp';
+import { pressControl, typeText } from '../../../test/renderApp';
 
 const cpu = createCpu({ priceJpy: 45000 });
 const parts = [cpu, createGpu({ priceJpy: 100000 })];
@@ -10,7 +10,7 @@ const parts = [cpu, createGpu({ priceJpy: 100000 })];
 async function enterCpuPrice(text) {
   await pressMenuAction(cpu.name, 'Enter the price you found');
   await typeText('Price', text);
-  await press('Save');
+  await pressControl('Save');
 }
 
 function createUpdatedCatalogServices(changes) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressMenuAction, renderEditor, replacePart } from '../../../test/editorActions';
 import { createCpu, createGpu, createMemory, createMotherboard, createStorage } from '../../../test/partFactories';
-import { press } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderApp';
 
 test('an empty build offers all eight slots', async () => {
   await renderEditor({ otherParts: [createCpu()] });
@@ -13,7 +13,7 @@ test('an empty build offers all eight slots', async () => {
 test('an empty slot explains itself on request', async () => {
   await renderEditor({ parts: [createCpu()] });
 
-  await press('About: Motherboard');
+  await pressControl('About: Motherboard');
 
   expect(screen.getByText(/Every other part plugs into the motherboard/)).toBeOnTheScreen();
 });
@@ -36,17 +36,17 @@ test('removing a part empties its slot', async () => {
 test('a row opens the detail of its part', async () => {
   await renderEditor({ parts: [createCpu({ name: 'Chip', threads: 12 })] });
 
-  await press(/^CPU: Chip/);
+  await pressControl(/^CPU: Chip/);
 
   expect(screen.getByText('12 threads')).toBeOnTheScreen();
 });
 
 test('the detail of a row leads to replacing its part', async () => {
   await renderEditor({ parts: [createCpu({ name: 'Old chip' })], otherParts: [createCpu({ name: 'New chip' })] });
-  await press(/^CPU: Old chip/);
+  await pressControl(/^CPU: Old chip/);
 
-  await press('Replace');
-  await press('Choose New chip');
+  await pressControl('Replace');
+  await pressControl('Choose New chip');
 
   expect(screen.getByRole('button', { name: /^CPU: New chip/ })).toBeOnTheScreen();
 });
@@ -61,7 +61,7 @@ describe('memory quantity', () => {
   test('multiplies the price of the row', async () => {
     await renderEditor({ parts: [createMemory({ priceJpy: 15000 })] });
 
-    await press('More memory kits');
+    await pressControl('More memory kits');
 
     expect(screen.getByRole('button', { name: /^Memory: .*¥30,000$/ })).toBeOnTheScreen();
   });
@@ -83,8 +83,8 @@ describe('drives', () => {
   test('an added drive follows the existing one', async () => {
     await renderEditor({ parts: [driveB], otherParts: [driveA] });
 
-    await press('Add another drive');
-    await press('Choose Drive A');
+    await pressControl('Add another drive');
+    await pressControl('Choose Drive A');
 
     expect(getDriveNames()).toEqual(['Drive B', 'Drive A']);
   });

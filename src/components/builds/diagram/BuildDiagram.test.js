@@ -3,29 +3,18 @@ import { render, screen } from '@testing-library/react-native';
 import { BuildDiagram } from './BuildDiagram';
 import { CATEGORIES } from '../../../../redux/catalog/categories';
 import {
-  createCase,
+  createCompleteParts,
   createCooler,
   createCpu,
   createGpu,
   createItems,
   createMemory,
-  createMotherboard,
-  createPsu,
   createStorage,
 } from '../../../../test/partFactories';
 import { getSvgElements, getSvgElementsByColor } from '../../../../test/svgQueries';
 import { categoryColors, colors } from '../../../infrastructure/theme';
 
-const ALL_PARTS = [
-  createCpu(),
-  createMotherboard(),
-  createMemory(),
-  createGpu(),
-  createStorage(),
-  createPsu(),
-  createCase(),
-  createCooler(),
-];
+const ALL_PARTS = createCompleteParts();
 
 function createDiagram(parts, { memoryQuantity, ...diagramProps } = {}) {
   return <BuildDiagram items={createItems(parts, { memoryQuantity })} width={160} {...diagramProps} />;

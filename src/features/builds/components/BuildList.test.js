@@ -2,7 +2,7 @@ import times from 'lodash/times';
 
 import { BuildCard } from './BuildCard';
 import { createMemory } from '../../../../test/partFactories';
-import { openBuild, press, renderApp } from '../../../../test/renderApp';
+import { openBuild, pressControl, renderApp } from '../../../../test/renderApp';
 
 jest.mock('./BuildCard', () => ({ BuildCard: jest.fn(jest.requireActual('./BuildCard').BuildCard) }));
 
@@ -16,7 +16,7 @@ test('with 500 builds, an edit re-renders only the card of the edited build', as
   await openBuild('PC 497');
   BuildCard.mockClear();
 
-  await press('More memory kits');
+  await pressControl('More memory kits');
 
   expect(getRenderedNames()).toEqual(['PC 497']);
 });

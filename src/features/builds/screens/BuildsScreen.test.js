@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressMenuAction } from '../../../../test/editorActions';
 import { createCpu, createGpu } from '../../../../test/partFactories';
-import { openBuild, openTab, press, renderApp, typeText } from '../../../../test/renderApp';
+import { openBuild, openTab, pressControl, renderApp, typeText } from '../../../../test/renderApp';
 
 async function renderBuilds(builds) {
   const services = await renderApp({ parts: [createCpu(), ...builds.flatMap((build) => build.parts ?? [])], builds });
@@ -13,7 +13,7 @@ async function renderBuilds(builds) {
 async function renameBuild(currentName, newName) {
   await pressMenuAction(currentName, 'Rename');
   await typeText('Name', newName);
-  await press('Save');
+  await pressControl('Save');
 }
 
 function getListedNames() {
@@ -37,8 +37,8 @@ test('a new build that is left without an edit stores nothing', async () => {
   const { storage } = await renderBuilds([]);
   const valuesBefore = new Map(storage.values);
 
-  await press('New build');
-  await press('Back');
+  await pressControl('New build');
+  await pressControl('Back');
 
   expect(screen.getByText('No builds yet — start one')).toBeOnTheScreen();
   expect(storage.values).toEqual(valuesBefore);
@@ -55,8 +55,8 @@ test.each([
     { name: 'PC 9', parts: [createCpu({ priceJpy: 20000 })] },
   ]);
 
-  await press('Sort builds: Recent');
-  await press(sortTitle, 'radio');
+  await pressControl('Sort builds: Recent');
+  await pressControl(sortTitle, 'radio');
 
   expect(getListedNames()).toEqual(expectedNames);
 });
@@ -98,7 +98,7 @@ describe('duplicating', () => {
     await openBuild('PC 1');
     await pressMenuAction('PC 1', 'Duplicate');
 
-    await press('Open');
+    await pressControl('Open');
 
     expect(screen.getByRole('heading', { name: 'PC 1 (copy)' })).toBeOnTheScreen();
   });
@@ -112,7 +112,7 @@ describe('deleting', () => {
     await renderBuilds([{ name: 'PC 1' }, { name: 'PC 2' }]);
     await pressMenuAction('PC 1', 'Delete');
 
-    await press(answer);
+    await pressControl(answer);
 
     expect(getListedNames()).toEqual(expectedNames);
   });
@@ -122,7 +122,7 @@ describe('deleting', () => {
     await openBuild('PC 1');
     await pressMenuAction('PC 1', 'Delete');
 
-    await press('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No builds yet — start one')).toBeOnTheScreen();
   });

@@ -2,21 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { BUILD_NAME, pressMenuAction, renderEditor } from '../../../../test/editorActions';
 import { createCpu, createPsu } from '../../../../test/partFactories';
-import { openBuild, press, relaunchApp, typeText } from '../../../../test/renderApp';
+import { openBuild, pressControl, relaunchApp, typeText } from '../../../../test/renderApp';
 
 async function openCustomForm(slotTitle) {
   const services = await renderEditor({ parts: [createCpu({ tdpW: 170 })], otherParts: [createPsu()] });
-  await press(`${slotTitle}: Choose…`);
-  await press('Custom');
+  await pressControl(`${slotTitle}: Choose…`);
+  await pressControl('Custom');
   return services;
 }
 
 async function addCustomPsu(wattageText) {
   await typeText('Power supply name', 'Old PSU');
   await typeText('Price', '0');
-  await press('Form factor: ATX', 'radio');
+  await pressControl('Form factor: ATX', 'radio');
   await typeText('Wattage', wattageText);
-  await press('Add to build');
+  await pressControl('Add to build');
 }
 
 test('a custom part goes through the checks', async () => {
@@ -51,17 +51,17 @@ test('a custom part can be edited', async () => {
 
   await pressMenuAction('Old PSU', 'Edit custom part');
   await typeText('Wattage', '650');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByRole('heading', { name: 'Power supply: Pass' })).toBeOnTheScreen();
 });
 
 test('the form starts with the query that matched no part', async () => {
   await renderEditor({ otherParts: [createPsu()] });
-  await press('Power supply: Choose…');
+  await pressControl('Power supply: Choose…');
   await typeText('Search parts', 'Old unit');
 
-  await press('Add a custom part');
+  await pressControl('Add a custom part');
 
   expect(screen.getByLabelText('Power supply name')).toHaveDisplayValue('Old unit');
 });
@@ -69,7 +69,7 @@ test('the form starts with the query that matched no part', async () => {
 test('a liquid cooler is asked for its radiator instead of its height', async () => {
   await openCustomForm('CPU cooler');
 
-  await press('Cooler type: AIO liquid', 'radio');
+  await pressControl('Cooler type: AIO liquid', 'radio');
 
   expect(screen.getByText('Radiator size (optional)')).toBeOnTheScreen();
   expect(screen.queryByText('Height (optional)')).not.toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('closing the form asks before typed text is lost', async () => {
   await openCustomForm('Power supply');
   await typeText('Power supply name', 'Old PSU');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
 });
@@ -87,9 +87,9 @@ test('closing the form asks before typed text is lost', async () => {
 test('discarding returns to the picker', async () => {
   await openCustomForm('Power supply');
   await typeText('Power supply name', 'Old PSU');
-  await press('Close');
+  await pressControl('Close');
 
-  await press('Discard');
+  await pressControl('Discard');
 
   expect(screen.getByRole('checkbox', { name: 'Compatible only' })).toBeOnTheScreen();
 });

@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createGpu } from '../../../../test/partFactories';
-import { advanceTime, openBuild, press, renderApp } from '../../../../test/renderApp';
+import { advanceTime, openBuild, pressControl, renderApp } from '../../../../test/renderApp';
 
 async function openDetail(partOverrides, serviceOverrides) {
   const services = await renderApp({ parts: [createGpu({ name: 'RTX 5070', ...partOverrides })], ...serviceOverrides });
-  await press(/RTX 5070/);
+  await pressControl(/RTX 5070/);
   return services;
 }
 
@@ -39,7 +39,7 @@ test.each([null, 'http://www.amazon.co.jp/s?k=5070'])('hides the Amazon button f
 test('shows a toast when the browser does not open', async () => {
   const { browser } = await openDetail({ rakutenUrl: 'https://search.rakuten.co.jp/search/mall/5070/' });
   browser.openUrl.mockRejectedValue(new Error('no browser is installed'));
-  await press('Rakuten');
+  await pressControl('Rakuten');
 
   expect(screen.getByText('Couldn’t open Rakuten')).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ describe('a discontinued part of a build', () => {
       catalogClient: { fetchCatalogChanges: async () => ({ version: 2, parts: [], removedIds: [gpu.id] }) },
     });
     await openBuild('My PC');
-    await press(/RTX 3060.*¥/);
+    await pressControl(/RTX 3060.*¥/);
   });
 
   test('is marked and keeps its specs', () => {
@@ -71,8 +71,8 @@ describe('a discontinued part of a build', () => {
   });
 
   test('can be replaced', async () => {
-    await press('Choose a replacement');
-    await press('Choose RTX 5060');
+    await pressControl('Choose a replacement');
+    await pressControl('Choose RTX 5060');
 
     expect(screen.getByRole('button', { name: 'Actions for RTX 5060' })).toBeOnTheScreen();
   });
@@ -85,7 +85,7 @@ describe('a custom part of a build', () => {
     const customGpu = { category: 'gpu', name, priceJpy: 8000, specs: { boardPowerW: 120, lengthMm: 250 } };
     await renderApp({ parts: [createGpu()], builds: [{ name: 'My PC', customParts: [customGpu] }] });
     await openBuild('My PC');
-    await press(/GTX.*¥/);
+    await pressControl(/GTX.*¥/);
   });
 
   test('shows its name as typed', () => {
@@ -98,7 +98,7 @@ describe('a custom part of a build', () => {
   });
 
   test('leads to its edit form', async () => {
-    await press('Edit custom part');
+    await pressControl('Edit custom part');
 
     expect(screen.getByDisplayValue(name)).toBeOnTheScreen();
   });

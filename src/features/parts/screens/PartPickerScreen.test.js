@@ -10,7 +10,7 @@ import {
   createPsu,
 } from '../../../../test/partFactories';
 import { getListedNames } from '../../../../test/partQueries';
-import { openBuild, press, renderApp, typeText } from '../../../../test/renderApp';
+import { openBuild, pressControl, renderApp, typeText } from '../../../../test/renderApp';
 
 const cpu = createCpu({ name: 'Ryzen 7', socket: 'AM5', tdpW: 120 });
 const am5Board = createMotherboard({ name: 'B850 Pro', socket: 'AM5', priceJpy: 25_000 });
@@ -25,13 +25,13 @@ async function openEditor(build, parts = PARTS) {
 
 async function openMotherboardPicker() {
   const services = await openEditor({ parts: [cpu] });
-  await press('Motherboard: Choose…');
+  await pressControl('Motherboard: Choose…');
   return services;
 }
 
 async function replacePart(part) {
-  await press(`Actions for ${part.name}`);
-  await press(/^Replace/);
+  await pressControl(`Actions for ${part.name}`);
+  await pressControl(/^Replace/);
 }
 
 function getRow(part) {
@@ -61,36 +61,36 @@ test('badges a conflict that is not one of the five checks', async () => {
   const slimCase = createCase({ maxCoolerHeightMm: 75 });
   const towerCooler = createCooler({ heightMm: 160 });
   await openEditor({ parts: [slimCase] }, [slimCase, towerCooler]);
-  await press('CPU cooler: Choose…');
+  await pressControl('CPU cooler: Choose…');
 
   expect(getRow(towerCooler)).toHaveTextContent(/Too tall/);
 });
 
 test('hides badged rows with "Compatible only"', async () => {
   await openMotherboardPicker();
-  await press('Compatible only', 'checkbox');
+  await pressControl('Compatible only', 'checkbox');
 
   expect(getListedNames(PARTS)).toEqual(['B850 Pro']);
 });
 
 test('puts even an incompatible part in the build with one tap', async () => {
   await openMotherboardPicker();
-  await press('Choose B760 Pro');
+  await pressControl('Choose B760 Pro');
 
   expect(screen.getByRole('button', { name: 'Actions for B760 Pro' })).toBeOnTheScreen();
 });
 
 test('signals a pick with a haptic', async () => {
   const { haptics } = await openMotherboardPicker();
-  await press('Choose B850 Pro');
+  await pressControl('Choose B850 Pro');
 
   expect(haptics.signalSelection).toHaveBeenCalledTimes(1);
 });
 
 test('picks a part from its detail screen', async () => {
   await openMotherboardPicker();
-  await press(/B850 Pro.*¥/);
-  await press('Choose this part');
+  await pressControl(/B850 Pro.*¥/);
+  await pressControl('Choose this part');
 
   expect(screen.getByRole('button', { name: 'Actions for B850 Pro' })).toBeOnTheScreen();
 });
@@ -98,7 +98,7 @@ test('picks a part from its detail screen', async () => {
 test('shows the recommended wattage when picking a PSU', async () => {
   const gpu = createGpu({ boardPowerW: 300 });
   await openEditor({ parts: [cpu, gpu] }, [cpu, gpu, createPsu()]);
-  await press('Power supply: Choose…');
+  await pressControl('Power supply: Choose…');
 
   expect(screen.getByText('Recommended: 650 W or more')).toBeOnTheScreen();
 });
@@ -138,7 +138,7 @@ describe('when the slot is filled', () => {
 describe('custom part', () => {
   test('opens its form from the header', async () => {
     await openMotherboardPicker();
-    await press('Custom');
+    await pressControl('Custom');
 
     expect(screen.getByRole('heading', { name: 'Add a custom part' })).toBeOnTheScreen();
   });
@@ -146,7 +146,7 @@ describe('custom part', () => {
   test('takes its name from a query without matches', async () => {
     await openMotherboardPicker();
     await typeText('Search parts', 'B450 Tomahawk ');
-    await press('Add a custom part');
+    await pressControl('Add a custom part');
 
     expect(screen.getByDisplayValue('B450 Tomahawk')).toBeOnTheScreen();
   });

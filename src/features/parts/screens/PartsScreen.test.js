@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCpu, createGpu } from '../../../../test/partFactories';
 import { getListedNames } from '../../../../test/partQueries';
-import { advanceTime, press, renderApp, typeText } from '../../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../../test/renderApp';
 
 const PARTS = [
   createCpu({ name: 'Ryzen 7', maker: 'AMD', socket: 'AM5', priceJpy: 60_000, perfScore: 80 }),
@@ -14,8 +14,8 @@ const PARTS = [
 beforeEach(() => renderApp({ parts: PARTS }));
 
 async function openCpuFilters() {
-  await press('CPU', 'radio');
-  await press('Filters');
+  await pressControl('CPU', 'radio');
+  await pressControl('Filters');
 }
 
 describe('search field', () => {
@@ -39,7 +39,7 @@ describe('search field', () => {
 
   test('restores the list when it is cleared', async () => {
     await typeText('Search parts', 'rtx');
-    await press('Clear search');
+    await pressControl('Clear search');
 
     expect(getListedNames(PARTS)).toHaveLength(4);
   });
@@ -48,25 +48,25 @@ describe('search field', () => {
 describe('sort', () => {
   test('orders the matches by price', async () => {
     await typeText('Search parts', 'cpu');
-    await press('Sort: Best match');
-    await press('Lowest price', 'radio');
+    await pressControl('Sort: Best match');
+    await pressControl('Lowest price', 'radio');
 
     expect(getListedNames(PARTS)).toEqual(['Ryzen 5', 'Core i5', 'Ryzen 7']);
   });
 
   test('shows the scores that it orders by', async () => {
-    await press('CPU', 'radio');
-    await press('Sort: Best match');
-    await press('Performance', 'radio');
+    await pressControl('CPU', 'radio');
+    await pressControl('Sort: Best match');
+    await pressControl('Performance', 'radio');
 
     expect(screen.getByRole('button', { name: /Ryzen 7/ })).toHaveTextContent(/Score 80/);
   });
 
   test('returns to best match in a category without scores', async () => {
-    await press('CPU', 'radio');
-    await press('Sort: Best match');
-    await press('Performance', 'radio');
-    await press('All', 'radio');
+    await pressControl('CPU', 'radio');
+    await pressControl('Sort: Best match');
+    await pressControl('Performance', 'radio');
+    await pressControl('All', 'radio');
 
     expect(screen.getByRole('button', { name: 'Sort: Best match' })).toBeOnTheScreen();
   });
@@ -75,43 +75,43 @@ describe('sort', () => {
 describe('filters', () => {
   test('update the counts of the other filters', async () => {
     await openCpuFilters();
-    await press('AMD, 2 parts', 'checkbox');
+    await pressControl('AMD, 2 parts', 'checkbox');
 
     expect(screen.getByRole('checkbox', { name: 'LGA1700, 0 parts' })).toBeDisabled();
   });
 
   test('narrow the list', async () => {
     await openCpuFilters();
-    await press('AM4, 1 part', 'checkbox');
-    await press('Show 1 part');
+    await pressControl('AM4, 1 part', 'checkbox');
+    await pressControl('Show 1 part');
 
     expect(getListedNames(PARTS)).toEqual(['Ryzen 5']);
   });
 
   test('are removed one at a time by their chips', async () => {
     await openCpuFilters();
-    await press('AMD, 2 parts', 'checkbox');
-    await press('AM4, 1 part', 'checkbox');
-    await press('Close');
-    await press('Remove filter Socket: AM4');
+    await pressControl('AMD, 2 parts', 'checkbox');
+    await pressControl('AM4, 1 part', 'checkbox');
+    await pressControl('Close');
+    await pressControl('Remove filter Socket: AM4');
 
     expect(getListedNames(PARTS).sort()).toEqual(['Ryzen 5', 'Ryzen 7']);
   });
 
   test('do not carry over to another category', async () => {
     await openCpuFilters();
-    await press('AMD, 2 parts', 'checkbox');
-    await press('Close');
-    await press('GPU', 'radio');
+    await pressControl('AMD, 2 parts', 'checkbox');
+    await pressControl('Close');
+    await pressControl('GPU', 'radio');
 
     expect(getListedNames(PARTS)).toEqual(['GeForce RTX 5070']);
   });
 
   test('accept prices as people type them', async () => {
-    await press('Filters');
+    await pressControl('Filters');
     await typeText('Minimum price', '２５，０００');
     await typeText('Maximum price', '6万');
-    await press('Show 2 parts');
+    await pressControl('Show 2 parts');
 
     expect(screen.getByText('¥25,000 – ¥60,000')).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('filters', () => {
     ['cheap', 'Enter a number, such as 30000.'],
     ['100', 'This is below the minimum price.'],
   ])('explain why the maximum price "%s" is invalid', async (text, expectedError) => {
-    await press('Filters');
+    await pressControl('Filters');
     await typeText('Minimum price', '25000');
     await typeText('Maximum price', text);
 
@@ -129,9 +129,9 @@ describe('filters', () => {
 
   test('are all removed by Reset', async () => {
     await openCpuFilters();
-    await press('AMD, 2 parts', 'checkbox');
+    await pressControl('AMD, 2 parts', 'checkbox');
     await typeText('Minimum price', '25000');
-    await press('Reset');
+    await pressControl('Reset');
 
     expect(screen.getByRole('button', { name: 'Show 3 parts' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Minimum price')).toHaveDisplayValue('');
@@ -140,24 +140,24 @@ describe('filters', () => {
 
 describe('"No parts match"', () => {
   test('leads to the category in which the query matches', async () => {
-    await press('GPU', 'radio');
+    await pressControl('GPU', 'radio');
     await typeText('Search parts', 'intel');
-    await press('CPU: show 1 match');
+    await pressControl('CPU: show 1 match');
 
     expect(getListedNames(PARTS)).toEqual(['Core i5']);
   });
 
   test('names the filters as the cause when they hide every match', async () => {
-    await press('Filters');
+    await pressControl('Filters');
     await typeText('Maximum price', '1');
-    await press('Close');
+    await pressControl('Close');
 
     expect(screen.getByText(/The filters hide every match/)).toBeOnTheScreen();
   });
 
   test('clears the search field with the filters', async () => {
     await typeText('Search parts', 'zzz');
-    await press('Clear filters');
+    await pressControl('Clear filters');
 
     expect(screen.getByLabelText('Search parts')).toHaveDisplayValue('');
   });

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { openTab, press, renderApp } from '../../../../test/renderApp';
+import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
 import {
   createBackupText,
   createPickedFile,
@@ -21,7 +21,7 @@ async function openSettings(builds = [savedBuild]) {
 async function chooseFile(file) {
   const services = await openSettings();
   services.files.pickFile.mockResolvedValue(file);
-  await press('Restore from a backup');
+  await pressControl('Restore from a backup');
   return services;
 }
 
@@ -33,7 +33,7 @@ describe('Export a backup', () => {
   test('hands one JSON file with the builds to the share dialog', async () => {
     const { files } = await openSettings();
 
-    await press('Export a backup');
+    await pressControl('Export a backup');
 
     expect(files.shareFile).toHaveBeenCalledWith({
       fileName: expect.stringMatching(/^kumiki-backup-2027-01-\d\d-\d{4}\.json$/),
@@ -45,7 +45,7 @@ describe('Export a backup', () => {
   test('explains that there are no builds', async () => {
     const { files } = await openSettings([]);
 
-    await press('Export a backup');
+    await pressControl('Export a backup');
 
     expect(screen.getByText('No builds to export yet')).toBeOnTheScreen();
     expect(files.shareFile).not.toHaveBeenCalled();
@@ -55,7 +55,7 @@ describe('Export a backup', () => {
     const { files } = await openSettings();
     files.shareFile.mockRejectedValue(new Error('No space left on device'));
 
-    await press('Export a backup');
+    await pressControl('Export a backup');
 
     expect(screen.getByText('Couldn’t export the backup')).toBeOnTheScreen();
   });
@@ -78,7 +78,7 @@ describe('Restore from a backup', () => {
   test('lists the builds after confirmation', async () => {
     await chooseFile(createBackupFile([newBuild]));
 
-    await press('Add');
+    await pressControl('Add');
     await openTab('Builds');
 
     expect(screen.getByText('1 build added')).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe('Restore from a backup', () => {
   test('adds nothing when cancelled', async () => {
     await chooseFile(createBackupFile([newBuild]));
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await openTab('Builds');
 
     expect(screen.queryByText(newBuild.name)).not.toBeOnTheScreen();
@@ -98,7 +98,7 @@ describe('Restore from a backup', () => {
     const { storage } = await chooseFile(createBackupFile([newBuild]));
     storage.failWrites();
 
-    await press('Add');
+    await pressControl('Add');
 
     expect(screen.queryByText('1 build added')).not.toBeOnTheScreen();
     expect(screen.getByText(/changes aren’t saved/)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
 import { createCpu } from '../../../../test/partFactories';
-import { openTab, press, renderApp } from '../../../../test/renderApp';
+import { openTab, pressControl, renderApp } from '../../../../test/renderApp';
 import { createCatalog } from '../../../../test/storedDataFactories';
 import { CatalogRequestError } from '../../../infrastructure/api/catalogClient';
 
@@ -35,7 +35,7 @@ describe('Update catalog now', () => {
     const { fetchCatalogChanges } = await openSettings();
     fetchCatalogChanges.mockReturnValue(new Promise(() => {}));
 
-    await press('Update catalog now');
+    await pressControl('Update catalog now');
 
     expect(screen.getByRole('button', { name: 'Updating…' })).toBeBusy();
   });
@@ -44,7 +44,7 @@ describe('Update catalog now', () => {
     await openSettings();
     expect(screen.queryByText('The catalog is up to date')).not.toBeOnTheScreen();
 
-    await press('Update catalog now');
+    await pressControl('Update catalog now');
 
     expect(screen.getByText('The catalog is up to date')).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('Update catalog now', () => {
     const { fetchCatalogChanges } = await openSettings();
     fetchCatalogChanges.mockResolvedValue(createCatalog({ version: 8, parts: times(12, () => createCpu()) }));
 
-    await press('Update catalog now');
+    await pressControl('Update catalog now');
 
     expect(screen.getByText('12 parts updated')).toBeOnTheScreen();
   });
@@ -68,7 +68,7 @@ describe('Update catalog now', () => {
     const { fetchCatalogChanges } = await openSettings();
     fetchCatalogChanges.mockRejectedValue(new CatalogRequestError(kind));
 
-    await press('Update catalog now');
+    await pressControl('Update catalog now');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('Update catalog now', () => {
     const { fetchCatalogChanges } = await openSettings();
     fetchCatalogChanges.mockResolvedValue(createCatalog({ version: 6 }));
 
-    await press('Update catalog now');
+    await pressControl('Update catalog now');
 
     expect(screen.getByText(/older than yours/)).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('Update catalog now', () => {
 test('applies a language at once, without leaving the screen', async () => {
   await openSettings();
 
-  await press('日本語', 'radio');
+  await pressControl('日本語', 'radio');
 
   expect(screen.getByRole('heading', { name: 'パーツカタログ' })).toBeOnTheScreen();
 });
@@ -100,7 +100,7 @@ test.each([
 ])('About shows %s', async (_, expectedText) => {
   await openSettings({ device: { languageCode: 'en', appVersion: '2.3.4' } });
 
-  await press('About Kumiki');
+  await pressControl('About Kumiki');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -10,7 +10,7 @@ import {
   createPsu,
   createStorage,
 } from '../../../../test/partFactories';
-import { advanceTime, openTab, press, relaunchApp, renderApp, typeText } from '../../../../test/renderApp';
+import { advanceTime, openTab, pressControl, relaunchApp, renderApp, typeText } from '../../../../test/renderApp';
 import { createSavedBuilds, createStorageWithBuilds } from '../../../../test/storedDataFactories';
 import { getSliderPosition } from '../budget';
 
@@ -33,7 +33,7 @@ const parts = [
 async function openSuggestion(options) {
   const services = await renderApp({ parts, ...options });
   await openTab('Builds');
-  await press('Suggest one for my budget');
+  await pressControl('Suggest one for my budget');
   return services;
 }
 
@@ -43,7 +43,7 @@ async function moveSlider(budgetJpy) {
 }
 
 async function typeBudget(text) {
-  await press(/Type an amount/);
+  await pressControl(/Type an amount/);
   await typeText('Budget', text);
 }
 
@@ -102,7 +102,7 @@ test.each(['', '150000x'])('returns to the previous budget when the text becomes
 test('follows the workload', async () => {
   await openSuggestion();
 
-  await press('Everyday', 'radio');
+  await pressControl('Everyday', 'radio');
 
   expect(screen.getByText('¥60,000')).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ test('offers the cheapest build for a budget below it', async () => {
   await openSuggestion();
   await typeBudget('100000');
 
-  await press('Show the ¥140,000 build');
+  await pressControl('Show the ¥140,000 build');
 
   expect(screen.getByRole('button', { name: /Budget: ¥140,000/ })).toBeOnTheScreen();
   expect(screen.getByText('Entry GPU')).toBeOnTheScreen();
@@ -152,7 +152,7 @@ test('has nothing to save when the catalog allows no build', async () => {
 test('opens the detail of a suggested part', async () => {
   await openSuggestion();
 
-  await press(/Midrange GPU/);
+  await pressControl(/Midrange GPU/);
 
   expect(screen.getByText(/MID-50/)).toBeOnTheScreen();
 });
@@ -160,7 +160,7 @@ test('opens the detail of a suggested part', async () => {
 test('saving opens the build in the editor', async () => {
   await openSuggestion();
 
-  await press('Save this build');
+  await pressControl('Save this build');
 
   expect(screen.getByRole('heading', { name: 'Gaming PC for ¥250,000' })).toBeOnTheScreen();
   expect(screen.getByText('Midrange GPU')).toBeOnTheScreen();
@@ -168,16 +168,16 @@ test('saving opens the build in the editor', async () => {
 
 test('going back after saving leads to the Builds list', async () => {
   await openSuggestion();
-  await press('Save this build');
+  await pressControl('Save this build');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByRole('heading', { name: 'Builds' })).toBeOnTheScreen();
 });
 
 test('a saved suggestion is listed after a relaunch', async () => {
   const services = await openSuggestion();
-  await press('Save this build');
+  await pressControl('Save this build');
 
   await relaunchApp(services);
   await openTab('Builds');
@@ -188,7 +188,7 @@ test('a saved suggestion is listed after a relaunch', async () => {
 test('keeps the suggestion open at the build limit', async () => {
   await openSuggestion({ storage: createStorageWithBuilds(createSavedBuilds(MAX_BUILD_COUNT)) });
 
-  await press('Save this build');
+  await pressControl('Save this build');
 
   expect(screen.getByText('You have reached 2,000 builds')).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Suggested build' })).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 
 import { MAX_BUILD_COUNT } from '../../../../../redux/builds/limits';
 import { createCpu, createMotherboard, createStorage } from '../../../../../test/partFactories';
-import { press, renderApp } from '../../../../../test/renderApp';
+import { pressControl, renderApp } from '../../../../../test/renderApp';
 
 jest.mock('../../../../../redux/builds/limits', () => ({
   ...jest.requireActual('../../../../../redux/builds/limits'),
@@ -18,8 +18,8 @@ const drive = createStorage({ name: 'SN7100' });
 
 async function openSheet(part, builds = []) {
   await renderApp({ parts: [cpu, intelCpu, am5Board, intelBoard, drive], builds });
-  await press(new RegExp(part.name));
-  await press('Add to build');
+  await pressControl(new RegExp(part.name));
+  await pressControl('Add to build');
 }
 
 function createBuildsUpToLimit() {
@@ -38,8 +38,8 @@ test('says for each build whether the part fits', async () => {
 
 test('replaces the part that it named', async () => {
   await openSheet(cpu, [{ name: 'My PC', parts: [intelCpu] }]);
-  await press(/Replaces Core i5/);
-  await press('Open build');
+  await pressControl(/Replaces Core i5/);
+  await pressControl('Open build');
 
   expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
   expect(screen.queryByText('Core i5')).not.toBeOnTheScreen();
@@ -47,25 +47,25 @@ test('replaces the part that it named', async () => {
 
 test('starts a new build with the part', async () => {
   await openSheet(cpu);
-  await press('New build');
-  await press('Open build');
+  await pressControl('New build');
+  await pressControl('Open build');
 
   expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
 });
 
 test('still opens the build after the detail screen has closed', async () => {
   await openSheet(cpu);
-  await press('New build');
-  await press('Back');
-  await press('Open build');
+  await pressControl('New build');
+  await pressControl('Back');
+  await pressControl('Open build');
 
   expect(screen.getByRole('button', { name: 'Actions for Ryzen 7' })).toBeOnTheScreen();
 });
 
 test('adds a drive beside the existing ones', async () => {
   await openSheet(drive, [{ name: 'My PC', parts: [drive, drive, drive] }]);
-  await press(/Adds drive 4/);
-  await press('Open build');
+  await pressControl(/Adds drive 4/);
+  await pressControl('Open build');
 
   expect(screen.getAllByRole('button', { name: 'Actions for SN7100' })).toHaveLength(4);
 });
@@ -85,7 +85,7 @@ test('says when a build already has the part', async () => {
 
 test('refuses a new build at the limit, and says why', async () => {
   await openSheet(cpu, createBuildsUpToLimit());
-  await press('New build');
+  await pressControl('New build');
 
   expect(screen.getByText(`You have reached ${MAX_BUILD_COUNT} builds`)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { createGpu } from '../../../../../test/partFactories';
 import { getListedNames } from '../../../../../test/partQueries';
-import { advanceTime, press, renderApp, typeText } from '../../../../../test/renderApp';
+import { advanceTime, pressControl, renderApp, typeText } from '../../../../../test/renderApp';
 import { getKeySpecText } from '../../../../components/parts/keySpec';
 
 // Every render of a row calls getKeySpecText once.
@@ -41,9 +41,9 @@ test('scrolls to the top for a new query', async () => {
 });
 
 test('scrolls to the top for a new filter', async () => {
-  await press('Filters');
+  await pressControl('Filters');
   scrollTo.mockClear();
-  await press('Maker 0, 25 parts', 'checkbox');
+  await pressControl('Maker 0, 25 parts', 'checkbox');
 
   expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
@@ -51,17 +51,17 @@ test('scrolls to the top for a new filter', async () => {
 test('keeps the query and the scroll position after a detail screen', async () => {
   await typeText('Search parts', '499');
   scrollTo.mockClear();
-  await press(/Card 499/);
-  await press('Back');
+  await pressControl(/Card 499/);
+  await pressControl('Back');
 
   expect(getListedNames(PARTS)).toEqual(['Card 499']);
   expect(scrollTo).not.toHaveBeenCalled();
 });
 
 test('shows a long list of filter options in full on request', async () => {
-  await press('Filters');
+  await pressControl('Filters');
   expect(screen.getAllByRole('checkbox')).toHaveLength(8);
 
-  await press('Show all 20');
+  await pressControl('Show all 20');
   expect(screen.getAllByRole('checkbox')).toHaveLength(20);
 });
