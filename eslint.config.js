@@ -13,7 +13,13 @@ const LAYERS = [
   './src/contexts/**',
   './src/infrastructure/**',
 ];
-const REDUX_LAYERS = ['./redux/*.js', './redux/compatibility/**', './redux/builds/**', './redux/catalog/**'];
+const REDUX_LAYERS = [
+  './redux/*.js',
+  './redux/compatibility/**',
+  './redux/search/**',
+  './redux/builds/**',
+  './redux/catalog/**',
+];
 
 function createLayerZones(layers) {
   return layers.slice(1).map((layer, index) => ({ target: layer, from: layers.slice(0, index + 1) }));

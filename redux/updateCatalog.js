@@ -1,4 +1,4 @@
-import { refreshCachedParts } from './builds/persistence';
+import { refreshCachedParts } from './builds/refreshCachedParts';
 import { syncCatalog } from './catalog/syncCatalog';
 
 /** Syncs the catalog, then copies the parts that changed into the saved builds. */

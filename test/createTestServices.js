@@ -21,7 +21,7 @@ export function createTestServices(overrides = {}) {
       fetchCatalogChanges: jest.fn(async () => ({ version: catalogSnapshot.version, parts: [], removedIds: [] })),
     },
     browser: { openUrl: jest.fn(async () => {}) },
-    clipboard: { copyText: jest.fn(async () => {}) },
+    clipboard: { copyText: jest.fn(async () => {}), readText: jest.fn(async () => '') },
     sharing: { shareText: jest.fn(async () => 'shared') },
     haptics: { signalSelection: jest.fn(), signalFailure: jest.fn() },
     files: { shareFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null) },

@@ -11,7 +11,7 @@ test('empty list and new build', async ({ app, page }) => {
   await app.press(app.t('builds.newBuild'));
   await app.press(app.t('editor.help', { topic: app.t('common.categories.cpu') }));
   await app.capture('editor-empty');
-  await app.scrollTo(page.getByRole('heading', { name: app.t('editor.checks.title') }));
+  await app.scrollTo(page.getByRole('heading', { name: app.t('checks.panel.title') }));
   await app.capture('editor-empty-checks');
 });
 

@@ -44,7 +44,7 @@ test('failed check and its fixes', async ({ app, page }) => {
   await app.press(socketResult);
   await expect(page.getByRole('heading', { name: socketResult })).toBeInViewport();
   await app.capture('editor-error-checks');
-  await app.press(app.t('editor.fixes.open'));
+  await app.press(app.t('checks.fixes.open'));
   await app.capture('fixes-swaps');
 });
 
@@ -52,7 +52,7 @@ test('longest texts', async ({ app, page }) => {
   await openEditor(app, page, getLongestBuild(app.language));
   await app.capture('editor-longest');
   await captureSection(app, page, 'slots', 'editor-longest-slots');
-  await app.press(app.t('editor.fixes.open'));
+  await app.press(app.t('checks.fixes.open'));
   await app.capture('fixes-reduction');
 });
 
@@ -80,7 +80,7 @@ test('conflicts and an overloaded power supply', async ({ app, page }) => {
   await app.capture('editor-conflicts');
   await app.press(
     app.t('editor.help', {
-      topic: app.t('editor.checks.helpTopic', { title: app.t('compatibility.checks.socket.title') }),
+      topic: app.t('checks.panel.helpTopic', { title: app.t('compatibility.checks.socket.title') }),
     }),
   );
   await captureSection(app, page, 'checks', 'editor-conflicts-checks');
@@ -93,7 +93,7 @@ test('fixes that need a second change', async ({ app, page }) => {
     page,
     createCatalogBuild(['cpu-7600', 'motherboard-asrock-b550-rock-wifi', 'memory-gskill-aegis-ddr4-3200-2x8gb']),
   );
-  await app.press(app.t('editor.fixes.open'));
+  await app.press(app.t('checks.fixes.open'));
   await app.capture('fixes-two-steps');
 });
 

@@ -1,6 +1,7 @@
 import { BackupError, MAX_BACKUP_SIZE_MB, parseBackup } from './backupFile';
+import { getCatalogPart } from '../builds/currentPart';
 import { MAX_BUILD_COUNT } from '../builds/limits';
-import { getCatalogPart, sortItems } from '../builds/resolveItems';
+import { sortItems } from '../builds/resolveItems';
 import { selectSavedBuilds } from '../builds/selectors';
 import { parseBuild } from '../builds/storedBuild';
 import { selectPartsById } from '../catalog/selectors';

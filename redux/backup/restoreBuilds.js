@@ -1,5 +1,5 @@
 import { buildsAdded } from '../builds/buildsSlice';
-import { saveBuild } from '../builds/persistence';
+import { saveBuild } from '../builds/saveBuild';
 import { selectHasLoadFailure, selectSavedBuilds, selectUnreadableBuilds } from '../builds/selectors';
 import { getBuildKey } from '../builds/storedBuild';
 

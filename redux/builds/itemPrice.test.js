@@ -1,4 +1,12 @@
-import { getItemPriceJpy, hasEnteredPrice, hasUserPrice, isOwned } from './itemPrice';
+import {
+  countUnpricedItems,
+  getItemPriceJpy,
+  getReplacementDifferenceJpy,
+  getTotalPriceJpy,
+  hasEnteredPrice,
+  hasUserPrice,
+  isOwned,
+} from './itemPrice';
 
 test.each([
   [undefined, 20000],
@@ -24,4 +32,20 @@ test.each([
   [{ isCustom: true }, true],
 ])('hasUserPrice of %j is %p', (item, expectedResult) => {
   expect(hasUserPrice(item)).toBe(expectedResult);
+});
+
+const UNPRICED_ITEM = { part: { priceJpy: null }, quantity: 1 };
+
+test('getTotalPriceJpy sums the known prices of items and other items', () => {
+  const lines = [UNPRICED_ITEM, { part: { priceJpy: 1000 }, quantity: 1 }, { priceJpy: 200, quantity: 2 }];
+
+  expect(getTotalPriceJpy(lines)).toBe(1400);
+});
+
+test('countUnpricedItems leaves out an item with an entered price', () => {
+  expect(countUnpricedItems([UNPRICED_ITEM, { ...UNPRICED_ITEM, priceOverrideJpy: 0 }])).toBe(1);
+});
+
+test('getReplacementDifferenceJpy is null when the replaced item has no price', () => {
+  expect(getReplacementDifferenceJpy(UNPRICED_ITEM, { priceJpy: 1000 })).toBeNull();
 });

@@ -1,16 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
+import { getCurrentPart } from './currentPart';
 import { CATEGORIES } from '../catalog/categories';
-
-export function getCatalogPart(item, partsById) {
-  const part = partsById.get(item.partId);
-  return part?.category === item.slot ? part : undefined;
-}
-
-/** Returns the catalog's version of the item's part, or else the copy that the item holds. */
-export function getCurrentPart(item, partsById) {
-  return getCatalogPart(item, partsById) ?? item.cachedPart ?? item.customPart;
-}
 
 export function sortItems(items) {
   return [...items].sort((a, b) => CATEGORIES.indexOf(a.slot) - CATEGORIES.indexOf(b.slot) || a.position - b.position);

@@ -43,6 +43,10 @@ export function selectBuildItems(state, buildId) {
   return resolveItems(items, selectPartsById(state), selectRemovedIds(state));
 }
 
+export function selectOtherItems(state, buildId) {
+  return selectBuildById(state, buildId)?.otherItems ?? NO_ITEMS;
+}
+
 /** Oldest build first, so that an edit moves no column of Compare. */
 export const selectComparedBuildIds = createSelector(
   [selectUnsortedBuilds],

@@ -2,8 +2,8 @@ import * as z from 'zod';
 
 import { findItem } from './buildItems';
 import { validateBuildName } from './buildName';
+import { getCatalogPart } from './currentPart';
 import { MAX_DRIVE_COUNT, MAX_MEMORY_QUANTITY, MAX_PRICE_JPY } from './limits';
-import { getCatalogPart } from './resolveItems';
 import { zStoredPart } from './storedPart';
 import { CATEGORIES } from '../catalog/categories';
 import { parseJson } from '../storage/parseJson';

@@ -4,7 +4,7 @@ import { omitItem } from './buildItems';
 import { createNumberedName, fitBuildName, validateBuildName } from './buildName';
 import { buildDeleted, buildsAdded, buildsChanged, draftCreated } from './buildsSlice';
 import { MAX_BUILD_COUNT, MAX_COMPARED_BUILD_COUNT } from './limits';
-import { saveBuild } from './persistence';
+import { saveBuild } from './saveBuild';
 import {
   selectBuildById,
   selectBuildCount,

@@ -12,5 +12,9 @@ export const ROUTES = {
   editor: 'Editor', // { buildId }
   share: 'Share', // { buildId }
   suggestion: 'Suggestion',
+  fillBuild: 'FillBuild', // { buildId }
+  upgrade: 'Upgrade', // { buildId }
+  shoppingList: 'ShoppingList', // { buildId }
+  pasteList: 'PasteList',
   about: 'About',
 };

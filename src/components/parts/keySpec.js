@@ -1,5 +1,5 @@
-import { getEfficiencyTier, getLargestFormFactor } from './derivedSpecs';
 import { formatSpecValue } from './specValue';
+import { getEfficiencyTier, getLargestFormFactor } from '../../../redux/catalog/derivedSpecs';
 
 function formatMemoryStandard(t, { type, speedMts }) {
   return speedMts ? `${type}-${speedMts}` : type;

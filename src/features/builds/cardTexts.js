@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 
+import { shortenGpuChipset } from '../../../redux/catalog/derivedSpecs';
 import { getBuildParts } from '../../../redux/compatibility/buildParts';
-import { shortenGpuChipset } from '../../components/parts/derivedSpecs';
 import { formatDate } from '../../infrastructure/formatters';
 
 /** Returns "Ryzen 7 9800X3D · RTX 5070 Ti". */

@@ -1,4 +1,4 @@
-import { setStringAsync } from 'expo-clipboard';
+import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
 async function copyText(text) {
   const isCopied = await setStringAsync(text);
@@ -7,4 +7,4 @@ async function copyText(text) {
   }
 }
 
-export const clipboard = { copyText };
+export const clipboard = { copyText, readText: () => getStringAsync() };

@@ -1,11 +1,11 @@
 import partition from 'lodash/partition';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useSearchIndex } from './useSearchIndex';
+import { searchParts } from '../../../../redux/search/searchParts';
+import { useSearchIndex } from '../../../components/parts/useSearchIndex';
 import { EMPTY_CRITERIA, filterParts } from '../listing/filterParts';
 import { getFilters } from '../listing/filterTable';
 import { DEFAULT_SORT_NAME, getSortNames, SCORE_SORT_NAMES, sortParts } from '../listing/sortTable';
-import { searchParts } from '../search/searchParts';
 
 /**
  * Holds the options of a parts list and derives its parts: search, category, compatibility, filters, then sort.

@@ -3,7 +3,7 @@ import {
   getEfficiencyTier,
   getLargestFormFactor,
   shortenGpuChipset,
-} from '../../../components/parts/derivedSpecs';
+} from '../../../../redux/catalog/derivedSpecs';
 import { formatSpecValue } from '../../../components/parts/specValue';
 import { zColor, zCoolerType } from '../../../infrastructure/api/generated/schemas';
 

@@ -26,7 +26,7 @@ function AdvisoryRow({ advisory, onSeeFixes, onChoosePart }) {
     <FindingRow
       appearance={SEVERITY_APPEARANCE[severity]}
       title={getAdvisoryTitle(t, advisory)}
-      resultText={t(`editor.advisories.severities.${severity}`)}
+      resultText={t(`checks.advisories.severities.${severity}`)}
     >
       <RichText>{getExplanation(t, advisory)}</RichText>
       {severity === 'conflict' && <SeeFixesButton problem={advisory} onSeeFixes={onSeeFixes} />}
@@ -35,7 +35,7 @@ function AdvisoryRow({ advisory, onSeeFixes, onChoosePart }) {
           isCompact
           variant="tinted"
           icon="plus"
-          title={t(`editor.advisories.choose.${slots[0]}`)}
+          title={t(`checks.advisories.choose.${slots[0]}`)}
           onPress={() => onChoosePart({ slot: slots[0], position: 0 })}
         />
       )}
@@ -48,7 +48,7 @@ export function AdvisorySection({ evaluation, onSeeFixes, onChoosePart }) {
 
   return (
     <>
-      <SectionHeader title={t('editor.advisories.title')} />
+      <SectionHeader title={t('checks.advisories.title')} />
       <ListCard>
         {evaluation.advisories.map((advisory) => (
           <AdvisoryRow key={advisory.code} advisory={advisory} onSeeFixes={onSeeFixes} onChoosePart={onChoosePart} />

@@ -26,7 +26,7 @@ export const CheckRow = memo(function CheckRow({ checkName, check, powerFigures,
       title={title}
       titleAccessory={
         <HelpToggle
-          topic={t('editor.checks.helpTopic', { title })}
+          topic={t('checks.panel.helpTopic', { title })}
           isExpanded={isHelpExpanded}
           onChange={setIsHelpExpanded}
           style={styles.helpToggle}

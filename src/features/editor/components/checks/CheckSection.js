@@ -16,8 +16,8 @@ export function CheckSection({ items, evaluation, registerCheckRow, onSeeFixes }
   return (
     <>
       <SectionHeader
-        title={t('editor.checks.title')}
-        caption={t('editor.checks.passCount', { passCount, checkCount: CHECK_NAMES.length })}
+        title={t('checks.panel.title')}
+        caption={t('checks.panel.passCount', { passCount, checkCount: CHECK_NAMES.length })}
       />
       <ListCard>
         {CHECK_NAMES.map((checkName) => (

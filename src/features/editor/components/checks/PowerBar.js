@@ -12,14 +12,14 @@ export function PowerBar({ power, estimatedPowerW, wattage }) {
   const segments = [
     { title: t('common.shortCategories.cpu'), powerW: power.cpuW, backgroundColor: categoryColors.cpu },
     { title: t('common.shortCategories.gpu'), powerW: power.gpuW, backgroundColor: categoryColors.gpu },
-    { title: t('editor.power.other'), powerW: power.otherW, backgroundColor: categoryColors.case },
+    { title: t('checks.power.other'), powerW: power.otherW, backgroundColor: categoryColors.case },
   ].filter(({ powerW }) => powerW > 0);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t('editor.power.summary', { ...power, estimatedPowerW, wattage })}
+      aria-label={t('checks.power.summary', { ...power, estimatedPowerW, wattage })}
       style={styles.chart}
     >
       <View>

@@ -11,7 +11,7 @@ export function SeeFixesButton({ problem, onSeeFixes }) {
       isCompact
       variant="tinted"
       icon="wrench-outline"
-      title={t('editor.fixes.open')}
+      title={t('checks.fixes.open')}
       accessibilityHint={getFixTitle(t, problem)}
       onPress={() => onSeeFixes(problem.code)}
     />

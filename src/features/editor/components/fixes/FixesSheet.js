@@ -17,9 +17,9 @@ import { spacing } from '../../../../infrastructure/theme';
 function getSubtitleKey({ reductions, swapGroups }) {
   const swaps = swapGroups.flatMap((group) => group.swaps);
   if (swaps.length === 0 && reductions.length === 0) {
-    return 'editor.fixes.subtitles.none';
+    return 'checks.fixes.subtitles.none';
   }
-  return swaps.every(isCleanSwap) ? 'editor.fixes.subtitles.oneStep' : 'editor.fixes.subtitles.twoSteps';
+  return swaps.every(isCleanSwap) ? 'checks.fixes.subtitles.oneStep' : 'checks.fixes.subtitles.twoSteps';
 }
 
 export function FixesSheet({ items, problem, itemActions, onClose }) {
@@ -36,7 +36,7 @@ export function FixesSheet({ items, problem, itemActions, onClose }) {
     onClose();
     itemActions.replacePart(item, part);
     haptics.signalSelection();
-    showToast(t('editor.fixes.swapped', { name: part.name }));
+    showToast(t('checks.fixes.swapped', { name: part.name }));
   }
 
   function applyReduction(item, quantity) {

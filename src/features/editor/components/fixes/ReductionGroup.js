@@ -10,7 +10,7 @@ export function ReductionGroup({ reductions, onApply }) {
 
   return (
     <>
-      <SectionHeader title={t(`editor.fixes.reduce.${reductions[0].item.slot}`)} />
+      <SectionHeader title={t(`checks.fixes.reduce.${reductions[0].item.slot}`)} />
       <ListCard>
         {reductions.map(({ item, quantity, priceDifferenceJpy }) => (
           <FixRow
@@ -19,10 +19,10 @@ export function ReductionGroup({ reductions, onApply }) {
             detail={
               quantity === 0
                 ? getKeySpecText(t, item.part)
-                : t('editor.fixes.quantityChange', { from: item.quantity, to: quantity })
+                : t('checks.fixes.quantityChange', { from: item.quantity, to: quantity })
             }
             priceDifferenceJpy={priceDifferenceJpy}
-            actionTitle={t(quantity === 0 ? 'editor.fixes.remove' : 'editor.fixes.apply')}
+            actionTitle={t(quantity === 0 ? 'checks.fixes.remove' : 'checks.fixes.apply')}
             onApply={() => onApply(item, quantity)}
           />
         ))}

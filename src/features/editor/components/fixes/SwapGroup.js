@@ -7,16 +7,16 @@ import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { TextButton } from '../../../../components/ui/TextButton';
 
 function getNextStepText(t, nextSlots) {
-  const slotNames = nextSlots.map((slot) => t(`editor.fixes.slotNames.${slot}`));
+  const slotNames = nextSlots.map((slot) => t(`checks.fixes.slotNames.${slot}`));
   return slotNames.length > 0
-    ? t('editor.fixes.nextStep', { slotNames: slotNames.join(t('editor.fixes.slotNameSeparator')) })
+    ? t('checks.fixes.nextStep', { slotNames: slotNames.join(t('checks.fixes.slotNameSeparator')) })
     : null;
 }
 
 export function SwapGroup({ item, swaps, isAlternative, onSwap, onSeeAll }) {
   const { t } = useTranslation();
-  const slotName = t(`editor.fixes.slotNames.${item.slot}`);
-  const title = t(isAlternative ? 'editor.fixes.orChange' : 'editor.fixes.change', { slotName });
+  const slotName = t(`checks.fixes.slotNames.${item.slot}`);
+  const title = t(isAlternative ? 'checks.fixes.orChange' : 'checks.fixes.change', { slotName });
 
   return (
     <>
@@ -25,8 +25,8 @@ export function SwapGroup({ item, swaps, isAlternative, onSwap, onSeeAll }) {
         subtitle={item.slot === 'storage' ? item.part.name : null}
         action={
           <TextButton
-            title={t('editor.fixes.seeAll')}
-            label={`${title}: ${t('editor.fixes.seeAll')}`}
+            title={t('checks.fixes.seeAll')}
+            label={`${title}: ${t('checks.fixes.seeAll')}`}
             onPress={() => onSeeAll(item)}
           />
         }
@@ -39,7 +39,7 @@ export function SwapGroup({ item, swaps, isAlternative, onSwap, onSeeAll }) {
             detail={getKeySpecText(t, part)}
             warning={getNextStepText(t, nextSlots)}
             priceDifferenceJpy={priceDifferenceJpy}
-            actionTitle={t('editor.fixes.swap')}
+            actionTitle={t('checks.fixes.swap')}
             onApply={() => onSwap(item, part)}
           />
         ))}

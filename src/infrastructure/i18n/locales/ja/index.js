@@ -1,4 +1,5 @@
 import builds from './builds.json';
+import checks from './checks.json';
 import common from './common.json';
 import compare from './compare.json';
 import compatibility from './compatibility.json';
@@ -12,6 +13,7 @@ import suggestions from './suggestions.json';
 
 export const ja = {
   builds,
+  checks,
   common,
   compare,
   compatibility,

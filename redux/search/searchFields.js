@@ -1,4 +1,4 @@
-import { getLargestFormFactor } from '../../../components/parts/derivedSpecs';
+import { getLargestFormFactor } from '../catalog/derivedSpecs';
 
 // "EATX" and "microATX" are single words, so that "atx" finds neither.
 const FORM_FACTOR_KEYWORDS = {
@@ -68,7 +68,7 @@ const KEYWORD_TABLE = {
 /**
  * Returns the texts that `part` is found by.
  *
- * @param {import('../../../infrastructure/api/generated/types').components['schemas']['Part']} part
+ * @param {import('../../src/infrastructure/api/generated/types').components['schemas']['Part']} part
  */
 export function getSearchFields({ category, maker, name, model, color, specs }) {
   const { keywords, secondaryKeywords } = KEYWORD_TABLE[category](specs, name);

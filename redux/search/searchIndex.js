@@ -13,7 +13,7 @@ export const WORD_BOUNDARY = '^';
  *     text        |amdryzen79800x3d|cpu|am5|
  *     boundaries  ^^  ^    ^^      ^^  ^^  ^
  *
- * @param {import('../../../infrastructure/api/generated/types').components['schemas']['Part'][]} parts
+ * @param {import('../../src/infrastructure/api/generated/types').components['schemas']['Part'][]} parts
  */
 export function createSearchIndex(parts) {
   return {

@@ -1,6 +1,6 @@
 import { getPartsInDefaultOrder } from './defaultOrder';
-import { selectPartsByCategory } from '../../../../redux/catalog/selectors';
-import { createCpu, createGpu, createPsu } from '../../../../test/partFactories';
+import { createCpu, createGpu, createPsu } from '../../test/partFactories';
+import { selectPartsByCategory } from '../catalog/selectors';
 
 function orderParts(parts) {
   return getPartsInDefaultOrder(selectPartsByCategory({ catalog: { parts } }));

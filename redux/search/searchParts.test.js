@@ -1,7 +1,7 @@
 import { ALIASES } from './aliases';
 import { indexNextParts } from './searchIndex';
 import { createSearchIndex, searchParts } from './searchParts';
-import catalogSnapshot from '../../../../assets/catalog.json';
+import catalogSnapshot from '../../assets/catalog.json';
 import {
   createCase,
   createCooler,
@@ -11,7 +11,7 @@ import {
   createMotherboard,
   createPsu,
   createStorage,
-} from '../../../../test/partFactories';
+} from '../../test/partFactories';
 
 const PARTS = {
   ryzen7: createCpu({ maker: 'AMD', name: 'Ryzen 7 9800X3D', cores: 8, generation: 'Ryzen 9000' }),

@@ -1,0 +1,9 @@
+export function getCatalogPart(item, partsById) {
+  const part = partsById.get(item.partId);
+  return part?.category === item.slot ? part : undefined;
+}
+
+/** Returns the catalog's version of the item's part, or else the copy that the item holds. */
+export function getCurrentPart(item, partsById) {
+  return getCatalogPart(item, partsById) ?? item.cachedPart ?? item.customPart;
+}
