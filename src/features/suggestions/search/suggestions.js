@@ -1,9 +1,11 @@
 import findLastIndex from 'lodash/findLastIndex';
+import mapValues from 'lodash/mapValues';
 import sortedUniqBy from 'lodash/sortedUniqBy';
 import sumBy from 'lodash/sumBy';
 
 import { completePairs } from './completePairs';
 import { getEligibleProcessors, getTierParts, pruneProcessors } from './eligibleParts';
+import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
 
 function getWeightedScore({ cpu, gpu }, workload) {
   const cpuScore = Math.min(cpu.perfScore, workload.cpu.maxCountedScore) * workload.cpu.weight;
@@ -58,7 +60,8 @@ function omitRepeated(suggestions) {
 }
 
 /** Returns every build that is the best one for some budget, in ascending order of `minBudgetJpy`. */
-export function createSuggestions(partsByCategory, workload) {
+export function createSuggestions(allPartsByCategory, workload) {
+  const partsByCategory = mapValues(allPartsByCategory, (parts) => parts.filter(hasReferencePrice));
   const processors = pruneProcessors(getEligibleProcessors(partsByCategory, workload));
   const builds = completePairs(processors, partsByCategory, workload);
   const suggestions = workload.tiers.flatMap((tier) =>

@@ -4,16 +4,19 @@ import findLast from 'lodash/findLast';
 import { WORKLOADS } from './suggestionRules';
 import { createSuggestions, findSuggestion } from './suggestions';
 import snapshot from '../../../../assets/catalog.json';
+import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
 import { evaluateBuild } from '../../../../redux/compatibility/evaluateBuild';
 import { PROPERTY_SEED } from '../../../../test/buildArbitraries';
 import { groupPartsByCategory } from '../../../../test/groupPartsByCategory';
 import { createItems } from '../../../../test/partFactories';
 
+const pricedParts = snapshot.parts.filter(hasReferencePrice);
+
 // The snapshot as it is, or as an update might leave it: each part is repriced, or removed where the percentage is null.
 const catalogArbitrary = fc.oneof(
-  fc.constant(snapshot.parts),
+  fc.constant(pricedParts),
   fc.array(fc.option(fc.integer({ min: 50, max: 150 })), { minLength: 100, maxLength: 200 }).map((percentages) =>
-    snapshot.parts.flatMap((part, index) => {
+    pricedParts.flatMap((part, index) => {
       const percentage = percentages[index % percentages.length];
       return percentage === null ? [] : { ...part, priceJpy: Math.round((part.priceJpy * percentage) / 100) };
     }),
