@@ -4,7 +4,7 @@ import uniqueId from 'lodash/uniqueId';
 
 import { getNextPosition } from '../redux/builds/buildItems';
 
-// The default parts are compatible with each other and raise no advisory.
+// The default parts are compatible with each other, raise no advisory and skip no fit.
 // A factory takes specs and part fields in one object: createCpu({ socket: 'AM4', priceJpy: 9800 }).
 function createPartFactory(category, defaultSpecs, defaultFields = {}) {
   const specNames = Object.keys(defaultSpecs);
@@ -19,8 +19,9 @@ function createPartFactory(category, defaultSpecs, defaultFields = {}) {
       model: null,
       color: null,
       priceJpy: 10000,
-      priceDate: '2027-01-02',
+      priceDate: overrides.priceJpy === null ? null : '2027-01-02',
       perfScore: null,
+      isCrossChecked: true,
       amazonUrl: null,
       rakutenUrl: null,
       specs: { ...defaultSpecs, ...pick(overrides, specNames) },
@@ -44,6 +45,7 @@ export const createCpu = createPartFactory(
     maxPowerW: 88,
     boostClockMhz: 5100,
     generation: 'Ryzen 7000',
+    multiCoreScore: 40,
   },
   { perfScore: 60 },
 );
@@ -70,7 +72,17 @@ export const createMemory = createPartFactory('memory', {
 
 export const createGpu = createPartFactory(
   'gpu',
-  { vramGb: 12, boardPowerW: 200, lengthMm: 280, chipset: 'Test chip', fanCount: 2, recommendedPsuW: 450 },
+  {
+    vramGb: 12,
+    boardPowerW: 200,
+    lengthMm: 280,
+    chipset: 'Test chip',
+    fanCount: 2,
+    recommendedPsuW: 450,
+    slotCount: 2,
+    pcie8PinCount: 1,
+    has16Pin: false,
+  },
   { perfScore: 60 },
 );
 
@@ -86,6 +98,8 @@ export const createPsu = createPartFactory('psu', {
   rating: '80 PLUS Gold',
   formFactor: 'ATX',
   modularity: 'full',
+  pcie8PinCount: 4,
+  has16Pin: true,
 });
 
 export const createCase = createPartFactory('case', {
@@ -94,6 +108,7 @@ export const createCase = createPartFactory('case', {
   maxCoolerHeightMm: 170,
   radiatorSizesMm: [120, 240, 360],
   psuFormFactors: ['ATX'],
+  expansionSlotCount: 7,
 });
 
 export const createCooler = createPartFactory('cooler', {
@@ -106,7 +121,8 @@ export const createCooler = createPartFactory('cooler', {
 });
 
 /** Returns resolved build items for `parts`, as `evaluateBuild` takes them. */
-export function createItems(parts, { memoryQuantity = 1 } = {}) {
+export function createItems(parts, { memoryQuantity = 1, gpuQuantity = 1 } = {}) {
+  const quantitiesBySlot = { memory: memoryQuantity, gpu: gpuQuantity };
   const items = [];
   for (const part of parts) {
     const slot = part.category;
@@ -114,7 +130,7 @@ export function createItems(parts, { memoryQuantity = 1 } = {}) {
       slot,
       position: getNextPosition(items, slot),
       part,
-      quantity: slot === 'memory' ? memoryQuantity : 1,
+      quantity: quantitiesBySlot[slot] ?? 1,
     });
   }
   return items;
