@@ -1,7 +1,8 @@
 import uniqueId from 'lodash/uniqueId';
 
 import { createMemoryStorage } from './createMemoryStorage';
-import bundledSnapshot from '../assets/catalog.json';
+import { createCompleteParts } from './partFactories';
+import { createCatalog } from './storedDataFactories';
 
 const START_TIME_MS = Date.parse('2027-01-15T03:00:00Z');
 
@@ -13,8 +14,9 @@ function getNow() {
   return new Date(START_TIME_MS + clockReadCount);
 }
 
+/** The catalog holds one factory part per category unless `overrides` has a `catalogSnapshot`. */
 export function createTestServices(overrides = {}) {
-  const { catalogSnapshot = bundledSnapshot } = overrides;
+  const { catalogSnapshot = createCatalog({ parts: createCompleteParts() }) } = overrides;
   return {
     storage: createMemoryStorage(),
     catalogClient: {

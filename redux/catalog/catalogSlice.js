@@ -8,6 +8,7 @@ export function createCatalogState({ version, parts, removedIds }) {
     version,
     parts: freeze([...parts]),
     removedIds,
+    isComplete: true,
     cursor: getCursor(parts),
     syncedAt: null,
     // The version whose parts the next launch can read, from the cache or from the bundled snapshot.

@@ -13,6 +13,11 @@ export function selectAllParts(state) {
   return state.catalog.parts;
 }
 
+/** False while the parts without a price are still loading, just after the launch. */
+export function selectIsCatalogComplete(state) {
+  return state.catalog.isComplete;
+}
+
 export const selectPartsByCategory = createSelector([selectAllParts], (parts) => {
   const partsByCategory = Object.fromEntries(CATEGORIES.map((category) => [category, []]));
   for (const part of parts) {

@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import { browser } from './browser';
+import { catalogSnapshot } from './catalogSnapshot';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
 import { scheduler } from './scheduler';
 import { sharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
-import catalogSnapshot from '../../../assets/catalog.json';
 import { createCatalogClient } from '../api/catalogClient';
 
 /** Returns everything with a side effect, for an entry point to hand to the app. */

@@ -1,0 +1,1 @@
+export { default as catalogSnapshot } from '../../../assets/catalog.json';
