@@ -1,5 +1,7 @@
 import countBy from 'lodash/countBy';
-import zip from 'lodash/zip';
+import partition from 'lodash/partition';
+
+import { hasReferencePrice } from '../builds/itemPrice';
 
 /** The specs whose most common values mark a part as mainstream. "All" alternates the categories in this order. */
 const MAINSTREAM_SPECS = {
@@ -20,7 +22,9 @@ const REPETITION_WEIGHT = 0.6;
 function scoreParts(parts, specNames) {
   const makerCounts = countBy(parts, (part) => part.maker);
   const specCounts = specNames.map((specName) => countBy(parts, (part) => part.specs[specName]));
-  const medianPriceJpy = Float64Array.from(parts, (part) => part.priceJpy).sort()[Math.floor(parts.length / 2)];
+  const medianPriceJpy = parts.map((part) => part.priceJpy).sort((first, second) => first - second)[
+    Math.floor(parts.length / 2)
+  ];
 
   return parts.map((part) => {
     const specScore = specNames.reduce((sum, name, index) => sum + Math.log(specCounts[index][part.specs[name]]), 0);
@@ -49,12 +53,29 @@ function orderCategory(parts, specNames) {
   return sortByScore(penalizeRepetitions(entries, specNames[0])).map(({ part }) => part);
 }
 
-/** Returns all parts with the categories alternating, and current, mainstream parts first within each. */
+function interleaveLists(lists) {
+  const maxLength = Math.max(...lists.map((list) => list.length));
+  const elements = [];
+  for (let index = 0; index < maxLength; index += 1) {
+    for (const list of lists) {
+      if (index < list.length) {
+        elements.push(list[index]);
+      }
+    }
+  }
+  return elements;
+}
+
+/**
+ * Returns all parts with the categories alternating: the priced ones, current and mainstream first, and then the
+ * unpriced ones in the catalog's order.
+ */
 export function getPartsInDefaultOrder(partsByCategory) {
-  const orderedCategories = Object.entries(MAINSTREAM_SPECS).map(([category, specNames]) =>
-    orderCategory(partsByCategory[category], specNames),
+  const categoryLists = Object.entries(MAINSTREAM_SPECS).map(([category, specNames]) => {
+    const [pricedParts, unpricedParts] = partition(partsByCategory[category], hasReferencePrice);
+    return { pricedParts: orderCategory(pricedParts, specNames), unpricedParts };
+  });
+  return interleaveLists(categoryLists.map(({ pricedParts }) => pricedParts)).concat(
+    interleaveLists(categoryLists.map(({ unpricedParts }) => unpricedParts)),
   );
-  return zip(...orderedCategories)
-    .flat()
-    .filter(Boolean);
 }

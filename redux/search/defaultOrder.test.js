@@ -34,3 +34,9 @@ test('does not list all variants of the largest maker before the next maker', ()
       .map((part) => part.maker),
   ).toEqual(['A', 'B']);
 });
+
+test('lists the unpriced parts of every category after the priced ones', () => {
+  const parts = [createCpu({ priceJpy: null }), createPsu(), createPsu({ priceJpy: null }), createPsu()];
+
+  expect(orderParts(parts).map((part) => part.priceJpy !== null)).toEqual([true, true, false, false]);
+});

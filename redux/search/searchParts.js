@@ -81,3 +81,14 @@ export function searchParts(searchIndex, query) {
   }
   return [];
 }
+
+/** Returns the parts that match most words of a `query` that has no match, and all of its words with a digit. */
+export function findClosestParts(searchIndex, query) {
+  return searchParts(
+    searchIndex,
+    query
+      .split(/\s+/)
+      .filter((word) => /\d/.test(word))
+      .join(' ') || query,
+  ).slice(0, 5);
+}

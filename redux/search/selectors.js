@@ -1,0 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { getPartsInDefaultOrder } from './defaultOrder';
+import { selectPartsByCategory } from '../catalog/selectors';
+
+export const selectPartsInDefaultOrder = createSelector([selectPartsByCategory], getPartsInDefaultOrder);
