@@ -1,4 +1,5 @@
 import castArray from 'lodash/castArray';
+import round from 'lodash/round';
 
 const GB_PER_TB = 1000;
 const MHZ_PER_GHZ = 1000;
@@ -12,11 +13,19 @@ function formatAvailability(t, isAvailable) {
 }
 
 function formatCapacity(t, capacityGb) {
-  return capacityGb >= GB_PER_TB ? `${capacityGb / GB_PER_TB} TB` : `${capacityGb} GB`;
+  return capacityGb >= GB_PER_TB ? `${round(capacityGb / GB_PER_TB, 1)} TB` : `${capacityGb} GB`;
 }
 
 function formatClock(t, clockMhz) {
   return `${(clockMhz / MHZ_PER_GHZ).toFixed(2).replace(/0$/, '')} GHz`;
+}
+
+function formatGeneration(t, generation) {
+  return generation.replace(/^Core (\d+)th Gen$/, (match, number) => t('specs.coreGeneration', { number }));
+}
+
+function formatConnectorCount(t, count) {
+  return count === 0 ? t('specs.none') : t('specs.counts.connectors', { count });
 }
 
 // A list formatter also takes a single element, to label it as an option.
@@ -43,7 +52,7 @@ const formatMillimeters = createUnitFormatter('mm');
 export const SPEC_TABLE = {
   cpu: {
     socket: formatPlain,
-    generation: formatPlain,
+    generation: formatGeneration,
     cores: createCountFormatter('specs.counts.cores'),
     threads: createCountFormatter('specs.counts.threads'),
     boostClockMhz: formatClock,
@@ -76,7 +85,10 @@ export const SPEC_TABLE = {
     vramGb: formatCapacity,
     boardPowerW: formatWatts,
     lengthMm: formatMillimeters,
+    slotCount: createCountFormatter('specs.counts.slots'),
     fanCount: (t, count) => (count === 0 ? t('specs.fanless') : t('specs.counts.fans', { count })),
+    pcie8PinCount: formatConnectorCount,
+    has16Pin: formatAvailability,
     recommendedPsuW: formatWatts,
   },
   storage: {
@@ -90,6 +102,8 @@ export const SPEC_TABLE = {
     rating: formatPlain,
     formFactor: formatPlain,
     modularity: (t, modularity) => t(`specs.modularities.${modularity}`),
+    pcie8PinCount: formatConnectorCount,
+    has16Pin: formatAvailability,
   },
   case: {
     supportedFormFactors: formatList,
@@ -97,6 +111,7 @@ export const SPEC_TABLE = {
     maxCoolerHeightMm: formatMillimeters,
     radiatorSizesMm: formatSizeList,
     psuFormFactors: formatList,
+    expansionSlotCount: formatPlain,
   },
   cooler: {
     type: (t, type) => t(`specs.coolerTypes.${type}`),

@@ -1,6 +1,8 @@
 import without from 'lodash/without';
 import xor from 'lodash/xor';
 
+import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
+
 /** `selectedValues` maps a filter's name to its chosen values. A null price leaves that end of the range open. */
 export const EMPTY_CRITERIA = { minPriceJpy: null, maxPriceJpy: null, selectedValues: {} };
 
@@ -9,7 +11,9 @@ export function hasPriceRange({ minPriceJpy, maxPriceJpy }) {
 }
 
 function filterByPrice(parts, { minPriceJpy, maxPriceJpy }) {
-  return parts.filter(({ priceJpy }) => priceJpy >= (minPriceJpy ?? 0) && priceJpy <= (maxPriceJpy ?? Infinity));
+  return parts
+    .filter(hasReferencePrice)
+    .filter(({ priceJpy }) => priceJpy >= (minPriceJpy ?? 0) && priceJpy <= (maxPriceJpy ?? Infinity));
 }
 
 function filterByValues(parts, { getValue }, values = []) {

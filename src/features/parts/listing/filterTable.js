@@ -64,6 +64,7 @@ const SPEC_FILTERS = {
   psu: {
     wattage: {},
     rating: {
+      labelKey: 'parts.fields.efficiencyTier',
       getValue: ({ specs }) => getEfficiencyTier(specs),
       compareValues: createListComparator(EFFICIENCY_TIERS),
     },

@@ -1,17 +1,21 @@
+import partition from 'lodash/partition';
+
+import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
 import { getNameSortKey } from '../../../infrastructure/nameSortKey';
 
 export const DEFAULT_SORT_NAME = 'bestMatch';
+
+const ASCENDING = 1;
+const DESCENDING = -1;
 
 const COMMON_SORT_NAMES = [DEFAULT_SORT_NAME, 'priceAscending', 'priceDescending', 'name'];
 export const SCORE_SORT_NAMES = ['performance', 'performancePerYen'];
 const EXTRA_SORT_NAMES_BY_CATEGORY = { cpu: SCORE_SORT_NAMES, gpu: SCORE_SORT_NAMES };
 
-// In both sorts a key identifies its part, which lets the engine sort the keys without calling a comparator.
-
-function sortByInteger(parts, getKey) {
-  const { length } = parts;
-  const packedKeys = new Float64Array(parts.map((part, index) => getKey(part) * length + index)).sort();
-  return parts.map((_, rank) => parts[packedKeys[rank] - Math.floor(packedKeys[rank] / length) * length]);
+/** Sorts by `getValue(part)`, with the parts whose value is null last. Ties keep their order. */
+function sortByNumber(parts, getValue, direction) {
+  const [knownParts, unknownParts] = partition(parts, (part) => getValue(part) !== null);
+  return knownParts.sort((first, second) => direction * (getValue(first) - getValue(second))).concat(unknownParts);
 }
 
 const nameKeysByPart = new WeakMap();
@@ -32,17 +36,17 @@ function sortByName(parts) {
   return [...partsByKey.keys()].sort().map((nameKey) => partsByKey.get(nameKey));
 }
 
-function getScorePerBillionYen({ perfScore, priceJpy }) {
-  return Math.round(((perfScore ?? 0) * 1e9) / priceJpy);
+function getScorePerYen(part) {
+  return part.perfScore !== null && hasReferencePrice(part) ? part.perfScore / part.priceJpy : null;
 }
 
 const SORT_FUNCTIONS = {
   [DEFAULT_SORT_NAME]: (parts) => parts,
-  priceAscending: (parts) => sortByInteger(parts, (part) => part.priceJpy),
-  priceDescending: (parts) => sortByInteger(parts, (part) => -part.priceJpy),
+  priceAscending: (parts) => sortByNumber(parts, (part) => part.priceJpy, ASCENDING),
+  priceDescending: (parts) => sortByNumber(parts, (part) => part.priceJpy, DESCENDING),
   name: sortByName,
-  performance: (parts) => sortByInteger(parts, (part) => -(part.perfScore ?? 0)),
-  performancePerYen: (parts) => sortByInteger(parts, (part) => -getScorePerBillionYen(part)),
+  performance: (parts) => sortByNumber(parts, (part) => part.perfScore, DESCENDING),
+  performancePerYen: (parts) => sortByNumber(parts, getScorePerYen, DESCENDING),
 };
 
 /** @param {string | null} category null for all categories */

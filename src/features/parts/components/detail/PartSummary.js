@@ -1,20 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasReferencePrice } from '../../../../../redux/builds/itemPrice';
+import { getPriceText } from '../../../../components/builds/priceTexts';
 import { Badge } from '../../../../components/ui/Badge';
 import { Text } from '../../../../components/ui/Text';
-import { formatDate, formatYen } from '../../../../infrastructure/formatters';
+import { formatDate } from '../../../../infrastructure/formatters';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../../infrastructure/theme';
 
-function getPriceNoticeKey({ isCustom, isDiscontinued }) {
+function getPriceNoticeKey({ part, isCustom, isDiscontinued }) {
   if (isCustom) {
     return 'parts.detail.customPriceNotice';
+  }
+  if (!hasReferencePrice(part)) {
+    return 'parts.detail.noPriceNotice';
   }
   return isDiscontinued ? 'parts.detail.discontinuedPriceNotice' : 'parts.detail.priceNotice';
 }
 
 export function PartSummary({ part, isCustom, isDiscontinued }) {
   const { t, i18n } = useTranslation();
+  const isPriced = hasReferencePrice(part);
 
   return (
     <View style={styles.summary}>
@@ -31,8 +37,12 @@ export function PartSummary({ part, isCustom, isDiscontinued }) {
         {part.name}
       </Text>
       <View style={styles.priceRow}>
-        <Text variant="total" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-          {formatYen(part.priceJpy)}
+        <Text
+          variant={isPriced ? 'total' : 'figure'}
+          color={isPriced ? colors.text : colors.textSecondary}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
+          {getPriceText(t, part.priceJpy)}
         </Text>
         {part.priceDate && (
           <Text variant="caption" color={colors.textMuted}>
@@ -41,7 +51,7 @@ export function PartSummary({ part, isCustom, isDiscontinued }) {
         )}
       </View>
       <Text variant="caption" color={colors.textMuted}>
-        {t(getPriceNoticeKey({ isCustom, isDiscontinued }))}
+        {t(getPriceNoticeKey({ part, isCustom, isDiscontinued }))}
       </Text>
     </View>
   );

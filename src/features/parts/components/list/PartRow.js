@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { hasReferencePrice } from '../../../../../redux/builds/itemPrice';
 import { getKeySpecText } from '../../../../components/parts/keySpec';
 import { PartThumbnail } from '../../../../components/parts/PartThumbnail';
 import { Text } from '../../../../components/ui/Text';
@@ -48,7 +49,13 @@ export const PartRow = memo(function PartRow({ part, isScoreShown, badges, price
         {getKeySpecText(t, part)}
       </Text>
     ),
-    price: <Text variant="price">{formatYen(part.priceJpy)}</Text>,
+    price: hasReferencePrice(part) ? (
+      <Text variant="price">{formatYen(part.priceJpy)}</Text>
+    ) : (
+      <Text variant="detail" color={colors.textMuted}>
+        {t('common.price.unknown')}
+      </Text>
+    ),
     priceNote,
     badges: badges && <View style={styles.badges}>{badges}</View>,
   };

@@ -29,7 +29,7 @@ export function PickerNotes({ buildId, slot, currentItem }) {
       {slot === 'psu' && recommendedPsuW !== null && (
         <Note icon="lightning-bolt" text={t('parts.picker.recommendedWattage', { recommendedPsuW })} />
       )}
-      {currentItem && (
+      {currentItem && getItemPriceJpy(currentItem) !== null && (
         <Note
           icon="swap-horizontal"
           text={t(currentItem.quantity > 1 ? 'parts.picker.kitPriceBaseline' : 'parts.picker.priceBaseline', {

@@ -46,9 +46,11 @@ function PriceDifference({ part, currentItem }) {
   const differenceJpy = getReplacementDifferenceJpy(currentItem, part);
 
   return (
-    <Text variant="caption" weight="semibold" color={differenceJpy < 0 ? colors.pass : colors.textSecondary}>
-      {formatYenDifference(differenceJpy)}
-    </Text>
+    differenceJpy !== null && (
+      <Text variant="caption" weight="semibold" color={differenceJpy < 0 ? colors.pass : colors.textSecondary}>
+        {formatYenDifference(differenceJpy)}
+      </Text>
+    )
   );
 }
 
