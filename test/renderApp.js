@@ -4,9 +4,10 @@ import { createTestServices } from './createTestServices';
 import { createCatalog } from './storedDataFactories';
 import { storeBuilds } from '../dev/storeBuilds';
 import { App } from '../src/App';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/contexts/DoubleTapContext';
 
-// Longer than the search debounce and every transition, and shorter than a toast.
-const SETTLE_DURATION_MS = 300;
+// Ends a double tap, the search debounce and every transition, but not a toast.
+const SETTLE_DURATION_MS = DOUBLE_TAP_TIMEOUT_MS;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -44,6 +45,14 @@ export async function relaunchApp(services) {
 
 export async function pressControl(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Taps `element`, and within the double tap's timeout whatever `getSecondElement` finds at the same point. */
+export async function doubleTap(element, getSecondElement = () => element) {
+  await fireEvent.press(element);
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS / 2);
+  await fireEvent.press(getSecondElement());
   await advanceTime();
 }
 

@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
+import { useGuardedPress } from '../../contexts/DoubleTapContext';
 import { colors, MOTION_DURATION_MS } from '../../infrastructure/theme';
 
 const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
@@ -8,6 +9,8 @@ const EXITING_ANIMATION = FadeOut.duration(MOTION_DURATION_MS);
 
 /** Hidden from screen readers: every sheet and dialog has its own button to close it. */
 export function Backdrop({ onPress }) {
+  const handlePress = useGuardedPress(onPress);
+
   return (
     <Animated.View
       aria-hidden
@@ -15,7 +18,7 @@ export function Backdrop({ onPress }) {
       exiting={EXITING_ANIMATION}
       style={StyleSheet.absoluteFill}
     >
-      <Pressable tabIndex={-1} onPress={onPress} style={styles.backdrop} />
+      <Pressable tabIndex={-1} onPress={handlePress} style={styles.backdrop} />
     </Animated.View>
   );
 }

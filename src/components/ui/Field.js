@@ -2,10 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { colors, spacing } from '../../infrastructure/theme';
 
 /** Puts a label above a form control, and its error or hint below it. */
 export function Field({ label, hint, error, style, children }) {
+  useAnnouncement(error);
+
   return (
     <View style={[styles.field, style]}>
       <Text variant="label" color={colors.textSecondary}>
@@ -15,7 +18,7 @@ export function Field({ label, hint, error, style, children }) {
       {error && (
         <View style={styles.error}>
           <Icon name="alert-circle" size={16} color={colors.fail} />
-          <Text role="alert" aria-live="polite" variant="detail" color={colors.fail} style={styles.errorText}>
+          <Text role="alert" variant="detail" color={colors.fail} style={styles.errorText}>
             {error}
           </Text>
         </View>

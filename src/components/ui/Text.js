@@ -1,21 +1,18 @@
+import isString from 'lodash/isString';
 import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 
-import { colors, fontFamilies, MAX_FONT_SCALE, textVariants } from '../../infrastructure/theme';
+import { colors, detectScript, fontFamilies, MAX_FONT_SCALE, textVariants } from '../../infrastructure/theme';
 
-const JAPANESE_CHARACTER_PATTERN = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+// Zen Kaku Gothic New is 1.448 em high. In a lower line iOS draws it above the center.
+const MIN_LINE_HEIGHTS_EM = { latin: 1, japanese: 1.45 };
 
-// The font follows the content, not the language: a Japanese screen shows Latin part names, and the reverse.
-function detectScript(children) {
-  const hasJapaneseText = Children.toArray(children).some(
-    (child) => typeof child === 'string' && JAPANESE_CHARACTER_PATTERN.test(child),
-  );
-  return hasJapaneseText ? 'japanese' : 'latin';
-}
-
+/** The font follows the content, not the language: a Japanese screen shows Latin part names, and the reverse. */
 export function Text({ variant = 'body', weight, color = colors.text, style, children, ...textProps }) {
-  const { fontSize, lineHeight, weight: variantWeight } = textVariants[variant];
-  const fontFamily = fontFamilies[detectScript(children)][weight ?? variantWeight];
+  const { fontSize, lineHeight: variantLineHeight, weight: variantWeight } = textVariants[variant];
+  const script = detectScript(Children.toArray(children).filter(isString).join(''));
+  const fontFamily = fontFamilies[script][weight ?? variantWeight];
+  const lineHeight = Math.max(variantLineHeight, Math.ceil(fontSize * MIN_LINE_HEIGHTS_EM[script]));
 
   return (
     <NativeText

@@ -8,6 +8,13 @@ export const fontFamilies = {
   },
 };
 
+const JAPANESE_CHARACTER_PATTERN = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+
+/** Returns the key of `fontFamilies` that can draw `text`. */
+export function detectScript(text) {
+  return JAPANESE_CHARACTER_PATTERN.test(text) ? 'japanese' : 'latin';
+}
+
 export const textVariants = {
   total: { fontSize: 32, lineHeight: 36, weight: 'bold' },
   screenTitle: { fontSize: 30, lineHeight: 36, weight: 'bold' },

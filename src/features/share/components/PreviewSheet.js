@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ShareButtons } from './ShareButtons';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import { RouteSheet } from '../../../components/ui/Sheet';
+import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { colors, radii, spacing } from '../../../infrastructure/theme';
 import { createFullText } from '../text/fullText';
@@ -22,7 +22,7 @@ export function PreviewSheet({ name, items, evaluation, onClose }) {
   }));
 
   return (
-    <RouteSheet title={t('share.title')} hasOwnList footer={<ShareButtons text={text} />} onClose={onClose}>
+    <Sheet title={t('share.title')} hasOwnList footer={<ShareButtons text={text} />} onClose={onClose}>
       <View style={styles.content}>
         <SegmentedControl label={t('share.formatLabel')} options={formatOptions} value={format} onChange={setFormat} />
         <ScrollView key={format} style={styles.preview} contentContainerStyle={styles.previewContent}>
@@ -31,7 +31,7 @@ export function PreviewSheet({ name, items, evaluation, onClose }) {
           </Text>
         </ScrollView>
       </View>
-    </RouteSheet>
+    </Sheet>
   );
 }
 
