@@ -2,6 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const packCatalog = require('../scripts/packCatalog.cjs');
+
+packCatalog();
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 

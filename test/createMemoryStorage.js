@@ -21,6 +21,16 @@ export function createMemoryStorage(initialValues = {}) {
     return values.get(key) ?? null;
   }
 
+  async function setItem(key, value) {
+    await applyFaults('write', key);
+    values.set(key, value);
+  }
+
+  async function removeItem(key) {
+    await applyFaults('write', key);
+    values.delete(key);
+  }
+
   return {
     getItem,
     async getAllKeys() {
@@ -28,14 +38,10 @@ export function createMemoryStorage(initialValues = {}) {
       return [...values.keys()];
     },
     multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await getItem(key)])),
-    async setItem(key, value) {
-      await applyFaults('write', key);
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      await applyFaults('write', key);
-      values.delete(key);
-    },
+    setItem,
+    multiSet: (entries) => Promise.all(entries.map(([key, value]) => setItem(key, value))),
+    removeItem,
+    multiRemove: (keys) => Promise.all(keys.map(removeItem)),
 
     values,
     failReads(failure = true) {

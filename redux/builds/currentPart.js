@@ -1,3 +1,8 @@
+/** Whether two copies of a part hold the same data, judged without comparing every field. */
+export function isSameCopy(part, otherPart) {
+  return ['updatedAt', 'priceJpy', 'priceDate'].every((fieldName) => part[fieldName] === otherPart?.[fieldName]);
+}
+
 export function getCatalogPart(item, partsById) {
   const part = partsById.get(item.partId);
   return part?.category === item.slot ? part : undefined;
