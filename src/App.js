@@ -12,6 +12,7 @@ import { AppNavigator } from './AppNavigator';
 import { CrashScreen } from './components/CrashScreen';
 import { launchApp, selectIsLaunched } from '../redux/launchApp';
 import { ToastHost } from './components/ui/ToastHost';
+import { DoubleTapProvider } from './contexts/DoubleTapContext';
 import { ServicesContext, useServices } from './contexts/ServicesContext';
 import { createI18n } from './infrastructure/i18n/createI18n';
 import { colors } from './infrastructure/theme';
@@ -66,7 +67,9 @@ export function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={store}>
-            <AppContent />
+            <DoubleTapProvider>
+              <AppContent />
+            </DoubleTapProvider>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -27,6 +27,7 @@ export function createTestServices(overrides = {}) {
     sharing: { shareText: jest.fn(async () => 'shared') },
     haptics: { signalSelection: jest.fn(), signalFailure: jest.fn() },
     files: { shareFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null) },
+    images: { capturePng: jest.fn(async () => 'UE5H') },
     // Never yields, so that no test depends on the speed of the machine.
     scheduler: { mapInTimeSlices: async (elements, mapElement) => elements.map((element) => mapElement(element)) },
     clock: { getNow },

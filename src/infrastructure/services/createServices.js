@@ -8,6 +8,7 @@ import { catalogSnapshot } from './catalogSnapshot';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
+import { images } from './images';
 import { scheduler } from './scheduler';
 import { sharing } from './sharing';
 import { createSplashScreen } from './splashScreen';
@@ -24,6 +25,7 @@ export function createServices() {
     sharing,
     haptics,
     files,
+    images,
     scheduler,
     clock: { getNow: () => new Date() },
     idGenerator: { generateId: randomUUID },
