@@ -1,9 +1,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
-from typing import Annotated
 
-from fastapi import Depends, Request
 from sqlalchemy import DateTime, Dialect, Engine, Text, TypeDecorator, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, registry, sessionmaker
 
@@ -51,12 +49,3 @@ def create_snapshot_sessionmaker(engine: Engine) -> sessionmaker[Session]:
     return sessionmaker(
         engine.execution_options(isolation_level="REPEATABLE READ", postgresql_readonly=True)
     )
-
-
-def open_snapshot_session(request: Request) -> Iterator[Session]:
-    with request.state.snapshot_sessionmaker() as session:
-        yield session
-
-
-# The function scope releases the connection before the body is sent to a possibly slow client.
-SnapshotSession = Annotated[Session, Depends(open_snapshot_session, scope="function")]

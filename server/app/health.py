@@ -3,8 +3,7 @@ from typing import Literal
 from fastapi import APIRouter, Response
 
 from app.catalog.fields import ApiModel
-from app.catalog.queries import get_catalog_state
-from app.database import SnapshotSession
+from app.catalog.response_cache import CurrentCatalog
 
 router = APIRouter()
 
@@ -15,7 +14,7 @@ class HealthResponse(ApiModel):
 
 
 @router.get("/health", operation_id="checkHealth")
-def check_health(session: SnapshotSession, response: Response) -> HealthResponse:
-    """Succeed when the database answers and holds a catalog."""
+def check_health(catalog: CurrentCatalog, response: Response) -> HealthResponse:
+    """Succeed when the database answers and holds a readable catalog."""
     response.headers["Cache-Control"] = "no-store"
-    return HealthResponse(status="ok", catalog_version=get_catalog_state(session).version)
+    return HealthResponse(status="ok", catalog_version=catalog.version)

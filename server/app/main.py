@@ -25,10 +25,7 @@ async def manage_lifespan(_: FastAPI) -> AsyncIterator[dict[str, object]]:
     logging.getLogger("uvicorn.access").disabled = True
 
     with open_engine(load_settings().database_url) as engine:
-        yield {
-            "snapshot_sessionmaker": create_snapshot_sessionmaker(engine),
-            "response_cache": ResponseCache(),
-        }
+        yield {"response_cache": ResponseCache(create_snapshot_sessionmaker(engine))}
 
 
 app = FastAPI(

@@ -10,7 +10,7 @@ from alembic.config import Config
 from sqlalchemy import Connection, make_url, text
 from sqlalchemy.orm import Session
 
-from app.catalog.files.catalog_file import read_snapshot_file
+from app.catalog.files.snapshot_file import read_snapshot_file
 from app.catalog.service import seed_catalog
 from app.config import SERVER_DIRECTORY, SNAPSHOT_PATH, load_settings
 from app.database import open_engine

@@ -1,11 +1,17 @@
 from collections.abc import Iterable
+from itertools import islice
+
+MAX_LISTED_PROBLEM_COUNT = 100
 
 
 class CatalogError(Exception):
     """A failure whose message tells the operator what to correct."""
 
     def __init__(self, summary: str, problems: Iterable[str] = ()) -> None:
-        super().__init__("\n  ".join([summary, *problems]))
+        lines = list(islice(problems, MAX_LISTED_PROBLEM_COUNT + 1))
+        if len(lines) > MAX_LISTED_PROBLEM_COUNT:
+            lines[-1] = f"Only the first {MAX_LISTED_PROBLEM_COUNT} problems are listed."
+        super().__init__("\n  ".join([summary, *lines]))
 
 
 class CatalogNotSeededError(CatalogError):

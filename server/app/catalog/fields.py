@@ -30,6 +30,8 @@ class ApiModel(BaseModel):
         serialize_by_alias=True,
         validate_by_name=True,
         str_strip_whitespace=True,
+        # A default applies to input only: a response holds every field.
+        json_schema_serialization_defaults_required=True,
     )
 
 
@@ -44,6 +46,8 @@ SingleLine = AfterValidator(normalize_single_line)
 PartId = Annotated[str, StringConstraints(max_length=100, pattern=r"^[a-z0-9][a-z0-9-]*$")]
 Name = Annotated[str, StringConstraints(min_length=1, max_length=120), SingleLine]
 Label = Annotated[str, StringConstraints(min_length=1, max_length=60), SingleLine]
+RevisionId = Annotated[str, StringConstraints(min_length=1, max_length=100)]
+Version = Annotated[int, Field(ge=1, le=2**31 - 1)]
 PriceJpy = Annotated[int, Field(ge=1, le=MAX_PRICE_JPY)]
 PerformanceScore = Annotated[int, Field(ge=0, le=100)]
 Watts = Annotated[int, Field(ge=1, le=10_000)]
@@ -56,7 +60,7 @@ PositiveCount = Annotated[int, Field(ge=1, le=4_096)]
 # `format: uri` would make the app run a full URL parser on every link of every part.
 RetailerUrl = Annotated[
     AnyUrl,
-    UrlConstraints(allowed_schemes=["https"], host_required=True, max_length=2_000),
+    UrlConstraints(allowed_schemes=["https"], host_required=True),
     WithJsonSchema({"type": "string", "pattern": "^https://"}),
 ]
 

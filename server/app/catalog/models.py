@@ -1,8 +1,7 @@
 from datetime import date, datetime
-from typing import Any, Self
-from uuid import UUID, uuid4
+from typing import Any
 
-from sqlalchemy import BigInteger, CheckConstraint, Identity
+from sqlalchemy import BigInteger, CheckConstraint, Identity, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -10,6 +9,11 @@ from app.catalog.schemas import Part, part_adapter
 from app.database import Base
 
 CATALOG_STATE_ID = 1
+
+
+def get_column_values(part: Part, updated_at: datetime) -> dict[str, Any]:
+    json_values = part.model_dump(mode="json", by_alias=False)
+    return json_values | {"price_date": part.price_date, "updated_at": updated_at}
 
 
 class CatalogState(Base):
@@ -21,8 +25,17 @@ class CatalogState(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     version: Mapped[int]
     changed_at: Mapped[datetime]
-    # Keys the workers' caches. Unlike the version, it cannot repeat after a restore from backup.
-    revision_id: Mapped[UUID] = mapped_column(default=uuid4, onupdate=uuid4)
+    # Unlike the version, it cannot name another state after a restore from backup.
+    revision_id: Mapped[str]
+
+
+class RevisionRecord(Base):
+    """A state that this database had. Every later change is stamped after `changed_at`."""
+
+    __tablename__ = "revisions"
+
+    id: Mapped[str] = mapped_column(primary_key=True)
+    changed_at: Mapped[datetime]
 
 
 class PartRecord(Base):
@@ -36,27 +49,28 @@ class PartRecord(Base):
     maker: Mapped[str]
     model: Mapped[str | None]
     color: Mapped[str | None]
-    price_jpy: Mapped[int]
-    price_date: Mapped[date]
+    price_jpy: Mapped[int | None]
+    price_date: Mapped[date | None]
+    # When the part left the priced catalog, whose clients see that as a removal.
+    price_removed_at: Mapped[datetime | None]
     perf_score: Mapped[int | None]
     amazon_url: Mapped[str | None]
     rakuten_url: Mapped[str | None]
     specs: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    is_cross_checked: Mapped[bool] = mapped_column(server_default=false())
     updated_at: Mapped[datetime] = mapped_column(index=True)
 
-    @classmethod
-    def from_part(cls, part: Part, updated_at: datetime) -> Self:
-        record = cls()
-        record.copy_from_part(part, updated_at)
-        return record
-
     def to_part(self) -> Part:
-        return part_adapter.validate_python(self, from_attributes=True)
+        return part_adapter.validate_python(
+            self, from_attributes=True, by_alias=False, by_name=True
+        )
 
     def copy_from_part(self, part: Part, updated_at: datetime) -> None:
-        column_values = part.model_dump(mode="json", by_alias=False)
-        column_values.update(price_date=part.price_date, updated_at=updated_at)
-        for column_name, value in column_values.items():
+        if part.price_jpy is not None:
+            self.price_removed_at = None
+        elif self.price_jpy is not None:
+            self.price_removed_at = updated_at
+        for column_name, value in get_column_values(part, updated_at).items():
             setattr(self, column_name, value)
 
 

@@ -1,14 +1,23 @@
+from datetime import date
+
+from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from app.catalog.errors import CatalogError
 from app.catalog.files.price_file import PriceFile, PriceRow, RowProblem
+from app.catalog.prices import describe_date_problem, describe_price
 from app.catalog.revision import PartChange, Revision
+from app.catalog.schemas import Part, part_adapter
+
+MAX_PRICE_RATIO = 2
 
 
-def import_prices(session: Session, price_file: PriceFile) -> Revision:
-    """Apply every row, or raise a CatalogError that lists every bad row."""
+def import_prices(
+    session: Session, price_file: PriceFile, *, allow_jumps: bool = False
+) -> Revision:
+    """Apply every row, or raise a CatalogError that lists the bad rows."""
     revision = Revision(session)
-    if problems := price_file.problems + find_row_problems(price_file.rows, revision):
+    if problems := price_file.problems + find_row_problems(price_file.rows, revision, allow_jumps):
         raise CatalogError(
             "No price was imported. Correct these rows:",
             (f"row {row_number}: {cause}" for row_number, cause in sorted(problems)),
@@ -16,37 +25,65 @@ def import_prices(session: Session, price_file: PriceFile) -> Revision:
 
     for row in price_file.rows:
         record = revision.records_by_id[row.part_id]
-        if (record.price_jpy, record.price_date) == (row.price_jpy, row.price_date):
-            continue
-        detail = (
-            f"¥{record.price_jpy:,} ({record.price_date}) -> ¥{row.price_jpy:,} ({row.price_date})"
-        )
-        record.price_jpy = row.price_jpy
-        record.price_date = row.price_date
-        record.updated_at = revision.change_time
-        revision.record_change(PartChange("updated", row.part_id, detail))
+        old_part = record.to_part()
+        new_part = replace_price(old_part, row.price_jpy, row.price_date)
+        if new_part != old_part:
+            record.copy_from_part(new_part, revision.change_time)
+            detail = f"{describe_price(old_part)} -> {describe_price(new_part)}"
+            revision.changes.append(PartChange("updated", row.part_id, detail))
+    revision.finish()
     return revision
 
 
-def find_row_problems(rows: list[PriceRow], revision: Revision) -> list[RowProblem]:
+def replace_price(part: Part, price_jpy: int, price_date: date) -> Part:
+    """Raise a ValidationError if `part` lacks a spec that a priced part needs."""
+    fields = part.model_dump() | {"priceJpy": price_jpy, "priceDate": price_date}
+    return part_adapter.validate_python(fields)
+
+
+def find_row_problems(
+    rows: list[PriceRow], revision: Revision, allow_jumps: bool
+) -> list[RowProblem]:
     problems = []
     first_rows_by_id: dict[str, PriceRow] = {}
     for row in rows:
         first_row = first_rows_by_id.setdefault(row.part_id, row)
-        if cause := describe_row_problem(row, first_row, revision):
+        if cause := describe_row_problem(row, first_row, revision, allow_jumps):
             problems.append(RowProblem(row.row_number, cause))
     return problems
 
 
-def describe_row_problem(row: PriceRow, first_row: PriceRow, revision: Revision) -> str | None:
+def describe_row_problem(
+    row: PriceRow, first_row: PriceRow, revision: Revision, allow_jumps: bool
+) -> str | None:
     """Check `row` against the catalog and against `first_row`, the file's first for that part."""
     record = revision.records_by_id.get(row.part_id)
     if record is None:
-        return f"no part in the catalog has the id {row.part_id!r}"
+        return f"no part in the catalog has the id {row.part_id!r:.120}"
     if (row.price_jpy, row.price_date) != (first_row.price_jpy, first_row.price_date):
         return f"row {first_row.row_number} gives {row.part_id} another price or date"
-    if row.price_date > revision.date_in_japan:
-        return f"date {row.price_date} is in the future"
-    if row.price_date < record.price_date:
-        return f"date {row.price_date} is older than the catalog's price of {record.price_date}"
+    return describe_date_problem(row.price_date, revision.date_in_japan) or describe_price_problem(
+        record.to_part(), row.price_jpy, row.price_date, allow_jumps=allow_jumps
+    )
+
+
+def describe_price_problem(
+    part: Part, price_jpy: int, price_date: date, *, allow_jumps: bool = False
+) -> str | None:
+    """Return why `part` cannot take this price, or None if it can."""
+    if part.price_date and price_date < part.price_date:
+        return f"date {price_date} is older than the catalog's price of {part.price_date}"
+    if part.price_jpy and not allow_jumps and is_price_jump(part.price_jpy, price_jpy):
+        return (
+            f"¥{part.price_jpy:,} -> ¥{price_jpy:,} takes {part.id} below half or above twice "
+            "its price; --allow-jumps accepts that"
+        )
+    try:
+        replace_price(part, price_jpy, price_date)
+    except ValidationError as error:
+        return f"{part.id}: {error.errors()[0]['msg'].removeprefix('Value error, ')}"
     return None
+
+
+def is_price_jump(old_price_jpy: int, new_price_jpy: int) -> bool:
+    return max(old_price_jpy, new_price_jpy) > MAX_PRICE_RATIO * min(old_price_jpy, new_price_jpy)

@@ -1,49 +1,39 @@
-import gzip
-import hashlib
-from dataclasses import dataclass
-from datetime import datetime
 from threading import Lock
-from uuid import UUID
+from typing import Annotated
 
-from cachetools import LRUCache
-from sqlalchemy.orm import Session
+from fastapi import Depends, Request
+from sqlalchemy.orm import Session, sessionmaker
 
-from app.catalog.queries import find_last_change_time, get_catalog_state, read_catalog
-from app.catalog.schemas import CatalogResponse
-
-MAX_CACHED_RESPONSE_COUNT = 64
-
-
-@dataclass(frozen=True)
-class EncodedResponse:
-    gzip_body: bytes
-    etag: str
-
-
-def encode_response(catalog: CatalogResponse) -> EncodedResponse:
-    body = catalog.model_dump_json().encode()
-    # The ETag is weak because the gzip and identity encodings share it.
-    return EncodedResponse(
-        gzip_body=gzip.compress(body, compresslevel=6, mtime=0),
-        etag=f'W/"{hashlib.sha256(body).hexdigest()[:32]}"',
-    )
+from app.catalog.encoded_catalog import EncodedCatalog
+from app.catalog.queries import get_catalog_state
 
 
 class ResponseCache:
-    """One worker's encoded responses. Every lookup checks the database, so none is stale."""
+    """One worker's encoded catalog. Every lookup checks the database, so it is never stale."""
 
-    def __init__(self, max_response_count: int = MAX_CACHED_RESPONSE_COUNT) -> None:
-        self._responses: LRUCache[tuple[UUID, datetime | None], EncodedResponse] = LRUCache(
-            max_response_count
-        )
-        self._lock = Lock()
+    def __init__(self, snapshot_sessionmaker: sessionmaker[Session]) -> None:
+        self._sessionmaker = snapshot_sessionmaker
+        self._catalog: EncodedCatalog | None = None
+        self._encoding_lock = Lock()
 
-    def get_response(self, session: Session, updated_after: datetime | None) -> EncodedResponse:
-        # All values between two changes select the same rows, so they share one entry.
-        cursor = updated_after and find_last_change_time(session, updated_after)
-        key = (get_catalog_state(session).revision_id, cursor)
-        # Encoding under the lock keeps at most one decoded catalog in memory.
-        with self._lock:
-            if key not in self._responses:
-                self._responses[key] = encode_response(read_catalog(session, cursor))
-            return self._responses[key]
+    def get_catalog(self) -> EncodedCatalog:
+        with self._sessionmaker() as session:
+            if catalog := self._find_current_catalog(session):
+                return catalog
+        # One request encodes a new revision. The others wait without holding a connection.
+        with self._encoding_lock, self._sessionmaker() as session:
+            self._catalog = self._find_current_catalog(session) or EncodedCatalog(session)
+            return self._catalog
+
+    def _find_current_catalog(self, session: Session) -> EncodedCatalog | None:
+        revision_id = get_catalog_state(session).revision_id
+        catalog = self._catalog
+        return catalog if catalog and catalog.revision_id == revision_id else None
+
+
+def get_current_catalog(request: Request) -> EncodedCatalog:
+    response_cache: ResponseCache = request.state.response_cache
+    return response_cache.get_catalog()
+
+
+CurrentCatalog = Annotated[EncodedCatalog, Depends(get_current_catalog)]

@@ -1,14 +1,19 @@
+import hashlib
+import logging
+from collections.abc import Iterable
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, timedelta, timezone
+from datetime import UTC, datetime, timedelta
 from typing import Literal
 
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from app.catalog.models import PartRecord
-from app.catalog.queries import get_catalog_state
+from app.catalog.models import CatalogState, RevisionRecord
+from app.catalog.prices import get_date_in_japan
+from app.catalog.queries import get_catalog_state, iterate_part_records, read_catalog
+from app.catalog.schemas import Part, part_adapter
 
-JAPAN_TIME_ZONE = timezone(timedelta(hours=9))
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -16,6 +21,14 @@ class PartChange:
     action: Literal["added", "updated", "removed"]
     part_id: str
     detail: str
+
+
+def compute_revision_id(version: int, removed_ids: Iterable[str], parts: Iterable[Part]) -> str:
+    """Hash a state, so that a seeded snapshot keeps its revision only if nobody edited it."""
+    digest = hashlib.sha256(" ".join([str(version), *sorted(removed_ids)]).encode())
+    for part in parts:
+        digest.update(part_adapter.dump_json(part))
+    return digest.hexdigest()[:32]
 
 
 def get_next_change_time(session: Session, previous_change_time: datetime) -> datetime:
@@ -29,22 +42,38 @@ def get_next_change_time(session: Session, previous_change_time: datetime) -> da
     return change_time.astimezone(UTC).replace(microsecond=0)
 
 
+def lock_catalog_state(session: Session) -> CatalogState:
+    is_locked = session.scalar(select(CatalogState.id).with_for_update(skip_locked=True)) is None
+    if is_locked and session.scalar(select(CatalogState.id)):
+        logger.warning("Waiting for another command to finish changing the catalog...")
+    return get_catalog_state(session, for_update=True)
+
+
 class Revision:
     """The next version of the catalog. Creating one waits until no other is uncommitted."""
 
     def __init__(self, session: Session) -> None:
-        self._state = get_catalog_state(session, for_update=True)
+        self._session = session
+        self._state = lock_catalog_state(session)
         self.previous_version = self._state.version
         self.change_time = get_next_change_time(session, self._state.changed_at)
-        self.date_in_japan: date = self.change_time.astimezone(JAPAN_TIME_ZONE).date()
-        self.records_by_id = {record.id: record for record in session.scalars(select(PartRecord))}
+        self.date_in_japan = get_date_in_japan(self.change_time)
+        self.records_by_id = {record.id: record for record in iterate_part_records(session)}
         self.changes: list[PartChange] = []
+        # Why an input was not applied, by part id.
+        self.skip_reasons: dict[str, str] = {}
 
     @property
     def version(self) -> int:
         return self.previous_version + 1 if self.changes else self.previous_version
 
-    def record_change(self, change: PartChange) -> None:
-        self.changes.append(change)
+    def finish(self) -> None:
+        """Make this the current revision, if it has changes."""
+        if not self.changes:
+            return
+        catalog = read_catalog(self._session)
+        revision_id = compute_revision_id(self.version, catalog.removed_ids, catalog.parts)
         self._state.version = self.version
         self._state.changed_at = self.change_time
+        self._state.revision_id = revision_id
+        self._session.add(RevisionRecord(id=revision_id, changed_at=self.change_time))

@@ -8,9 +8,9 @@ from fastapi import APIRouter, Query, Request, Response, status
 from fastapi.responses import StreamingResponse
 from pydantic import AwareDatetime, BeforeValidator
 
-from app.catalog.response_cache import EncodedResponse, ResponseCache
+from app.catalog.encoded_catalog import EncodedResponse
+from app.catalog.response_cache import CurrentCatalog
 from app.catalog.schemas import CatalogResponse
-from app.database import SnapshotSession
 
 # A CDN may reuse a response for a minute. A device always revalidates, so that a manual update
 # is never answered from its own HTTP cache.
@@ -31,15 +31,25 @@ router = APIRouter(prefix="/catalog")
 )
 def list_parts(
     request: Request,
-    session: SnapshotSession,
+    catalog: CurrentCatalog,
     updated_after: Annotated[
         IsoDatetime | None,
         Query(alias="updatedAfter", description="The newest updatedAt that the client holds."),
     ] = None,
+    revision: Annotated[
+        str | None,
+        Query(description="The revision that the client holds. It overrides updatedAfter."),
+    ] = None,
+    include_unpriced: Annotated[
+        bool, Query(alias="includeUnpriced", description="Whether to list parts without a price.")
+    ] = False,
 ) -> Response:
-    """Return the parts changed and removed after `updatedAfter`, or all of them without it."""
-    response_cache: ResponseCache = request.state.response_cache
-    return create_http_response(request, response_cache.get_response(session, updated_after))
+    """Return the changes since `revision` or `updatedAfter`.
+
+    Without either, or with a revision that this server never had, return the whole catalog.
+    """
+    cursor = updated_after if revision is None else catalog.change_times_by_revision.get(revision)
+    return create_http_response(request, catalog.get_response(cursor, include_unpriced))
 
 
 def create_http_response(request: Request, encoded: EncodedResponse) -> Response:

@@ -1,9 +1,9 @@
 """The API contract, from which openapi.json and the app's validators are generated."""
 
 from datetime import date
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import AwareDatetime, Field, TypeAdapter
+from pydantic import AwareDatetime, Field, TypeAdapter, model_validator
 from typing_extensions import TypeAliasType
 
 from app.catalog.fields import (
@@ -15,6 +15,8 @@ from app.catalog.fields import (
     PerformanceScore,
     PriceJpy,
     RetailerUrl,
+    RevisionId,
+    Version,
 )
 from app.catalog.specs import (
     CaseSpecs,
@@ -35,13 +37,22 @@ class BasePart(ApiModel):
     maker: Label
     model: Annotated[Label | None, Field(description="The maker's part number.")]
     color: Color | None
-    price_jpy: PriceJpy
-    price_date: date
+    price_jpy: PriceJpy | None
+    price_date: date | None
     perf_score: PerformanceScore | None
     amazon_url: RetailerUrl | None
     rakuten_url: RetailerUrl | None
     specs: ApiModel
+    is_cross_checked: Annotated[
+        bool, Field(description="Whether a second source confirms the figures that decide a fit.")
+    ] = False
     updated_at: AwareDatetime
+
+    @model_validator(mode="after")
+    def check_price_has_date(self) -> Self:
+        if (self.price_jpy is None) != (self.price_date is None):
+            raise ValueError("priceJpy and priceDate must both be set or both be null")
+        return self
 
 
 class CpuPart(BasePart):
@@ -52,6 +63,13 @@ class CpuPart(BasePart):
 class MotherboardPart(BasePart):
     category: Literal["motherboard"]
     specs: MotherboardSpecs
+
+    @model_validator(mode="after")
+    def check_priced_part_has_m2_slots(self) -> Self:
+        """Clients of the priced catalog require m2Slots."""
+        if self.price_jpy is not None and self.specs.m2_slots is None:
+            raise ValueError("a motherboard with a price needs specs.m2Slots")
+        return self
 
 
 class MemoryPart(BasePart):
@@ -103,8 +121,10 @@ part_adapter: TypeAdapter[Part] = TypeAdapter(Part)
 
 
 class CatalogResponse(ApiModel):
-    version: Annotated[
-        int, Field(ge=1, le=2**31 - 1, description="Increases with every change to the catalog.")
+    version: Annotated[Version, Field(description="Increases with every change to the catalog.")]
+    revision: Annotated[RevisionId, Field(description="An opaque id of the catalog's state.")]
+    is_full: Annotated[
+        bool, Field(description="Whether this is the whole catalog, which replaces the client's.")
     ]
     removed_ids: list[PartId]
     parts: list[Part]

@@ -1,4 +1,7 @@
-"""The specifications of each category. A null value is unknown or does not apply."""
+"""The specifications of each category. A null value is unknown or does not apply.
+
+Every nullable spec defaults to None, so that rows and files from before it was added stay valid.
+"""
 
 from typing import Annotated
 
@@ -13,6 +16,7 @@ from app.catalog.fields import (
     MemoryType,
     Millimeters,
     MotherboardFormFactor,
+    PerformanceScore,
     PositiveCount,
     PsuFormFactor,
     PsuModularity,
@@ -29,10 +33,11 @@ class CpuSpecs(ApiModel):
     tdp_w: Watts
     memory_types: Annotated[list[MemoryType], Field(min_length=1)]
     has_igpu: bool
-    includes_cooler: bool | None
-    max_power_w: Watts | None
-    boost_clock_mhz: Speed | None
+    includes_cooler: bool | None = None
+    max_power_w: Watts | None = None
+    boost_clock_mhz: Speed | None = None
     generation: Label
+    multi_core_score: PerformanceScore | None = None
 
 
 class MotherboardSpecs(ApiModel):
@@ -40,11 +45,11 @@ class MotherboardSpecs(ApiModel):
     memory_type: MemoryType
     form_factor: MotherboardFormFactor
     memory_slots: PositiveCount
-    m2_slots: Count
+    m2_slots: Annotated[Count | None, Field(description="Null only without a price.")] = None
     chipset: Label
-    sata_ports: Count | None
-    has_wifi: bool | None
-    has_bios_flashback: bool | None
+    sata_ports: Count | None = None
+    has_wifi: bool | None = None
+    has_bios_flashback: bool | None = None
 
 
 class MemorySpecs(ApiModel):
@@ -52,7 +57,7 @@ class MemorySpecs(ApiModel):
     capacity_gb: Annotated[Gigabytes, Field(description="Capacity of the whole kit.")]
     modules: PositiveCount
     speed_mts: Speed
-    cas_latency: PositiveCount | None
+    cas_latency: PositiveCount | None = None
 
 
 class GpuSpecs(ApiModel):
@@ -60,38 +65,44 @@ class GpuSpecs(ApiModel):
     board_power_w: Watts
     length_mm: Millimeters
     chipset: Label
-    fan_count: Count | None
-    recommended_psu_w: Watts | None
+    fan_count: Count | None = None
+    recommended_psu_w: Watts | None = None
+    slot_count: PositiveCount | None = None
+    pcie_8_pin_count: Count | None = None
+    has_16_pin: bool | None = None
 
 
 class StorageSpecs(ApiModel):
     kind: StorageKind
     capacity_gb: Gigabytes
     interface: Label
-    read_speed_mb_per_s: Speed | None
+    read_speed_mb_per_s: Speed | None = None
 
 
 class PsuSpecs(ApiModel):
     wattage: Watts
     rating: Label
     form_factor: PsuFormFactor
-    modularity: PsuModularity | None
+    modularity: PsuModularity | None = None
+    pcie_8_pin_count: Count | None = None
+    has_16_pin: bool | None = None
 
 
 class CaseSpecs(ApiModel):
     supported_form_factors: Annotated[list[MotherboardFormFactor], Field(min_length=1)]
     max_gpu_length_mm: Millimeters
-    max_cooler_height_mm: Millimeters | None
-    radiator_sizes_mm: list[Millimeters] | None
-    psu_form_factors: Annotated[list[PsuFormFactor], Field(min_length=1)] | None
+    max_cooler_height_mm: Millimeters | None = None
+    radiator_sizes_mm: list[Millimeters] | None = None
+    psu_form_factors: Annotated[list[PsuFormFactor], Field(min_length=1)] | None = None
+    expansion_slot_count: Count | None = None
 
 
 class CoolerSpecs(ApiModel):
     sockets: Annotated[list[Label], Field(min_length=1)]
     max_tdp_w: Watts
     type: CoolerType
-    height_mm: Millimeters | None
-    radiator_size_mm: Millimeters | None
+    height_mm: Millimeters | None = None
+    radiator_size_mm: Millimeters | None = None
     is_tdp_estimated: Annotated[
         bool, Field(description="Whether maxTdpW is Kumiki's estimate instead of the maker's.")
     ]

@@ -2,7 +2,7 @@ from pathlib import Path
 
 from app.catalog.errors import CatalogError
 
-MAX_FILE_SIZE_MB = 20
+MAX_FILE_SIZE_MB = 64
 MAX_FILE_SIZE_BYTES = MAX_FILE_SIZE_MB * 1024 * 1024
 
 
