@@ -1,8 +1,10 @@
 import catalogSnapshot from '../assets/catalog.json';
 
-/** Finds a part by its specs, so that no test depends on an id or a price in the snapshot. */
+/** Finds a priced part by its specs, so that no test depends on an id or a price in the snapshot. */
 export function findCatalogPart(category, matchesSpecs = () => true) {
-  return catalogSnapshot.parts.find((part) => part.category === category && matchesSpecs(part.specs));
+  return catalogSnapshot.parts.find(
+    (part) => part.category === category && part.priceJpy !== null && matchesSpecs(part.specs),
+  );
 }
 
 export function openTab(page, name) {

@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
-import catalogSnapshot from '../../assets/catalog.json';
 import { SAMPLES_STORED_KEY } from '../../dev/sampleBuilds';
 import { createI18n } from '../../src/infrastructure/i18n/createI18n';
+import { createCatalogResponse } from '../support/catalogResponse';
 import { createStorageEntries } from '../support/createStorageEntries';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -67,9 +67,7 @@ export const test = base.extend({
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     // Without Fast Refresh, saving a file does not reload a page in the middle of a test.
     await page.routeWebSocket(/.*/, () => {});
-    await page.route('**/catalog/parts*', (route) =>
-      route.fulfill({ json: { version: catalogSnapshot.version, parts: [], removedIds: [] } }),
-    );
+    await page.route('**/catalog/parts*', (route) => route.fulfill({ json: createCatalogResponse() }));
 
     await runTest({ ...createAppDriver(page, locale, testInfo.project.name), consoleProblems });
 

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Toast from 'react-native-toast-message';
 
@@ -20,6 +20,11 @@ export function Overlay({ onClose, children }) {
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => closeOverlay());
     return () => subscription.remove();
+  }, []);
+
+  // KeyboardAvoidingView does not see a keyboard that is already open. A layout effect precedes a field's autoFocus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
   }, []);
 
   // The action of an earlier toast could navigate behind the overlay.

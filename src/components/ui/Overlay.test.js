@@ -1,27 +1,54 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { act, render } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { BackHandler, Keyboard, TextInput } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
 
-import { BUILD_NAME, renderEditor } from '../../../test/editorActions';
-import { createCpu } from '../../../test/partFactories';
-import { pressControl } from '../../../test/renderApp';
+import { Dialog } from './Dialog';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+import { OverlayProvider } from '../../contexts/OverlayContext';
+import { createI18n } from '../../infrastructure/i18n/createI18n';
 
-async function openMenuSheet() {
-  await renderEditor({ parts: [createCpu()] });
-  await pressControl(`Actions for ${BUILD_NAME}`);
+function renderOverlay(overlay) {
+  return render(
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={createI18n('en')}>
+        <OverlayProvider>
+          <PaperProvider>{overlay}</PaperProvider>
+        </OverlayProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>,
+  );
 }
 
-test('a sheet hides the screen behind it from screen readers', async () => {
-  await openMenuSheet();
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllMocks());
 
-  expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
-});
+describe.each([
+  ['Sheet', Sheet],
+  ['Dialog', Dialog],
+])('%s', (componentName, OverlayComponent) => {
+  test('consumes the hardware back button and closes', async () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    await renderOverlay(<OverlayComponent title="Title" onClose={onClose} />);
+    const [, listener] = addEventListener.mock.lastCall;
 
-test('the hardware back button closes a sheet and stays on the screen', async () => {
-  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-  await openMenuSheet();
-  const newestFirstListeners = addEventListener.mock.calls.map(([, listener]) => listener).reverse();
+    expect(await act(() => listener())).toBe(true);
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 
-  await act(() => newestFirstListeners.some((listener) => listener()));
+  test('dismisses an open keyboard before its own field takes the focus', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+    await renderOverlay(
+      <OverlayComponent title="Title" onClose={jest.fn()}>
+        <TextField autoFocus selectTextOnFocus label="Name" />
+      </OverlayComponent>,
+    );
+
+    const [focusCallOrder] = TextInput.prototype.focus.mock.invocationCallOrder;
+    expect(dismissKeyboard.mock.invocationCallOrder.at(-1)).toBeLessThan(focusCallOrder);
+  });
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Field } from './Field';
@@ -7,24 +7,58 @@ import { useInputFontFamily } from './useInputFontFamily';
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, textVariants } from '../../infrastructure/theme';
 
 /** Pass `defaultValue`, not `value`: writing the text back to the input interrupts an IME composition. */
-export function TextField({ label, hint, error, prefix, suffix, style, ...inputProps }) {
+export function TextField({
+  ref,
+  label,
+  hint,
+  error,
+  prefix,
+  suffix,
+  autoFocus,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) {
   const fontFamily = useInputFontFamily();
   const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  // On iOS only focus() applies selectTextOnFocus. The native autoFocus leaves the cursor at the end.
+  const isSelectedOnMount = Boolean(autoFocus && inputProps.selectTextOnFocus);
+  useEffect(() => {
+    if (isSelectedOnMount) {
+      inputRef.current.focus();
+    }
+  }, [isSelectedOnMount]);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
 
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
         {prefix && <Text color={colors.textMuted}>{prefix}</Text>}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           autoCorrect={false}
+          autoFocus={autoFocus && !isSelectedOnMount}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           returnKeyType="done"
           selectionColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
           style={[styles.input, { fontFamily }]}
           {...inputProps}
         />

@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { colors, radii, spacing } from '../../infrastructure/theme';
 
-// Clears the tab bar and a screen's footer.
+// These clear a screen's header, and the tab bar or a screen's footer.
+const TOP_OFFSET = 56;
 const BOTTOM_OFFSET = 84;
 
 const ICONS = {
@@ -33,7 +34,8 @@ function renderToast({ type, text1, text2, props: { action }, isVisible, hide })
           </Text>
         )}
       </View>
-      {action && <TextButton title={action.title} onPress={runAction} />}
+      {/* The toast's swipe would otherwise take over a tap that drifts by 2 pt. */}
+      {action && <TextButton title={action.title} cancelable={false} onPress={runAction} />}
     </View>
   );
 }
@@ -44,7 +46,7 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_OFFSET} bottomOffset={insets.bottom + BOTTOM_OFFSET} />
     </View>
   );
 }

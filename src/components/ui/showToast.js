@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const VISIBILITY_MS = 3000;
@@ -11,6 +11,8 @@ const VISIBILITY_WITH_ACTION_MS = 7000;
 export function showToast(message, { type = 'success', detail, action } = {}) {
   Toast.show({
     type,
+    // The library moves a toast above the keyboard only on iOS.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     text1: message,
     text2: detail,
     props: { action },

@@ -2,10 +2,10 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 // The file stays in the cache directory, because the receiving app may read it after the dialog has closed.
-async function shareFile({ fileName, content, mimeType }) {
+async function shareFile({ fileName, content, mimeType, encoding = 'utf8' }) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  await file.write(content);
+  await file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType });
 }
 

@@ -1,7 +1,12 @@
-import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-export const images = {
-  captureView: (viewRef) => captureRef(viewRef, { format: 'png' }),
-  shareImage: (uri) => shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' }),
-};
+/**
+ * Resolves to the view as a base64 PNG. The view needs `collapsable={false}`, and may be scaled or scrolled out of sight.
+ * It is not a temporary file, which would have a random name and, on iOS, a path instead of a URI.
+ */
+function capturePng(viewRef) {
+  // Without useRenderInContext, iOS returns a blank image for a tall view.
+  return captureRef(viewRef, { format: 'png', result: 'base64', useRenderInContext: true });
+}
+
+export const images = { capturePng };
