@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { buildsAdded, buildsChanged, buildsLoaded, buildsReducer } from './builds/buildsSlice';
+import { saveBuildsListener } from './builds/persistence';
 import { catalogChanged, catalogLoaded, catalogReducer, createCatalogState } from './catalog/catalogSlice';
 import { settingsListener } from './settings/persistence';
 import { createSettingsState, settingsReducer } from './settings/settingsSlice';
@@ -26,6 +27,7 @@ export function createStore(services) {
   const extra = { ...services, writeQueue };
 
   const listeners = createListenerMiddleware({ extra });
+  listeners.startListening(saveBuildsListener);
   listeners.startListening(settingsListener);
 
   const store = configureStore({

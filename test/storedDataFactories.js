@@ -4,14 +4,15 @@ import uniqueId from 'lodash/uniqueId';
 import { createMemoryStorage } from './createMemoryStorage';
 import { formatBackup } from '../redux/backup/backupFile';
 import { getBuildKey, serializeBuild } from '../redux/builds/storedBuild';
-import { putCatalogPart } from '../redux/builds/storedItems';
+import { addItem, createOtherItem } from '../redux/builds/storedItems';
 
 /** Returns a catalog snapshot or a sync response, which have the same shape. */
 export function createCatalog(overrides = {}) {
   return { version: 1, parts: [], removedIds: [], ...overrides };
 }
 
-export function createSavedBuild({ parts = [], ...overrides } = {}) {
+/** `parts`, `newItems` and `otherItems` are as `createBuild` takes `parts`, `items` and `otherItems`. */
+export function createSavedBuild({ parts = [], newItems = [], otherItems = [], ...overrides } = {}) {
   const id = uniqueId('build-');
   return {
     id,
@@ -19,7 +20,8 @@ export function createSavedBuild({ parts = [], ...overrides } = {}) {
     createdAt: '2027-01-03T00:00:00.000Z',
     updatedAt: '2027-01-03T00:00:00.000Z',
     inCompare: false,
-    items: parts.reduce((items, part) => putCatalogPart(items, part), []),
+    items: [...parts.map((part) => ({ part })), ...newItems].reduce(addItem, []),
+    otherItems: otherItems.map((otherItem) => createOtherItem({ id: uniqueId('other-'), ...otherItem })),
     ...overrides,
   };
 }

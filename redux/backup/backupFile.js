@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
 import { MAX_BUILD_COUNT } from '../builds/limits';
-import { FORMAT_VERSION, isNewerFormat } from '../builds/storedBuild';
+import { FORMAT_VERSION, isNewerFormat, zFormatVersion } from '../builds/storedBuild';
 import { parseJson } from '../storage/parseJson';
 
 export const MAX_BACKUP_SIZE_MB = 50;
 
 const BACKUP_FORMAT = 'kumiki-backup';
 
-const zBackupEnvelope = z.object({ formatVersion: z.literal(FORMAT_VERSION), builds: z.custom(Array.isArray) });
+const zBackupEnvelope = z.object({ formatVersion: zFormatVersion, builds: z.custom(Array.isArray) });
 
 export class BackupError extends Error {
   /**
@@ -32,7 +32,7 @@ export function formatBackup(buildTexts) {
   return `{"format":"${BACKUP_FORMAT}","formatVersion":${FORMAT_VERSION},"builds":[\n${buildTexts.join(',\n')}\n]}\n`;
 }
 
-/** Returns the file's builds, not yet validated. Throws a BackupError. */
+/** Returns `{ formatVersion, builds }`, with the builds not yet validated. Throws a BackupError. */
 export function parseBackup(fileText) {
   // trim also removes a byte order mark, which JSON.parse rejects.
   const text = fileText.trim();
@@ -55,5 +55,5 @@ export function parseBackup(fileText) {
   if (backup.builds.length > MAX_BUILD_COUNT) {
     throw new BackupError('tooManyBuilds', { buildCount: backup.builds.length, maxBuildCount: MAX_BUILD_COUNT });
   }
-  return backup.builds;
+  return backup;
 }

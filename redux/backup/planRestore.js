@@ -30,8 +30,8 @@ function omitFileLinks(item, partsById) {
     : { ...item, cachedPart: getCatalogPart(item, partsById) ?? omitLinks(item.cachedPart) };
 }
 
-function parseBackupBuild(record, index, partsById) {
-  const build = parseBuild(record, partsById);
+function parseBackupBuild({ record, index, formatVersion }, partsById) {
+  const build = parseBuild(record, formatVersion, partsById);
   if (!build) {
     throw new BackupError('invalidBuild', { buildNumber: index + 1 });
   }
@@ -39,14 +39,22 @@ function parseBackupBuild(record, index, partsById) {
 }
 
 /** Equal for builds with the same name and the same choices, whatever their ids, dates and reference prices. */
-function getBuildSignature({ name, items }) {
-  const choices = sortItems(items).map(({ slot, quantity, priceOverrideJpy, partId, customPart }) => [
-    slot,
-    quantity,
-    priceOverrideJpy,
-    partId ?? [customPart.name, customPart.priceJpy, customPart.specs],
+function getBuildSignature({ name, items, otherItems }) {
+  const getChoices = (line) => [
+    line.quantity,
+    line.ownedQuantity,
+    line.boughtQuantity,
+    line.enteredPriceJpy,
+    line.shopNote,
+  ];
+  return JSON.stringify([
+    name,
+    sortItems(items).map((item) => [
+      item.partId ?? [item.slot, item.customPart.name, item.customPart.specs],
+      getChoices(item),
+    ]),
+    otherItems.map((otherItem) => [otherItem.name, otherItem.uncheckedCategory, getChoices(otherItem)]),
   ]);
-  return JSON.stringify([name, choices]);
 }
 
 /**
@@ -55,13 +63,13 @@ function getBuildSignature({ name, items }) {
  */
 export function planRestore(file) {
   return async (dispatch, getState, { scheduler }) => {
-    const records = parseBackup(await readFileText(file));
+    const { builds: records, formatVersion } = parseBackup(await readFileText(file));
     const savedBuilds = selectSavedBuilds(getState());
     const partsById = selectPartsById(getState());
 
     const savedSignatures = new Set(await scheduler.mapInTimeSlices(savedBuilds, getBuildSignature));
     const candidates = await scheduler.mapInTimeSlices([...records.entries()], ([index, record]) => {
-      const build = parseBackupBuild(record, index, partsById);
+      const build = parseBackupBuild({ record, index, formatVersion }, partsById);
       return savedSignatures.has(getBuildSignature(build)) ? null : build;
     });
     const newBuilds = candidates.filter(Boolean);

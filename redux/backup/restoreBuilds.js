@@ -1,7 +1,11 @@
+import chunk from 'lodash/chunk';
+
 import { buildsAdded } from '../builds/buildsSlice';
-import { saveBuild } from '../builds/saveBuild';
 import { selectHasLoadFailure, selectSavedBuilds, selectUnreadableBuilds } from '../builds/selectors';
 import { getBuildKey } from '../builds/storedBuild';
+
+// Each batch is serialized within one time slice.
+const RESTORE_BATCH_SIZE = 50;
 
 function assignUnusedIds(builds, state, idGenerator) {
   const usedKeys = new Set([
@@ -22,8 +26,7 @@ function assignUnusedIds(builds, state, idGenerator) {
 export function restoreBuilds(newBuilds) {
   return async (dispatch, getState, { idGenerator, scheduler, writeQueue }) => {
     const builds = assignUnusedIds(newBuilds, getState(), idGenerator);
-    dispatch(buildsAdded(builds));
-    await scheduler.mapInTimeSlices(builds, (build) => dispatch(saveBuild(build.id)));
-    return writeQueue.flush();
+    await scheduler.mapInTimeSlices(chunk(builds, RESTORE_BATCH_SIZE), (batch) => dispatch(buildsAdded(batch)));
+    return writeQueue.flushWrites();
   };
 }

@@ -41,12 +41,12 @@ describe('an id that is taken', () => {
   });
 
   test('by an unreadable build overwrites nothing', async () => {
-    const storage = createMemoryStorage({ [getBuildKey('taken')]: '{"formatVersion":2}' });
+    const storage = createMemoryStorage({ [getBuildKey('taken')]: '{"formatVersion":3}' });
     const store = await launchTestStore({ storage });
 
     await store.restoreBackupText(createBackupText([restoredBuild]));
 
-    expect(storage.values.get(getBuildKey('taken'))).toBe('{"formatVersion":2}');
+    expect(storage.values.get(getBuildKey('taken'))).toBe('{"formatVersion":3}');
   });
 
   test('in storage that could not be read overwrites nothing', async () => {

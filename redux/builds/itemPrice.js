@@ -1,5 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
+import { getReplacementQuantity } from './buildItems';
+
 // A line is a part's item or an other item, which has no `part`. An unknown price is null, never 0.
 // `priceOverrideJpy` is per unit: null or missing selects the reference price, and 0 means "Already own".
 
@@ -8,12 +10,21 @@ export function hasReferencePrice(part) {
 }
 
 export function getUnitPriceJpy(line) {
-  return line.part ? (line.priceOverrideJpy ?? line.part.priceJpy) : line.priceJpy;
+  if (!line.part) {
+    return line.priceJpy;
+  }
+  return line.priceOverrideJpy ?? (line.boughtQuantity > 0 ? line.boughtPriceJpy : line.part.priceJpy);
+}
+
+/** Returns the number of units that cost money. */
+export function getPurchaseQuantity(line) {
+  return isOwned(line) ? 0 : Math.max(line.quantity - (line.ownedQuantity ?? 0), 0);
 }
 
 export function getItemPriceJpy(line) {
   const unitPriceJpy = getUnitPriceJpy(line);
-  return unitPriceJpy === null ? null : unitPriceJpy * line.quantity;
+  const quantity = getPurchaseQuantity(line);
+  return unitPriceJpy === null && quantity > 0 ? null : (unitPriceJpy ?? 0) * quantity;
 }
 
 /** Sums the known prices. */
@@ -28,19 +39,24 @@ export function countUnpricedItems(lines) {
 /** Returns how the build's total changes when `part` replaces `item`, or null when either price is unknown. */
 export function getReplacementDifferenceJpy(item, part) {
   const previousPriceJpy = getItemPriceJpy(item);
-  const nextPriceJpy = getItemPriceJpy({ part, quantity: item.quantity });
+  const nextPriceJpy = getItemPriceJpy({ part, quantity: getReplacementQuantity(item) });
   return previousPriceJpy === null || nextPriceJpy === null ? null : nextPriceJpy - previousPriceJpy;
 }
 
-export function isOwned(item) {
-  return item.priceOverrideJpy === 0;
+/** True when every unit of the line is "Already own". */
+export function isOwned(line) {
+  return getUnitPriceJpy(line) === 0;
 }
 
+/** True when an entered price stands in for a catalog part's reference price. */
 export function hasEnteredPrice(item) {
-  return (item.priceOverrideJpy ?? 0) > 0;
+  return !item.isCustom && item.priceOverrideJpy > 0;
 }
 
-/** True when the price is not the catalog's reference price: entered, owned or of a custom part. */
-export function hasUserPrice(item) {
-  return Boolean(item.isCustom) || isOwned(item) || hasEnteredPrice(item);
+/** True when the line's cost is not the catalog's reference price: entered, owned, paid or of a custom part. */
+export function hasUserPrice(line) {
+  if (!line.part || line.isCustom) {
+    return getUnitPriceJpy(line) !== null;
+  }
+  return isOwned(line) || hasEnteredPrice(line) || line.ownedQuantity > 0 || line.boughtQuantity > 0;
 }

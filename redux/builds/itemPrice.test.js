@@ -18,7 +18,7 @@ test.each([
 });
 
 test('isOwned is true only for a priceOverrideJpy of 0', () => {
-  expect([null, 0, 1].filter((priceOverrideJpy) => isOwned({ priceOverrideJpy }))).toEqual([0]);
+  expect([null, 0, 1].filter((priceOverrideJpy) => isOwned({ part: { priceJpy: 1 }, priceOverrideJpy }))).toEqual([0]);
 });
 
 test('hasEnteredPrice is true only for a positive priceOverrideJpy', () => {
@@ -31,7 +31,7 @@ test.each([
   [{ priceOverrideJpy: 1 }, true],
   [{ isCustom: true }, true],
 ])('hasUserPrice of %j is %p', (item, expectedResult) => {
-  expect(hasUserPrice(item)).toBe(expectedResult);
+  expect(hasUserPrice({ part: { priceJpy: 1 }, ...item })).toBe(expectedResult);
 });
 
 const UNPRICED_ITEM = { part: { priceJpy: null }, quantity: 1 };

@@ -1,7 +1,9 @@
-import { buildsLoaded, buildsLoadFailed } from './buildsSlice';
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { buildDeleted, buildsAdded, buildsChanged, buildsLoaded, buildsLoadFailed } from './buildsSlice';
 import { refreshCachedParts } from './refreshCachedParts';
 import { selectSavedBuildsById } from './selectors';
-import { BUILD_KEY_PREFIX, getBuildKey, parseStoredBuild } from './storedBuild';
+import { BUILD_KEY_PREFIX, getBuildKey, parseStoredBuild, serializeBuild } from './storedBuild';
 import { selectPartsById } from '../catalog/selectors';
 
 /** Returns `[key, text]` pairs, with an undefined `text` where the read failed. */
@@ -14,30 +16,39 @@ async function readEntries(storage, keys) {
   }
 }
 
-async function readBuilds(storage, state) {
+async function readBuilds(state, { scheduler, storage }) {
   const partsById = selectPartsById(state);
   const loadedKeys = new Set([...selectSavedBuildsById(state).keys()].map(getBuildKey));
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(BUILD_KEY_PREFIX) && !loadedKeys.has(key));
-  const builds = [];
-  const unreadable = [];
 
-  for (const [key, text] of await readEntries(storage, keys)) {
-    const { build, failureKind } =
-      text === undefined ? { failureKind: 'readFailed' } : parseStoredBuild(key, text, partsById);
-    if (build) {
-      builds.push(build);
-    } else {
-      unreadable.push({ key, failureKind });
-    }
-  }
-  return { builds, unreadable };
+  const results = await scheduler.mapInTimeSlices(await readEntries(storage, keys), ([key, text]) => ({
+    key,
+    ...(text === undefined ? { failureKind: 'readFailed' } : parseStoredBuild(key, text, partsById)),
+  }));
+  return {
+    builds: results.flatMap(({ build }) => build ?? []),
+    unreadable: results.filter(({ failureKind }) => failureKind),
+  };
 }
 
 /** Loads the stored builds that the state does not hold yet, so it can run again after a failed read. */
 export function loadBuilds() {
-  return async (dispatch, getState, { storage }) => {
-    const result = await readBuilds(storage, getState()).catch(() => null);
+  return async (dispatch, getState, services) => {
+    const result = await readBuilds(getState(), services).catch(() => null);
     dispatch(result ? buildsLoaded(result) : buildsLoadFailed());
     dispatch(refreshCachedParts());
   };
 }
+
+/** Writes each build that an action changed as the state now holds it, and removes the key of a deleted one. */
+export const saveBuildsListener = {
+  matcher: isAnyOf(buildsAdded, buildsChanged, buildDeleted),
+  effect(action, { extra, getState }) {
+    const buildsById = selectSavedBuildsById(getState());
+    const buildIds = buildDeleted.match(action) ? [action.payload] : action.payload.map((build) => build.id);
+    for (const buildId of buildIds) {
+      const build = buildsById.get(buildId);
+      extra.writeQueue.enqueueWrite(getBuildKey(buildId), build ? serializeBuild(build) : null);
+    }
+  },
+};

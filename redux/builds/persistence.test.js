@@ -67,7 +67,7 @@ describe.each([
   ['a JSON value that is not an object', 'null', 'corrupt'],
   ['an invalid field', serializeBuild(createSavedBuild({ id: 'bad', items: 3 })), 'corrupt'],
   ['the id of another key', serializeBuild(createSavedBuild({ id: 'other' })), 'corrupt'],
-  ['a newer formatVersion', '{"formatVersion":2}', 'tooNew'],
+  ['a newer formatVersion', '{"formatVersion":3}', 'tooNew'],
 ])('a stored build with %s', (_, text, failureKind) => {
   const readableBuild = createSavedBuild();
   let store;

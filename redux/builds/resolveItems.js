@@ -1,21 +1,41 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getCurrentPart } from './currentPart';
+import { isFullyOwned } from './storedLines';
 import { CATEGORIES } from '../catalog/categories';
 
 export function sortItems(items) {
   return [...items].sort((a, b) => CATEGORIES.indexOf(a.slot) - CATEGORIES.indexOf(b.slot) || a.position - b.position);
 }
 
+/** Returns 0 for a fully owned line, or else the entered price. */
+function getUserPriceJpy(line) {
+  return isFullyOwned(line) ? 0 : line.enteredPriceJpy;
+}
+
+function resolveLineFields({ quantity, ownedQuantity, boughtQuantity, shopNote }) {
+  const isBought = boughtQuantity > 0 && ownedQuantity + boughtQuantity === quantity;
+  return { quantity, ownedQuantity, boughtQuantity, isBought, shopNote };
+}
+
 const resolveItem = weakMapMemoize((item, part, isDiscontinued) => ({
   slot: item.slot,
   position: item.position,
-  part,
-  quantity: item.quantity,
-  priceOverrideJpy: item.priceOverrideJpy,
+  part: item.customPart ? { ...part, priceJpy: getUserPriceJpy(item) } : part,
+  ...resolveLineFields(item),
+  priceOverrideJpy: getUserPriceJpy(item),
+  boughtPriceJpy: item.boughtPriceJpy,
   addedPriceJpy: item.addedPriceJpy,
   isCustom: Boolean(item.customPart),
   isDiscontinued,
+}));
+
+const resolveOtherItem = weakMapMemoize((otherItem) => ({
+  id: otherItem.id,
+  name: otherItem.name,
+  priceJpy: getUserPriceJpy(otherItem),
+  ...resolveLineFields(otherItem),
+  uncheckedCategory: otherItem.uncheckedCategory,
 }));
 
 // Returns one array for the same elements, so a catalog update re-evaluates only the builds whose parts it changed.
@@ -26,3 +46,5 @@ export const resolveItems = weakMapMemoize((items, partsById, removedIds) =>
     ...sortItems(items).map((item) => resolveItem(item, getCurrentPart(item, partsById), removedIds.has(item.partId))),
   ),
 );
+
+export const resolveOtherItems = weakMapMemoize((otherItems) => otherItems.map(resolveOtherItem));

@@ -3,7 +3,8 @@ import countBy from 'lodash/countBy';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
-import { resolveItems } from './resolveItems';
+import { resolveItems, resolveOtherItems } from './resolveItems';
+import { getShoppingFigures } from './shoppingFigures';
 import { selectPartsById, selectRemovedIds } from '../catalog/selectors';
 
 const NO_ITEMS = [];
@@ -44,8 +45,12 @@ export function selectBuildItems(state, buildId) {
 }
 
 export function selectOtherItems(state, buildId) {
-  return selectBuildById(state, buildId)?.otherItems ?? NO_ITEMS;
+  return resolveOtherItems(selectBuildById(state, buildId)?.otherItems ?? NO_ITEMS);
 }
+
+export const selectShoppingFigures = createSelector([selectBuildItems, selectOtherItems], (items, otherItems) =>
+  getShoppingFigures([...items, ...otherItems]),
+);
 
 /** Oldest build first, so that an edit moves no column of Compare. */
 export const selectComparedBuildIds = createSelector(

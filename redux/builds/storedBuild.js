@@ -1,47 +1,92 @@
 import * as z from 'zod';
 
 import { findItem } from './buildItems';
-import { validateBuildName } from './buildName';
 import { getCatalogPart } from './currentPart';
-import { MAX_DRIVE_COUNT, MAX_MEMORY_QUANTITY, MAX_PRICE_JPY } from './limits';
+import {
+  getMaxQuantity,
+  MAX_BUILD_NAME_LENGTH,
+  MAX_DRIVE_COUNT,
+  MAX_ENTERED_AMOUNT_JPY,
+  MAX_OTHER_ITEM_COUNT,
+  MAX_OTHER_ITEM_NAME_LENGTH,
+  MAX_OTHER_ITEM_QUANTITY,
+  MAX_SHOP_NOTE_LENGTH,
+} from './limits';
+import { migrateBuild } from './migrateBuild';
 import { zStoredPart } from './storedPart';
+import { countCodePoints } from './userText';
 import { CATEGORIES } from '../catalog/categories';
 import { parseJson } from '../storage/parseJson';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const BUILD_KEY_PREFIX = 'builds/';
 
-export const zQuantity = z.int().min(1).max(MAX_MEMORY_QUANTITY);
-export const zPriceOverride = z.int().min(0).max(MAX_PRICE_JPY).nullable();
+export const zFormatVersion = z.int().min(1).max(FORMAT_VERSION);
+
+const zId = z.string().regex(/^[\w-]{1,100}$/);
 
 // Normalized to UTC with milliseconds, because builds are sorted by comparing timestamps as text.
 const zTimestamp = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
 
-const zItem = z.object({
+function createTextSchema(maxLength) {
+  return z
+    .string()
+    .trim()
+    .refine((text) => countCodePoints(text) <= maxLength, `text exceeds maxLength=${maxLength}`);
+}
+
+const zLine = z
+  .object({
+    quantity: z.int().min(1).max(MAX_OTHER_ITEM_QUANTITY),
+    ownedQuantity: z.int().min(0),
+    boughtQuantity: z.int().min(0),
+    enteredPriceJpy: z.int().min(1).max(MAX_ENTERED_AMOUNT_JPY).nullable(),
+    boughtPriceJpy: z.int().min(1).nullable(),
+    shopNote: createTextSchema(MAX_SHOP_NOTE_LENGTH),
+  })
+  .refine(
+    (line) => line.ownedQuantity + line.boughtQuantity <= line.quantity,
+    'ownedQuantity + boughtQuantity exceeds quantity',
+  );
+
+const zItem = zLine.safeExtend({
   slot: z.enum(CATEGORIES),
   position: z.int().min(0).lt(MAX_DRIVE_COUNT),
-  quantity: zQuantity,
-  priceOverrideJpy: zPriceOverride,
-  addedPriceJpy: z.int().min(0),
+  addedPriceJpy: z.int().min(0).nullable(),
   // An item has either partId and cachedPart, or customPart. parseItemPart validates the part.
   partId: z.string().optional(),
   cachedPart: z.unknown().optional(),
   customPart: z.unknown().optional(),
 });
 
-const zBuild = z.compile(
-  z.object({
-    id: z.string().regex(/^[\w-]{1,100}$/),
-    name: z
-      .string()
-      .trim()
-      .refine((name) => validateBuildName(name) === null),
-    createdAt: zTimestamp,
-    updatedAt: zTimestamp,
-    inCompare: z.boolean(),
-    items: z.array(zItem),
-  }),
-);
+const zOtherItem = zLine.safeExtend({
+  id: zId,
+  name: createTextSchema(MAX_OTHER_ITEM_NAME_LENGTH).min(1),
+  uncheckedCategory: z.enum(CATEGORIES).nullable(),
+});
+
+function fitsSlot(item, items) {
+  const { slot, position, quantity } = item;
+  const isAddressUnique = findItem(items, item) === item;
+  const followsDrive = slot === 'storage' && Boolean(findItem(items, { slot, position: position - 1 }));
+  return isAddressUnique && (position === 0 || followsDrive) && quantity <= getMaxQuantity(slot);
+}
+
+/** A build of the current format, except for the parts of its items. */
+export const zBuild = z.object({
+  id: zId,
+  name: createTextSchema(MAX_BUILD_NAME_LENGTH).min(1),
+  createdAt: zTimestamp,
+  updatedAt: zTimestamp,
+  inCompare: z.boolean(),
+  items: z
+    .array(zItem)
+    .refine((items) => items.every((item) => fitsSlot(item, items)), 'position or quantity does not fit slot'),
+  otherItems: z
+    .array(zOtherItem)
+    .max(MAX_OTHER_ITEM_COUNT)
+    .refine((otherItems) => new Set(otherItems.map(({ id }) => id)).size === otherItems.length, 'id is not unique'),
+});
 
 function parseItemPart(item, partsById) {
   if (item.partId === undefined) {
@@ -59,17 +104,10 @@ function hasMatchingPart({ slot, partId, cachedPart, customPart }) {
     : cachedPart?.category === slot && cachedPart.id === partId && customPart === undefined;
 }
 
-function fitsSlot(item, items) {
-  const { slot, position, quantity } = item;
-  const isAddressUnique = findItem(items, item) === item;
-  const followsDrive = slot === 'storage' && Boolean(findItem(items, { slot, position: position - 1 }));
-  return isAddressUnique && (position === 0 || followsDrive) && (quantity === 1 || slot === 'memory');
-}
-
 /** Returns the build in `record`, an untrusted JSON value, or null when it violates the format or an invariant. */
-export function parseBuild(record, partsById) {
-  const build = zBuild.safeParse(record).data;
-  if (!build?.items.every((item) => fitsSlot(item, build.items))) {
+export function parseBuild(record, formatVersion, partsById) {
+  const build = zBuild.safeParse(migrateBuild(record, formatVersion)).data;
+  if (!build) {
     return null;
   }
   const items = build.items.map((item) => parseItemPart(item, partsById));
@@ -90,7 +128,8 @@ export function parseStoredBuild(key, text, partsById) {
   if (isNewerFormat(record)) {
     return { failureKind: 'tooNew' };
   }
-  const build = record?.formatVersion === FORMAT_VERSION && parseBuild(record, partsById);
+  const formatVersion = zFormatVersion.safeParse(record?.formatVersion).data;
+  const build = formatVersion && parseBuild(record, formatVersion, partsById);
   return build && getBuildKey(build.id) === key ? { build } : { failureKind: 'corrupt' };
 }
 

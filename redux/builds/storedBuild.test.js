@@ -1,18 +1,18 @@
 import cloneDeep from 'lodash/cloneDeep';
 import set from 'lodash/set';
 
-import { parseBuild } from './storedBuild';
+import { FORMAT_VERSION, parseBuild } from './storedBuild';
 import { createCpu, createGpu, createMemory, createStorage } from '../../test/partFactories';
 import { createSavedBuild } from '../../test/storedDataFactories';
 
 const validBuild = createSavedBuild({ parts: [createCpu(), createMemory(), createStorage(), createStorage()] });
 
 function parseWithValue(path, value) {
-  return parseBuild(set(cloneDeep(validBuild), path, value), new Map());
+  return parseBuild(set(cloneDeep(validBuild), path, value), FORMAT_VERSION, new Map());
 }
 
 test('returns a valid build unchanged', () => {
-  expect(parseBuild(validBuild, new Map())).toStrictEqual(validBuild);
+  expect(parseBuild(validBuild, FORMAT_VERSION, new Map())).toStrictEqual(validBuild);
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
   ['a quantity outside the memory slot', 'items[0].quantity', 2],
   ['a memory quantity of 0', 'items[1].quantity', 0],
   ['a memory quantity of 9', 'items[1].quantity', 9],
-  ['a negative priceOverrideJpy', 'items[0].priceOverrideJpy', -1],
+  ['a negative enteredPriceJpy', 'items[0].enteredPriceJpy', -1],
   ['a partId that differs from the cached part', 'items[0].partId', 'other'],
   ['an item without a part', 'items[0].cachedPart', undefined],
   ['an item with a cached and a custom part', 'items[0].customPart', createGpu()],

@@ -1,13 +1,21 @@
-import { findItem, getNextPosition, putItem } from './buildItems';
-import { MAX_DRIVE_COUNT } from './limits';
+import pick from 'lodash/pick';
+
+import { findItem, getNextPosition, putItem, updateItem } from './buildItems';
+import { getMaxQuantity, MAX_DRIVE_COUNT, MAX_OTHER_ITEM_NAME_LENGTH } from './limits';
+import { changePrice, changeQuantity, NEW_LINE_FIELDS } from './storedLines';
+import { truncateText } from './userText';
+
+export function getItemPartId(item) {
+  return item.partId ?? item.customPart.id;
+}
 
 /** Returns the address that a part takes, which leaves no gap between drives, or null when no drive fits. */
-function resolveAddress(items, slot, requestedPosition) {
+export function resolveAddress(items, slot, requestedPosition) {
   const position = Math.min(requestedPosition ?? Infinity, getNextPosition(items, slot));
   return position < MAX_DRIVE_COUNT ? { slot, position } : null;
 }
 
-/** Choosing the part that is already at the address keeps its prices. */
+/** Choosing the part that is already at the address changes nothing. */
 export function putCatalogPart(items, part, position) {
   const address = resolveAddress(items, part.category, position);
   if (!address || findItem(items, address)?.partId === part.id) {
@@ -15,25 +23,50 @@ export function putCatalogPart(items, part, position) {
   }
   return putItem(items, {
     ...address,
-    priceOverrideJpy: null,
+    ...NEW_LINE_FIELDS,
     addedPriceJpy: part.priceJpy,
     partId: part.id,
     cachedPart: part,
   });
 }
 
-/** Editing the custom part that is already at the address keeps its `priceOverrideJpy`. */
+/** A custom part has no reference price: its `priceJpy` is stored as the item's entered price. */
 export function putCustomPart(items, customPart, position) {
   const address = resolveAddress(items, customPart.category, position);
   if (!address) {
     return items;
   }
-  const previousItem = findItem(items, address);
-  const priceOverrideJpy = previousItem?.customPart?.id === customPart.id ? previousItem.priceOverrideJpy : null;
-  return putItem(items, { ...address, priceOverrideJpy, addedPriceJpy: customPart.priceJpy, customPart });
+  const newItem = {
+    ...address,
+    ...NEW_LINE_FIELDS,
+    addedPriceJpy: null,
+    customPart: { ...customPart, priceJpy: null },
+  };
+  return updateItem(putItem(items, newItem), address, (item) => changePrice(item, customPart.priceJpy));
 }
 
-export function patchItem(items, address, changes) {
-  const targetItem = findItem(items, address);
-  return items.map((item) => (item === targetItem ? { ...item, ...changes } : item));
+/** Returns `item` with the quantity, price, marks and note of `line`, as far as its slot allows. */
+export function copyLineFields(item, line) {
+  const copiedItem = { ...item, ...pick(line, Object.keys(NEW_LINE_FIELDS)) };
+  return changeQuantity(copiedItem, Math.min(line.quantity, getMaxQuantity(item.slot)));
+}
+
+/** Adds an entry of `createBuild`'s `items`. A fifth drive is ignored. */
+export function addItem(items, { part, quantity = 1, priceOverrideJpy = null, isCustom = false }) {
+  const address = resolveAddress(items, part.category);
+  if (!address) {
+    return items;
+  }
+  const priceJpy = priceOverrideJpy ?? (isCustom ? part.priceJpy : null);
+  const nextItems = isCustom ? putCustomPart(items, { ...part, priceJpy: null }) : putCatalogPart(items, part);
+  return updateItem(nextItems, address, (item) => changePrice(changeQuantity(item, quantity), priceJpy));
+}
+
+export function changeOtherItem(otherItem, { name, priceJpy = null, quantity = 1 }) {
+  const renamedItem = { ...otherItem, name: truncateText(name, MAX_OTHER_ITEM_NAME_LENGTH) };
+  return changePrice(changeQuantity(renamedItem, quantity), priceJpy);
+}
+
+export function createOtherItem({ id, uncheckedCategory = null, ...fields }) {
+  return changeOtherItem({ id, ...NEW_LINE_FIELDS, uncheckedCategory }, fields);
 }

@@ -7,7 +7,7 @@ import { zPart } from '../../src/infrastructure/api/generated/schemas';
 const REQUIRED_FIELDS = ['id', 'category', 'name'];
 const REQUIRED_SPECS = {
   cpu: ['socket', 'cores', 'tdpW', 'memoryTypes', 'hasIgpu'],
-  motherboard: ['socket', 'memoryType', 'formFactor', 'memorySlots', 'm2Slots'],
+  motherboard: ['socket', 'memoryType', 'formFactor', 'memorySlots'],
   memory: ['type', 'modules'],
   gpu: ['boardPowerW', 'lengthMm'],
   storage: ['kind'],
@@ -23,7 +23,7 @@ function relaxShape(shape, requiredNames) {
 function createStoredPartSchema({ shape }) {
   return z.object({
     ...relaxShape(shape, REQUIRED_FIELDS),
-    priceJpy: shape.priceJpy.or(z.literal(0)),
+    priceJpy: shape.priceJpy.nullable(),
     specs: z.object(relaxShape(shape.specs.shape, REQUIRED_SPECS[shape.category.value])),
   });
 }

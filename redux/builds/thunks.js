@@ -1,113 +1,92 @@
-import isEqual from 'lodash/isEqual';
-
-import { omitItem } from './buildItems';
-import { createNumberedName, fitBuildName, validateBuildName } from './buildName';
-import { buildDeleted, buildsAdded, buildsChanged, draftCreated } from './buildsSlice';
+import { findItem, omitItem, updateItem } from './buildItems';
+import { createNumberedName, createUniqueName, validateBuildName } from './buildName';
+import { buildDeleted, buildsAdded, draftCreated } from './buildsSlice';
+import { assertValidBuild, editBuild, replaceBuild } from './editBuild';
 import { MAX_BUILD_COUNT, MAX_COMPARED_BUILD_COUNT } from './limits';
-import { saveBuild } from './saveBuild';
+import { setLinePrice, setQuantity } from './lineThunks';
+import { selectBuildById, selectBuildCount, selectComparedBuildIds, selectSavedBuilds } from './selectors';
 import {
-  selectBuildById,
-  selectBuildCount,
-  selectComparedBuildIds,
-  selectIsDraft,
-  selectSavedBuilds,
-} from './selectors';
-import { zPriceOverride, zQuantity } from './storedBuild';
-import { patchItem, putCatalogPart, putCustomPart } from './storedItems';
+  addItem,
+  copyLineFields,
+  createOtherItem,
+  getItemPartId,
+  putCatalogPart,
+  putCustomPart,
+  resolveAddress,
+} from './storedItems';
+import { changePrice } from './storedLines';
 import { zStoredPart } from './storedPart';
 
-// Values are parsed with the stored format's schemas, so a caller's mistake throws here instead of storing a build
-// that the next launch cannot read.
-
-/** Returns a build with a new id, or null at the limit. */
-function initializeBuild({ name, items }) {
+/** Dispatches `createAction(build)` for a build with a new id. Returns the id, or null at the limit. */
+function initializeBuild({ name, items = [], otherItems = [] }, createAction) {
   return (dispatch, getState, { clock, idGenerator }) => {
     if (selectBuildCount(getState()) >= MAX_BUILD_COUNT) {
       return null;
     }
     const now = clock.getNow().toISOString();
-    return { id: idGenerator.generateId(), name, createdAt: now, updatedAt: now, inCompare: false, items };
+    const id = idGenerator.generateId();
+    const build = { id, name, createdAt: now, updatedAt: now, inCompare: false, items, otherItems };
+    assertValidBuild(build);
+    dispatch(createAction(build));
+    return id;
   };
 }
 
-function addBuild({ name, items }) {
-  return (dispatch) => {
-    const build = dispatch(initializeBuild({ name, items }));
-    if (!build) {
-      return null;
-    }
-    dispatch(buildsAdded([build]));
-    dispatch(saveBuild(build.id));
-    return build.id;
-  };
+function addBuild(contents) {
+  return initializeBuild(contents, (build) => buildsAdded([build]));
 }
 
-function replaceBuild(build) {
-  return (dispatch, getState) => {
-    dispatch(selectIsDraft(getState(), build.id) ? buildsAdded([build]) : buildsChanged([build]));
-    dispatch(saveBuild(build.id));
-  };
-}
-
-/** An edit that changes nothing is dropped: it neither saves a draft nor advances `updatedAt`. */
-function editBuild(buildId, applyEdit) {
-  return (dispatch, getState, { clock }) => {
-    const build = selectBuildById(getState(), buildId);
-    const editedBuild = build && applyEdit(build);
-    if (!isEqual(editedBuild, build)) {
-      dispatch(replaceBuild({ ...editedBuild, updatedAt: clock.getNow().toISOString() }));
-    }
-  };
-}
-
-function editItems(buildId, applyEdit) {
-  return editBuild(buildId, (build) => ({ ...build, items: applyEdit(build.items) }));
+/** Returns `customPart` in the full Part shape. Throws when it lacks a spec that the checks read. */
+function parseCustomPart(customPart, id) {
+  return { ...zStoredPart.parse({ ...customPart, id, priceJpy: null }), priceJpy: customPart.priceJpy ?? null };
 }
 
 /** Returns the id, or null at the limit. A draft is neither stored nor listed until its first edit. */
 export function createDraftBuild({ baseName }) {
-  return (dispatch, getState) => {
-    const name = createNumberedName(baseName, selectSavedBuilds(getState()));
-    const build = dispatch(initializeBuild({ name, items: [] }));
-    if (!build) {
-      return null;
-    }
-    dispatch(draftCreated(build));
-    return build.id;
-  };
+  return (dispatch, getState) =>
+    dispatch(initializeBuild({ name: createNumberedName(baseName, selectSavedBuilds(getState())) }, draftCreated));
 }
 
-/** Returns the id, or null at the limit. Without `name`, the build is named `baseName` and a number. */
-export function createBuild({ name, baseName, parts = [] }) {
-  return (dispatch, getState) =>
-    dispatch(
+/**
+ * Returns the id, or null at the limit. Without `name`, the build is named `baseName` and a number.
+ *
+ * @param {{ part, quantity?, priceOverrideJpy?, isCustom? }[]} contents.items follow `parts`
+ * @param {{ name, priceJpy?, quantity?, uncheckedCategory? }[]} contents.otherItems
+ */
+export function createBuild({ name, baseName, parts = [], items = [], otherItems = [] }) {
+  return (dispatch, getState, { idGenerator }) => {
+    const savedBuilds = selectSavedBuilds(getState());
+    const newItems = [...parts.map((part) => ({ part })), ...items].map((item) =>
+      item.isCustom ? { ...item, part: parseCustomPart(item.part, idGenerator.generateId()) } : item,
+    );
+    return dispatch(
       addBuild({
-        name: name ? fitBuildName(name) : createNumberedName(baseName, selectSavedBuilds(getState())),
-        items: parts.reduce((items, part) => putCatalogPart(items, part), []),
+        name: name ? createUniqueName(name, savedBuilds) : createNumberedName(baseName, savedBuilds),
+        items: newItems.reduce(addItem, []),
+        otherItems: otherItems.map((otherItem) => createOtherItem({ ...otherItem, id: idGenerator.generateId() })),
       }),
     );
+  };
 }
 
 /** Returns the copy's id, or null at the limit. `nameSuffix` is appended as it is, with any leading space. */
 export function duplicateBuild({ buildId, nameSuffix }) {
   return (dispatch, getState) => {
     const build = selectBuildById(getState(), buildId);
-    return build ? dispatch(addBuild({ name: fitBuildName(build.name, nameSuffix), items: build.items })) : null;
+    if (!build) {
+      return null;
+    }
+    const name = createUniqueName(build.name, selectSavedBuilds(getState()), nameSuffix);
+    return dispatch(addBuild({ ...build, name }));
   };
 }
 
 export function renameBuild({ buildId, name }) {
-  return editBuild(buildId, (build) => (validateBuildName(name) === null ? { ...build, name: name.trim() } : build));
+  return editBuild(buildId, () => (validateBuildName(name) === null ? { name: name.trim() } : {}));
 }
 
 export function deleteBuild(buildId) {
-  return (dispatch, getState) => {
-    const isDraft = selectIsDraft(getState(), buildId);
-    dispatch(buildDeleted(buildId));
-    if (!isDraft) {
-      dispatch(saveBuild(buildId));
-    }
-  };
+  return buildDeleted(buildId);
 }
 
 /** Returns 'added', 'removed' or 'limitReached'. Does not change `updatedAt`. */
@@ -122,32 +101,68 @@ export function toggleCompare(buildId) {
   };
 }
 
-/** Without `position`, a drive is appended and any other part replaces its slot's. */
-export function setPart({ buildId, part, position }) {
-  return editItems(buildId, (items) => putCatalogPart(items, part, position));
-}
-
-export function setCustomPart({ buildId, customPart, position }) {
-  return (dispatch, getState, { idGenerator }) => {
-    const part = zStoredPart.parse({ ...customPart, id: customPart.id ?? idGenerator.generateId() });
-    dispatch(editItems(buildId, (items) => putCustomPart(items, part, position)));
+/** Moves the quantity, price, marks and note of the other item `otherItemId`, if any, to the item at `address`. */
+function mergeOtherItem({ items, otherItems }, otherItemId, address) {
+  const otherItem = otherItems.find(({ id }) => id === otherItemId);
+  if (!otherItem) {
+    return { items };
+  }
+  return {
+    items: updateItem(items, address, (item) => copyLineFields(item, otherItem)),
+    otherItems: otherItems.filter(({ id }) => id !== otherItemId),
   };
 }
 
+/**
+ * Without `position`, a drive is appended and any other part replaces its slot's. With `otherItemId`, the part takes
+ * over that unchecked line.
+ */
+export function setPart({ buildId, part, position, otherItemId }) {
+  return editBuild(buildId, ({ items, otherItems }) => {
+    const address = resolveAddress(items, part.category, position);
+    return (
+      address && mergeOtherItem({ items: putCatalogPart(items, part, position), otherItems }, otherItemId, address)
+    );
+  });
+}
+
+/** As `setPart`. A `customPart.id` of the part at the address edits that item, which keeps its marks and note. */
+export function setCustomPart({ buildId, customPart, position, otherItemId }) {
+  return editBuild(buildId, ({ items, otherItems }, { idGenerator }) => {
+    const address = resolveAddress(items, customPart.category, position);
+    if (!address) {
+      return {};
+    }
+    const previousItem = findItem(items, address);
+    const editedItem = previousItem && getItemPartId(previousItem) === customPart.id ? previousItem : null;
+    const part = parseCustomPart(customPart, editedItem?.customPart?.id ?? idGenerator.generateId());
+
+    const changes = mergeOtherItem({ items: putCustomPart(items, part, position), otherItems }, otherItemId, address);
+    const finishItem = (item) =>
+      changePrice({ ...copyLineFields(item, editedItem ?? item), boughtPriceJpy: null }, part.priceJpy);
+    return { ...changes, items: updateItem(changes.items, address, finishItem) };
+  });
+}
+
+export function addParts({ buildId, parts }) {
+  return editBuild(buildId, ({ items }) => ({
+    items: parts.reduce((nextItems, part) => putCatalogPart(nextItems, part), items),
+  }));
+}
+
 export function removeItem({ buildId, slot, position = 0 }) {
-  return editItems(buildId, (items) => omitItem(items, { slot, position }));
+  return editBuild(buildId, ({ items }) => ({ items: omitItem(items, { slot, position }) }));
 }
 
 export function setMemoryQuantity({ buildId, quantity }) {
-  const changes = { quantity: zQuantity.parse(quantity) };
-  return editItems(buildId, (items) => patchItem(items, { slot: 'memory', position: 0 }, changes));
+  return setQuantity({ buildId, line: { slot: 'memory', position: 0 }, quantity });
 }
 
 export function setPriceOverride({ buildId, slot, position = 0, priceOverrideJpy }) {
-  const changes = { priceOverrideJpy: zPriceOverride.parse(priceOverrideJpy) };
-  return editItems(buildId, (items) => patchItem(items, { slot, position }, changes));
+  return setLinePrice({ buildId, line: { slot, position }, priceJpy: priceOverrideJpy });
 }
 
+/** Attempts every pending write now. Resolves to whether all of them succeeded. */
 export function retrySaving() {
-  return (dispatch, getState, { writeQueue }) => writeQueue.flush();
+  return (dispatch, getState, { writeQueue }) => writeQueue.flushWrites();
 }

@@ -20,5 +20,6 @@ export function loadSettings() {
 
 export const settingsListener = {
   actionCreator: languageChanged,
-  effect: ({ payload: language }, { extra }) => extra.writeQueue.write(SETTINGS_KEY, JSON.stringify({ language })),
+  effect: ({ payload: language }, { extra }) =>
+    extra.writeQueue.enqueueWrite(SETTINGS_KEY, JSON.stringify({ language })),
 };

@@ -3,7 +3,7 @@ const RETRY_DELAYS_MS = [1000, 3000, 10_000];
 /**
  * Writes values to `storage` with at most one operation in flight per key, so an older value never replaces a newer
  * one. A value whose write failed stays pending: it is retried after each of RETRY_DELAYS_MS, a schedule that every
- * new write restarts, and by `flush`. Nothing is written before `start`.
+ * new write restarts, and by `flushWrites`. Nothing is written before `startWriting`.
  */
 export function createWriteQueue(storage, { onFailureChange }) {
   const pendingValues = new Map();
@@ -15,7 +15,7 @@ export function createWriteQueue(storage, { onFailureChange }) {
 
   function scheduleRetry() {
     if (failedKeys.size > 0 && retryTimer === null && retryCount < RETRY_DELAYS_MS.length) {
-      retryTimer = setTimeout(flush, RETRY_DELAYS_MS[retryCount]);
+      retryTimer = setTimeout(flushWrites, RETRY_DELAYS_MS[retryCount]);
       retryCount += 1;
     }
   }
@@ -67,7 +67,7 @@ export function createWriteQueue(storage, { onFailureChange }) {
   }
 
   /** A `value` of null removes the key. */
-  function write(key, value) {
+  function enqueueWrite(key, value) {
     pendingValues.set(key, value);
     startWrite(key);
     retryCount = 0;
@@ -75,7 +75,7 @@ export function createWriteQueue(storage, { onFailureChange }) {
   }
 
   /** Attempts every pending write now. Resolves to whether all of them succeeded. */
-  async function flush() {
+  async function flushWrites() {
     clearTimeout(retryTimer);
     retryTimer = null;
     for (const key of pendingValues.keys()) {
@@ -85,10 +85,10 @@ export function createWriteQueue(storage, { onFailureChange }) {
     return failedKeys.size === 0;
   }
 
-  function start() {
+  function startWriting() {
     isStarted = true;
-    flush();
+    flushWrites();
   }
 
-  return { write, flush, start };
+  return { enqueueWrite, flushWrites, startWriting, start: startWriting };
 }

@@ -18,23 +18,23 @@ function delayWritesBy(delaysMs) {
   storage.delayWrites(() => new Promise((resolve) => setTimeout(resolve, delaysMs.shift())));
 }
 
-test('holds a write until start', async () => {
-  queue.write('key', 'value');
+test('holds a write until startWriting', async () => {
+  queue.enqueueWrite('key', 'value');
   await jest.runAllTimersAsync();
   expect(storage.values.size).toBe(0);
 
-  queue.start();
+  queue.startWriting();
   await jest.runAllTimersAsync();
   expect(storage.values.get('key')).toBe('value');
 });
 
-describe('after start', () => {
-  beforeEach(() => queue.start());
+describe('after startWriting', () => {
+  beforeEach(() => queue.startWriting());
 
   test('calls setItem synchronously', () => {
     const setItem = jest.spyOn(storage, 'setItem');
 
-    queue.write('key', 'value');
+    queue.enqueueWrite('key', 'value');
 
     expect(setItem).toHaveBeenCalledWith('key', 'value');
   });
@@ -42,8 +42,8 @@ describe('after start', () => {
   test('stores the last value when an earlier write is slower', async () => {
     delayWritesBy([500, 1]);
 
-    queue.write('key', 'first');
-    queue.write('key', 'second');
+    queue.enqueueWrite('key', 'first');
+    queue.enqueueWrite('key', 'second');
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('second');
@@ -52,8 +52,8 @@ describe('after start', () => {
   test('removes a key whose slower write is still in flight', async () => {
     delayWritesBy([500, 1]);
 
-    queue.write('key', 'value');
-    queue.write('key', null);
+    queue.enqueueWrite('key', 'value');
+    queue.enqueueWrite('key', null);
     await jest.runAllTimersAsync();
 
     expect(storage.values.has('key')).toBe(false);
@@ -62,8 +62,8 @@ describe('after start', () => {
   test('does not delay one key behind another', async () => {
     delayWritesBy([500, 1]);
 
-    queue.write('slow', 'value');
-    queue.write('fast', 'value');
+    queue.enqueueWrite('slow', 'value');
+    queue.enqueueWrite('fast', 'value');
     await jest.advanceTimersByTimeAsync(1);
 
     expect([...storage.values.keys()]).toEqual(['fast']);
@@ -72,9 +72,9 @@ describe('after start', () => {
 
 describe('after a failed write', () => {
   beforeEach(async () => {
-    queue.start();
+    queue.startWriting();
     storage.failWrites((key) => key === 'key');
-    queue.write('key', 'value');
+    queue.enqueueWrite('key', 'value');
     await jest.advanceTimersByTimeAsync(0);
   });
 
@@ -83,14 +83,14 @@ describe('after a failed write', () => {
   });
 
   test('keeps reporting the failure when another key is stored', async () => {
-    queue.write('other', 'value');
+    queue.enqueueWrite('other', 'value');
     await jest.runAllTimersAsync();
 
     expect(onFailureChange).toHaveBeenLastCalledWith(true);
   });
 
-  test('resolves flush to false while storage fails', async () => {
-    expect(await queue.flush()).toBe(false);
+  test('resolves flushWrites to false while storage fails', async () => {
+    expect(await queue.flushWrites()).toBe(false);
   });
 
   test('retries automatically', async () => {
@@ -104,7 +104,7 @@ describe('after a failed write', () => {
   test('clears the failure when a retry succeeds', async () => {
     storage.failWrites(false);
 
-    await queue.flush();
+    await queue.flushWrites();
 
     expect(onFailureChange).toHaveBeenLastCalledWith(false);
   });
@@ -112,7 +112,7 @@ describe('after a failed write', () => {
   test('never retries a value that a newer one replaced', async () => {
     storage.failWrites(false);
 
-    queue.write('key', 'newer');
+    queue.enqueueWrite('key', 'newer');
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('newer');
@@ -122,7 +122,7 @@ describe('after a failed write', () => {
     await jest.runAllTimersAsync();
     storage.failWrites(false);
 
-    queue.write('other', 'value');
+    queue.enqueueWrite('other', 'value');
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('value');

@@ -35,7 +35,7 @@ export function useCreateBuild() {
 
   return {
     openNewBuild,
-    saveNewBuild: ({ name, parts }) => dispatchCreation(createBuild({ name, baseName, parts })),
+    saveNewBuild: (contents) => dispatchCreation(createBuild({ ...contents, baseName })),
     saveDuplicate: (buildId) => dispatchCreation(duplicateBuild({ buildId, nameSuffix: t('builds.duplicateSuffix') })),
   };
 }
