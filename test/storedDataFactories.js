@@ -8,7 +8,7 @@ import { addItem, createOtherItem } from '../redux/builds/storedItems';
 
 /** Returns a catalog snapshot or a sync response, which have the same shape. */
 export function createCatalog(overrides = {}) {
-  return { version: 1, parts: [], removedIds: [], ...overrides };
+  return { version: 1, revision: 'revision-1', isFull: false, parts: [], removedIds: [], skippedIds: [], ...overrides };
 }
 
 /** `parts`, `newItems` and `otherItems` are as `createBuild` takes `parts`, `items` and `otherItems`. */

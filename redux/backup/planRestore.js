@@ -1,12 +1,14 @@
 import { BackupError, MAX_BACKUP_SIZE_MB, parseBackup } from './backupFile';
 import { getCatalogPart } from '../builds/currentPart';
 import { MAX_BUILD_COUNT } from '../builds/limits';
-import { sortItems } from '../builds/resolveItems';
+import { getProductKey } from '../builds/lineIdentity';
+import { resolveItems, resolveOtherItems } from '../builds/resolveItems';
 import { selectSavedBuilds } from '../builds/selectors';
 import { parseBuild } from '../builds/storedBuild';
 import { selectPartsById } from '../catalog/selectors';
 
 const BYTES_PER_MB = 1_000_000;
+const NO_REMOVED_IDS = new Set();
 
 async function readFileText(file) {
   if (file.sizeBytes > MAX_BACKUP_SIZE_MB * BYTES_PER_MB) {
@@ -19,15 +21,17 @@ async function readFileText(file) {
   }
 }
 
-function omitLinks(part) {
-  return { ...part, amazonUrl: null, rakutenUrl: null };
+function replaceLinks(part, catalogPart) {
+  return part === catalogPart
+    ? part
+    : { ...part, amazonUrl: catalogPart?.amazonUrl ?? null, rakutenUrl: catalogPart?.rakutenUrl ?? null };
 }
 
 // Anyone can write a backup file, so only the catalog may put an address behind a retailer's button.
 function omitFileLinks(item, partsById) {
   return item.customPart
-    ? { ...item, customPart: omitLinks(item.customPart) }
-    : { ...item, cachedPart: getCatalogPart(item, partsById) ?? omitLinks(item.cachedPart) };
+    ? { ...item, customPart: replaceLinks(item.customPart) }
+    : { ...item, cachedPart: replaceLinks(item.cachedPart, getCatalogPart(item, partsById)) };
 }
 
 function parseBackupBuild({ record, index, formatVersion }, partsById) {
@@ -39,22 +43,17 @@ function parseBackupBuild({ record, index, formatVersion }, partsById) {
 }
 
 /** Equal for builds with the same name and the same choices, whatever their ids, dates and reference prices. */
-function getBuildSignature({ name, items, otherItems }) {
-  const getChoices = (line) => [
-    line.quantity,
+function getBuildSignature({ name, items, otherItems }, partsById) {
+  const lines = [...resolveItems(items, partsById, NO_REMOVED_IDS), ...resolveOtherItems(otherItems)];
+  const choices = lines.map((line) => [
+    getProductKey(line),
+    line.part ? line.priceOverrideJpy : line.priceJpy,
     line.ownedQuantity,
     line.boughtQuantity,
-    line.enteredPriceJpy,
+    line.boughtPriceJpy,
     line.shopNote,
-  ];
-  return JSON.stringify([
-    name,
-    sortItems(items).map((item) => [
-      item.partId ?? [item.slot, item.customPart.name, item.customPart.specs],
-      getChoices(item),
-    ]),
-    otherItems.map((otherItem) => [otherItem.name, otherItem.uncheckedCategory, getChoices(otherItem)]),
   ]);
+  return JSON.stringify([name, choices]);
 }
 
 /**
@@ -67,10 +66,12 @@ export function planRestore(file) {
     const savedBuilds = selectSavedBuilds(getState());
     const partsById = selectPartsById(getState());
 
-    const savedSignatures = new Set(await scheduler.mapInTimeSlices(savedBuilds, getBuildSignature));
+    const savedSignatures = new Set(
+      await scheduler.mapInTimeSlices(savedBuilds, (build) => getBuildSignature(build, partsById)),
+    );
     const candidates = await scheduler.mapInTimeSlices([...records.entries()], ([index, record]) => {
       const build = parseBackupBuild({ record, index, formatVersion }, partsById);
-      return savedSignatures.has(getBuildSignature(build)) ? null : build;
+      return savedSignatures.has(getBuildSignature(build, partsById)) ? null : build;
     });
     const newBuilds = candidates.filter(Boolean);
 

@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import { buildsAdded } from '../builds/buildsSlice';
+import { refreshCachedParts } from '../builds/refreshCachedParts';
 import { selectHasLoadFailure, selectSavedBuilds, selectUnreadableBuilds } from '../builds/selectors';
 import { getBuildKey } from '../builds/storedBuild';
 
@@ -27,6 +28,7 @@ export function restoreBuilds(newBuilds) {
   return async (dispatch, getState, { idGenerator, scheduler, writeQueue }) => {
     const builds = assignUnusedIds(newBuilds, getState(), idGenerator);
     await scheduler.mapInTimeSlices(chunk(builds, RESTORE_BATCH_SIZE), (batch) => dispatch(buildsAdded(batch)));
+    await dispatch(refreshCachedParts());
     return writeQueue.flushWrites();
   };
 }

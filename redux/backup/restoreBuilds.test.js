@@ -100,7 +100,10 @@ describe('links in the file', () => {
     await store.restoreBackupText(createBackupText([build]));
     await store.receiveCatalogChanges({ removedIds: [cpu.id] });
 
-    expect(store.select(selectBuildItems, build.id)[0].part).toEqual(cpu);
+    expect(store.select(selectBuildItems, build.id)[0].part).toMatchObject({
+      amazonUrl: cpu.amazonUrl,
+      rakutenUrl: null,
+    });
   });
 });
 

@@ -4,7 +4,7 @@ import { getCurrentPart } from './currentPart';
 import { isFullyOwned } from './storedLines';
 import { CATEGORIES } from '../catalog/categories';
 
-export function sortItems(items) {
+function sortItems(items) {
   return [...items].sort((a, b) => CATEGORIES.indexOf(a.slot) - CATEGORIES.indexOf(b.slot) || a.position - b.position);
 }
 

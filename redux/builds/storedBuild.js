@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { findItem } from './buildItems';
-import { getCatalogPart } from './currentPart';
+import { getCatalogPart, isSameCopy } from './currentPart';
 import {
   getMaxQuantity,
   MAX_BUILD_NAME_LENGTH,
@@ -94,7 +94,7 @@ function parseItemPart(item, partsById) {
   }
   // An up-to-date copy is replaced by the catalog's own object, which needs neither validation nor memory.
   const catalogPart = getCatalogPart(item, partsById);
-  const isUpToDate = catalogPart && catalogPart.updatedAt === item.cachedPart?.updatedAt;
+  const isUpToDate = catalogPart && item.cachedPart && isSameCopy(catalogPart, item.cachedPart);
   return { ...item, cachedPart: isUpToDate ? catalogPart : zStoredPart.safeParse(item.cachedPart).data };
 }
 

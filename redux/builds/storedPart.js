@@ -23,7 +23,8 @@ function relaxShape(shape, requiredNames) {
 function createStoredPartSchema({ shape }) {
   return z.object({
     ...relaxShape(shape, REQUIRED_FIELDS),
-    priceJpy: shape.priceJpy.nullable(),
+    // Without the API's default of false, so that null identifies a copy from before the field existed.
+    isCrossChecked: z.boolean().nullable().catch(null),
     specs: z.object(relaxShape(shape.specs.shape, REQUIRED_SPECS[shape.category.value])),
   });
 }

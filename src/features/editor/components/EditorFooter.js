@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useCompareAction } from '../../../components/builds/actions/useCompareAction';
 import { Button } from '../../../components/ui/Button';
-import { ROUTES } from '../../../infrastructure/routes';
 
-export const EditorFooter = memo(function EditorFooter({ buildId, inCompare }) {
+export const EditorFooter = memo(function EditorFooter({ buildId, inCompare, onShare }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const toggleCompare = useCompareAction();
 
   const compareButtonProps = inCompare
@@ -24,12 +21,7 @@ export const EditorFooter = memo(function EditorFooter({ buildId, inCompare }) {
   return (
     <>
       <Button {...compareButtonProps} onPress={() => toggleCompare(buildId)} style={styles.compareButton} />
-      <Button
-        icon="export-variant"
-        title={t('editor.share')}
-        onPress={() => navigation.navigate(ROUTES.share, { buildId })}
-        style={styles.shareButton}
-      />
+      <Button icon="export-variant" title={t('editor.share')} onPress={onShare} style={styles.shareButton} />
     </>
   );
 });

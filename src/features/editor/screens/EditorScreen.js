@@ -11,11 +11,12 @@ import { colors } from '../../../infrastructure/theme';
 import { EditorBody } from '../components/EditorBody';
 import { EditorFooter } from '../components/EditorFooter';
 
-export function EditorScreen({ navigation, route }) {
+export function EditorScreen({ navigation, route, ShareSheet }) {
   const { buildId } = route.params;
   const { t } = useTranslation();
   const build = useSelector((state) => selectBuildById(state, buildId));
   const [action, setAction] = useState(null);
+  const [isSharing, setIsSharing] = useState(false);
 
   // A deleted build's screen stays mounted until its closing transition ends.
   if (!build) {
@@ -39,9 +40,13 @@ export function EditorScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={<EditorFooter buildId={buildId} inCompare={build.inCompare} />}>
+    <Screen
+      header={header}
+      footer={<EditorFooter buildId={buildId} inCompare={build.inCompare} onShare={() => setIsSharing(true)} />}
+    >
       <EditorBody key={buildId} buildId={buildId} />
       <BuildActionOverlay action={action} onChangeAction={setAction} onBeforeDelete={() => navigation.goBack()} />
+      {isSharing && <ShareSheet buildId={buildId} onClose={() => setIsSharing(false)} />}
     </Screen>
   );
 }
