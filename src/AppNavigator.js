@@ -10,7 +10,7 @@ import { EditorScreen } from './features/editor/screens/EditorScreen';
 import { PartDetailScreen } from './features/parts/screens/PartDetailScreen';
 import { PartPickerScreen } from './features/parts/screens/PartPickerScreen';
 import { AboutScreen } from './features/settings/screens/AboutScreen';
-import { ShareScreen } from './features/share/screens/ShareScreen';
+import { ShareSheet } from './features/share/ShareSheet';
 import { SuggestionScreen } from './features/suggestions/screens/SuggestionScreen';
 import { ROUTES } from './infrastructure/routes';
 import { navigationTheme, paperTheme } from './infrastructure/theme/libraryThemes';
@@ -26,6 +26,11 @@ const TASK_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 300 };
 // The back swipe of iOS would compete with the budget slider.
 const SUGGESTION_OPTIONS = { ...TASK_OPTIONS, gestureEnabled: false };
 
+// The sheet is a prop, since a feature does not import another.
+function EditorRoute(screenProps) {
+  return <EditorScreen {...screenProps} ShareSheet={ShareSheet} />;
+}
+
 function StackNavigator() {
   const isOverlayOpen = useIsOverlayOpen();
 
@@ -36,14 +41,9 @@ function StackNavigator() {
         <Stack.Screen name={ROUTES.partDetail} component={PartDetailScreen} />
         <Stack.Screen name={ROUTES.partPicker} component={PartPickerScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} options={TASK_OPTIONS} />
-        <Stack.Screen name={ROUTES.editor} component={EditorScreen} />
+        <Stack.Screen name={ROUTES.editor} component={EditorRoute} />
         <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} options={SUGGESTION_OPTIONS} />
         <Stack.Screen name={ROUTES.about} component={AboutScreen} />
-        <Stack.Screen
-          name={ROUTES.share}
-          component={ShareScreen}
-          options={{ presentation: 'transparentModal', animation: 'fade' }}
-        />
       </Stack.Navigator>
     </View>
   );

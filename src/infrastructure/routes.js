@@ -10,7 +10,6 @@ export const ROUTES = {
   partPicker: 'PartPicker', // { buildId, slot, position, isCompatibleOnly? }
   customPart: 'CustomPart', // { buildId, slot, position, isEditing?, initialName? }
   editor: 'Editor', // { buildId }
-  share: 'Share', // { buildId }
   suggestion: 'Suggestion',
   fillBuild: 'FillBuild', // { buildId }
   upgrade: 'Upgrade', // { buildId }
