@@ -1,5 +1,5 @@
 import { formatSpecValue } from './specValue';
-import { getEfficiencyTier, getLargestFormFactor } from '../../../redux/catalog/derivedSpecs';
+import { getLargestFormFactor, getPsuGrade } from '../../../redux/catalog/derivedSpecs';
 
 function formatMemoryStandard(t, { type, speedMts }) {
   return speedMts ? `${type}-${speedMts}` : type;
@@ -16,7 +16,7 @@ const KEY_SPECS = {
   memory: [formatMemoryStandard, 'capacityGb'],
   gpu: ['vramGb', 'boardPowerW', 'lengthMm'],
   storage: ['kind', 'capacityGb'],
-  psu: ['wattage', (t, specs) => getEfficiencyTier(specs), 'formFactor'],
+  psu: ['wattage', (t, specs) => getPsuGrade(specs), 'formFactor'],
   case: [(t, specs) => getLargestFormFactor(specs), formatGpuClearance],
   cooler: ['type', 'heightMm', 'radiatorSizeMm'],
 };

@@ -1,76 +1,71 @@
-import partition from 'lodash/partition';
-import { useCallback, useMemo, useState } from 'react';
+import identity from 'lodash/identity';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 
+import { useListingOptions } from './useListingOptions';
+import { usePartsInNameOrder } from './usePartsInNameOrder';
+import { selectIsCatalogComplete } from '../../../../redux/catalog/selectors';
 import { searchParts } from '../../../../redux/search/searchParts';
+import { selectPartsInDefaultOrder } from '../../../../redux/search/selectors';
 import { useSearchIndex } from '../../../components/parts/useSearchIndex';
-import { EMPTY_CRITERIA, filterParts } from '../listing/filterParts';
+import { filterByCategory, filterParts } from '../listing/filterParts';
 import { getFilters } from '../listing/filterTable';
-import { DEFAULT_SORT_NAME, getSortNames, SCORE_SORT_NAMES, sortParts } from '../listing/sortTable';
+import { DEFAULT_SORT_NAME, sortParts } from '../listing/sortTable';
+import { applyToggles, COMMON_TOGGLES } from '../listing/toggles';
+
+const NO_PARTS = [];
 
 /**
- * Holds the options of a parts list and derives its parts: search, category, compatibility, filters, then sort.
- * The picker passes its slot as `lockedCategory`, the part that leads the default order as `pinnedPartId`,
- * and a `getProblems(part)` of stable identity.
+ * Holds the options of a parts list and derives its parts: search, category, toggles, filters, then sort.
+ * The picker passes its slot as `lockedCategory`, its own `toggles`, and `orderBestMatches(parts, hasQuery)`,
+ * both of stable identity.
  */
 export function usePartListing({
   lockedCategory = null,
-  pinnedPartId,
-  getProblems,
-  isInitiallyCompatibleOnly = false,
+  toggles = COMMON_TOGGLES,
+  initialToggleNames = [],
+  orderBestMatches = identity,
 } = {}) {
+  const optionsState = useListingOptions({ lockedCategory, initialToggleNames });
+  const { query, category, criteria, toggleNames, sortName } = optionsState.options;
+  const isCatalogComplete = useSelector(selectIsCatalogComplete);
+  const partsInDefaultOrder = useSelector(selectPartsInDefaultOrder);
+  const partsInNameOrder = usePartsInNameOrder(sortName === 'name');
   const searchIndex = useSearchIndex();
-  const unfilteredOptions = { query: '', category: lockedCategory, criteria: EMPTY_CRITERIA, isCompatibleOnly: false };
-  const [options, setOptions] = useState({
-    ...unfilteredOptions,
-    isCompatibleOnly: isInitiallyCompatibleOnly,
-    sortName: DEFAULT_SORT_NAME,
-  });
-  const [clearCount, setClearCount] = useState(0);
-  const { query, category, criteria, isCompatibleOnly, sortName } = options;
+  const hasQuery = query.trim() !== '';
+  const isPreparing = (hasQuery && searchIndex === null) || (sortName === 'name' && partsInNameOrder === null);
 
+  const searchResults = useMemo(
+    () => (hasQuery && searchIndex ? searchParts(searchIndex, query) : NO_PARTS),
+    [hasQuery, searchIndex, query],
+  );
+  const queryMatches = hasQuery ? searchResults : partsInDefaultOrder;
+  const categoryMatches = useMemo(() => filterByCategory(queryMatches, category), [queryMatches, category]);
+  const candidateParts = useMemo(
+    () => applyToggles(categoryMatches, toggles, toggleNames),
+    [categoryMatches, toggles, toggleNames],
+  );
   const filters = useMemo(() => getFilters(category), [category]);
-  const queryMatches = useMemo(() => searchParts(searchIndex, query), [searchIndex, query]);
-  const candidateParts = useMemo(() => {
-    const categoryParts = category ? queryMatches.filter((part) => part.category === category) : queryMatches;
-    return isCompatibleOnly ? categoryParts.filter((part) => getProblems(part).length === 0) : categoryParts;
-  }, [queryMatches, category, isCompatibleOnly, getProblems]);
   const parts = useMemo(() => {
+    if (isPreparing) {
+      return NO_PARTS;
+    }
     const filteredParts = filterParts(candidateParts, filters, criteria);
-    if (pinnedPartId && query === '' && sortName === DEFAULT_SORT_NAME) {
-      return partition(filteredParts, (part) => part.id === pinnedPartId).flat();
-    }
-    return sortParts(filteredParts, sortName);
-  }, [candidateParts, filters, criteria, pinnedPartId, query, sortName]);
-
-  const updateOptions = useCallback((changes) => setOptions((current) => ({ ...current, ...changes })), []);
-
-  function selectCategory(nextCategory) {
-    if (nextCategory !== category) {
-      const isSortAvailable = getSortNames(nextCategory).includes(sortName);
-      updateOptions({
-        category: nextCategory,
-        criteria: EMPTY_CRITERIA,
-        sortName: isSortAvailable ? sortName : DEFAULT_SORT_NAME,
-      });
-    }
-  }
-
-  function clearFilters() {
-    updateOptions(unfilteredOptions);
-    setClearCount(clearCount + 1);
-  }
+    return sortName === DEFAULT_SORT_NAME
+      ? orderBestMatches(filteredParts, hasQuery)
+      : sortParts(filteredParts, sortName, partsInNameOrder);
+  }, [isPreparing, candidateParts, filters, criteria, sortName, orderBestMatches, hasQuery, partsInNameOrder]);
 
   return {
-    options,
+    ...optionsState,
     isCategoryLocked: lockedCategory !== null,
-    isSortedByScore: SCORE_SORT_NAMES.includes(sortName),
-    clearCount,
+    isLoading: isPreparing || !isCatalogComplete,
+    searchIndex,
+    toggles,
     filters,
     queryMatches,
+    categoryMatches,
     candidateParts,
     parts,
-    updateOptions,
-    selectCategory,
-    clearFilters,
   };
 }

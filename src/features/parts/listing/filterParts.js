@@ -1,4 +1,4 @@
-import without from 'lodash/without';
+import pick from 'lodash/pick';
 import xor from 'lodash/xor';
 
 import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
@@ -8,6 +8,16 @@ export const EMPTY_CRITERIA = { minPriceJpy: null, maxPriceJpy: null, selectedVa
 
 export function hasPriceRange({ minPriceJpy, maxPriceJpy }) {
   return minPriceJpy !== null || maxPriceJpy !== null;
+}
+
+/** Returns the criteria that mean the same in every category: price and color. */
+export function getCrossCategoryCriteria(criteria) {
+  return { ...criteria, selectedValues: pick(criteria.selectedValues, 'color') };
+}
+
+/** @param {string | null} category null for all categories */
+export function filterByCategory(parts, category) {
+  return category === null ? parts : parts.filter((part) => part.category === category);
 }
 
 function filterByPrice(parts, { minPriceJpy, maxPriceJpy }) {
@@ -32,44 +42,6 @@ export function filterParts(parts, filters, criteria) {
     (remainingParts, filter) => filterByValues(remainingParts, filter, criteria.selectedValues[filter.name]),
     hasPriceRange(criteria) ? filterByPrice(parts, criteria) : parts,
   );
-}
-
-function countValues(parts, { getValue }) {
-  const counters = new Map();
-  function countValue(value) {
-    const counter = counters.get(value);
-    if (counter) {
-      counter.count += 1;
-    } else if (Array.isArray(value)) {
-      value.forEach(countValue);
-    } else if (value !== null) {
-      counters.set(value, { count: 1 });
-    }
-  }
-  parts.map(getValue).forEach(countValue);
-  return counters;
-}
-
-function getOptions(parts, filter, otherFilters, criteria) {
-  const selectedValues = criteria.selectedValues[filter.name] ?? [];
-  const counters = countValues(filterParts(parts, otherFilters, criteria), filter);
-  const knownValues = [...new Set(parts.map(filter.getValue))].flat().filter((value) => value !== null);
-
-  return [...new Set([...knownValues, ...selectedValues])].sort(filter.compareValues).map((value) => ({
-    value,
-    count: counters.get(value)?.count ?? 0,
-    isSelected: selectedValues.includes(value),
-  }));
-}
-
-/**
- * Returns each filter that `parts` have a value for, with its options. An option's `count` is the number of parts that
- * have its value and pass every other filter. Options stay listed at 0, so that the sheet does not shift.
- */
-export function getFacets(parts, filters, criteria) {
-  return filters
-    .map((filter) => ({ filter, options: getOptions(parts, filter, without(filters, filter), criteria) }))
-    .filter(({ options }) => options.length > 0);
 }
 
 export function toggleFilterValue(criteria, filterName, value) {

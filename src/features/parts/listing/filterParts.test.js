@@ -1,14 +1,9 @@
-import { EMPTY_CRITERIA, filterParts, getFacets } from './filterParts';
+import { EMPTY_CRITERIA, filterParts, getCrossCategoryCriteria } from './filterParts';
 import { getFilters } from './filterTable';
-import { createCase, createGpu, createMotherboard, createPsu } from '../../../../test/partFactories';
+import { createCase, createGpu, createMotherboard } from '../../../../test/partFactories';
 
 function applyCriteria(parts, criteria) {
   return filterParts(parts, getFilters(parts[0].category), { ...EMPTY_CRITERIA, ...criteria });
-}
-
-function getCounts(parts, filterName, criteria) {
-  const facets = getFacets(parts, getFilters(parts[0].category), { ...EMPTY_CRITERIA, ...criteria });
-  return facets.find(({ filter }) => filter.name === filterName)?.options.map(({ value, count }) => [value, count]);
 }
 
 const am5Board = createMotherboard({ socket: 'AM5', hasWifi: true, priceJpy: 30_000 });
@@ -37,6 +32,10 @@ describe('filterParts', () => {
     expect(applyCriteria(BOARDS, { minPriceJpy: 20_001 })).toEqual([am5Board]);
   });
 
+  test.each([{ maxPriceJpy: 50_000 }, { minPriceJpy: 0 }])('leaves an unpriced part out of the range %j', (range) => {
+    expect(applyCriteria([am5Board, createMotherboard({ priceJpy: null })], range)).toEqual([am5Board]);
+  });
+
   test('matches any element of a list spec', () => {
     const cases = [[240, 360], [240], null].map((radiatorSizesMm) => createCase({ radiatorSizesMm }));
 
@@ -50,32 +49,8 @@ describe('filterParts', () => {
   });
 });
 
-describe('getFacets', () => {
-  test('counts an option under the other filters', () => {
-    expect(getCounts(BOARDS, 'hasWifi', { selectedValues: { socket: ['AM5'] } })).toEqual([
-      [true, 1],
-      [false, 0],
-    ]);
-  });
+test('getCrossCategoryCriteria keeps only price and color', () => {
+  const criteria = { minPriceJpy: 1000, maxPriceJpy: null, selectedValues: { color: ['white'], maker: ['MSI'] } };
 
-  test('counts an option regardless of its own filter', () => {
-    expect(getCounts(BOARDS, 'socket', { selectedValues: { socket: ['AM5'] } })).toContainEqual(['AM4', 1]);
-  });
-
-  test('lists a selected value that no part has', () => {
-    expect(getCounts(BOARDS, 'socket', { selectedValues: { socket: ['LGA1700'] } })).toContainEqual(['LGA1700', 0]);
-  });
-
-  test('omits a filter whose value is unknown for every part', () => {
-    expect(getCounts(BOARDS, 'color')).toBeUndefined();
-  });
-
-  test('groups PSU ratings by tier, lowest first', () => {
-    const psus = ['80 PLUS Gold', 'Cybenetics Gold', '80 PLUS Silver'].map((rating) => createPsu({ rating }));
-
-    expect(getCounts(psus, 'rating')).toEqual([
-      ['Silver', 1],
-      ['Gold', 2],
-    ]);
-  });
+  expect(getCrossCategoryCriteria(criteria)).toEqual({ ...criteria, selectedValues: { color: ['white'] } });
 });

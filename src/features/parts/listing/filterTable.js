@@ -1,26 +1,25 @@
+import memoize from 'lodash/memoize';
+
 import {
   FORM_FACTORS_LARGEST_FIRST,
-  getEfficiencyTier,
+  getPsuGrade,
+  PSU_GRADES,
   getLargestFormFactor,
   shortenGpuChipset,
 } from '../../../../redux/catalog/derivedSpecs';
 import { formatSpecValue } from '../../../components/parts/specValue';
 import { zColor, zCoolerType } from '../../../infrastructure/api/generated/schemas';
+import { getNameSortKey } from '../../../infrastructure/nameSortKey';
 
-// A filter is `{ name, labelKey, getValue(part), formatValue(t, value), compareValues(first, second) }`.
+// A filter is `{ name, labelKey, getValue(part), formatValue(t, value), getSortKey(value) }`.
 // `getValue` returns one value, a list of values, or null when the part's value is unknown.
 
-const EFFICIENCY_TIERS = ['Standard', 'Bronze', 'Silver', 'Gold', 'Platinum', 'Titanium'];
-
-function compareAscending(first, second) {
-  if (typeof first === 'number') {
-    return first - second;
-  }
-  return first.toLowerCase() < second.toLowerCase() ? -1 : 1;
+function getNaturalSortKey(value) {
+  return typeof value === 'string' ? getNameSortKey(value) : value;
 }
 
-function createListComparator(orderedValues) {
-  return (first, second) => orderedValues.indexOf(first) - orderedValues.indexOf(second);
+function createListOrder(orderedValues) {
+  return (value) => orderedValues.indexOf(value);
 }
 
 const MAKER_FILTER = {
@@ -28,7 +27,7 @@ const MAKER_FILTER = {
   labelKey: 'parts.fields.maker',
   getValue: (part) => part.maker,
   formatValue: (t, maker) => maker,
-  compareValues: compareAscending,
+  getSortKey: getNaturalSortKey,
 };
 
 const COLOR_FILTER = {
@@ -36,19 +35,20 @@ const COLOR_FILTER = {
   labelKey: 'parts.fields.color',
   getValue: (part) => part.color,
   formatValue: (t, color) => t(`parts.colors.${color}`),
-  compareValues: createListComparator(zColor.options),
+  getSortKey: createListOrder(zColor.options),
 };
 
 /** A part has the value of every limit that its size is within. */
 function createSizeLimits(specName, limitsMm) {
+  const getLimits = memoize((sizeMm) => limitsMm.filter((limitMm) => sizeMm <= limitMm));
   return {
-    getValue: ({ specs }) => specs[specName] && limitsMm.filter((limitMm) => specs[specName] <= limitMm),
+    getValue: ({ specs }) => specs[specName] && getLimits(specs[specName]),
     formatValue: (t, limitMm) => t('parts.filters.sizeLimit', { limitMm }),
   };
 }
 
-const AVAILABILITY = { compareValues: createListComparator([true, false]) };
-const FORM_FACTOR = { compareValues: createListComparator(FORM_FACTORS_LARGEST_FIRST) };
+const AVAILABILITY = { getSortKey: createListOrder([true, false]) };
+const FORM_FACTOR = { getSortKey: createListOrder(FORM_FACTORS_LARGEST_FIRST) };
 
 /** For each category, the specs to filter by, each with what differs from a plain spec filter. */
 const SPEC_FILTERS = {
@@ -64,9 +64,9 @@ const SPEC_FILTERS = {
   psu: {
     wattage: {},
     rating: {
-      labelKey: 'parts.fields.efficiencyTier',
-      getValue: ({ specs }) => getEfficiencyTier(specs),
-      compareValues: createListComparator(EFFICIENCY_TIERS),
+      labelKey: 'parts.fields.psuGrade',
+      getValue: ({ specs }) => getPsuGrade(specs),
+      getSortKey: createListOrder(PSU_GRADES),
     },
     formFactor: {},
     modularity: {},
@@ -82,7 +82,7 @@ const SPEC_FILTERS = {
     radiatorSizesMm: {},
   },
   cooler: {
-    type: { compareValues: createListComparator(zCoolerType.options) },
+    type: { getSortKey: createListOrder(zCoolerType.options) },
     radiatorSizeMm: {},
     heightMm: createSizeLimits('heightMm', [80, 130, 155, 160, 165]),
     sockets: {},
@@ -95,7 +95,7 @@ function createSpecFilter(category, specName, overrides) {
     labelKey: `specs.labels.${category}.${specName}`,
     getValue: (part) => part.specs[specName],
     formatValue: (t, value) => formatSpecValue(t, category, specName, value),
-    compareValues: compareAscending,
+    getSortKey: getNaturalSortKey,
     ...overrides,
   };
 }

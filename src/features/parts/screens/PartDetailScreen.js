@@ -12,6 +12,7 @@ import { spacing } from '../../../infrastructure/theme';
 import {
   AddToBuildButton,
   ChoosePartButton,
+  CorrectSpecsButton,
   EditCustomPartButton,
   ReplacePartButton,
 } from '../components/detail/DetailActions';
@@ -82,8 +83,12 @@ export function PartDetailScreen({ route }) {
         <PartHero part={part} />
         <PartSummary part={part} isCustom={item?.isCustom} isDiscontinued={item?.isDiscontinued} />
         <RetailerButtons part={part} />
-        {part.perfScore !== null && <PerformanceCard part={part} />}
-        <SpecList part={part} />
+        <PerformanceCard part={part} />
+        <SpecList
+          part={part}
+          action={item && !item.isCustom && <CorrectSpecsButton buildId={buildId} item={item} />}
+          isSingleSource={!item?.isCustom && !part.isCrossChecked}
+        />
       </ScreenScrollView>
     </Screen>
   );

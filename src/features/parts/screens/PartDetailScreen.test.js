@@ -20,7 +20,7 @@ test('shows the price with its date and notice', async () => {
 test('calls the score a relative estimate', async () => {
   await openDetail({ perfScore: 73 });
 
-  expect(screen.getByLabelText('Performance: 73 out of 100, a relative estimate')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Gaming: 73 out of 100, a relative estimate')).toBeOnTheScreen();
 });
 
 test('omits the score of a part without one', async () => {

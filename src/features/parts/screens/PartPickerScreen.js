@@ -21,6 +21,8 @@ import { PickerNotes } from '../components/picker/PickerNotes';
 import { PickerRow } from '../components/picker/PickerRow';
 import { usePartListing } from '../hooks/usePartListing';
 import { usePickPart } from '../hooks/usePickPart';
+import { orderByFit } from '../listing/pickerOrder';
+import { COMMON_TOGGLES } from '../listing/toggles';
 
 export function PartPickerScreen({ navigation, route }) {
   const { buildId, slot, position, isCompatibleOnly } = route.params;
@@ -29,11 +31,24 @@ export function PartPickerScreen({ navigation, route }) {
   const items = useSelector((state) => selectBuildItems(state, buildId));
   const currentItem = findItem(items, { slot, position });
   const getProblems = useMemo(() => createCandidateChecker(items, { slot, position }), [items, slot, position]);
+  const toggles = useMemo(
+    () => ({ ...COMMON_TOGGLES, compatibleOnly: (part) => getProblems(part).length === 0 }),
+    [getProblems],
+  );
+  const orderBestMatches = useCallback(
+    (parts, hasQuery) =>
+      orderByFit(parts, {
+        getFit: (part) => (getProblems(part).length === 0 ? 'fits' : 'problem'),
+        currentPartId: currentItem?.part.id,
+        hasQuery,
+      }),
+    [getProblems, currentItem],
+  );
   const listing = usePartListing({
     lockedCategory: slot,
-    pinnedPartId: currentItem?.part.id,
-    getProblems,
-    isInitiallyCompatibleOnly: isCompatibleOnly,
+    toggles,
+    initialToggleNames: isCompatibleOnly ? ['compatibleOnly'] : [],
+    orderBestMatches,
   });
   const pickPart = usePickPart({ buildId, position });
 
@@ -41,14 +56,14 @@ export function PartPickerScreen({ navigation, route }) {
     ({ item: part }) => (
       <PickerRow
         part={part}
-        isScoreShown={listing.isSortedByScore}
+        sortName={listing.options.sortName}
         problems={getProblems(part)}
         currentItem={currentItem}
         onPress={() => navigation.navigate(ROUTES.partDetail, { partId: part.id, buildId, pickerPosition: position })}
         onPick={pickPart}
       />
     ),
-    [buildId, position, currentItem, getProblems, listing.isSortedByScore, navigation, pickPart],
+    [buildId, position, currentItem, getProblems, listing.options.sortName, navigation, pickPart],
   );
 
   function openCustomPartForm(initialName) {

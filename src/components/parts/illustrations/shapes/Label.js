@@ -1,12 +1,11 @@
 import { Text } from 'react-native-svg';
 
 import { fontFamilies } from '../../../../infrastructure/theme';
-
-const AVERAGE_GLYPH_WIDTH_EM = 0.62;
+import { fitFontSize } from '../../../ui/fitFontSize';
 
 /** Draws `text` centered on `x`, smaller than `fontSize` where it would exceed `maxWidth`. */
 export function Label({ text, x, y, fontSize, maxWidth, fill }) {
-  const fittingFontSize = Math.min(fontSize, maxWidth / (text.length * AVERAGE_GLYPH_WIDTH_EM));
+  const fittingFontSize = fitFontSize(text, { maxWidth, maxFontSize: fontSize });
   return (
     <Text x={x} y={y} fill={fill} fontFamily={fontFamilies.latin.bold} fontSize={fittingFontSize} textAnchor="middle">
       {text}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AddToBuildSheet } from './AddToBuildSheet';
 import { Button } from '../../../../components/ui/Button';
+import { TextButton } from '../../../../components/ui/TextButton';
 import { ROUTES } from '../../../../infrastructure/routes';
 import { usePickPart } from '../../hooks/usePickPart';
 
@@ -32,18 +33,23 @@ export function ChoosePartButton({ part, buildId, position }) {
   return <Button icon="check" title={t('parts.detail.choose')} onPress={() => pickPart(part)} style={styles.button} />;
 }
 
-export function EditCustomPartButton({ buildId, item: { slot, position } }) {
-  const { t } = useTranslation();
+function useOpenSpecForm(buildId, { slot, position }) {
   const navigation = useNavigation();
+  return () => navigation.navigate(ROUTES.customPart, { buildId, slot, position, isEditing: true });
+}
 
-  return (
-    <Button
-      icon="pencil"
-      title={t('parts.detail.editCustom')}
-      onPress={() => navigation.navigate(ROUTES.customPart, { buildId, slot, position, isEditing: true })}
-      style={styles.button}
-    />
-  );
+export function EditCustomPartButton({ buildId, item }) {
+  const { t } = useTranslation();
+  const openSpecForm = useOpenSpecForm(buildId, item);
+
+  return <Button icon="pencil" title={t('parts.detail.editCustom')} onPress={openSpecForm} style={styles.button} />;
+}
+
+export function CorrectSpecsButton({ buildId, item }) {
+  const { t } = useTranslation();
+  const openSpecForm = useOpenSpecForm(buildId, item);
+
+  return <TextButton icon="pencil-outline" title={t('parts.detail.correctSpecs')} onPress={openSpecForm} />;
 }
 
 export function ReplacePartButton({ buildId, item: { slot, position }, isSecondary = false }) {

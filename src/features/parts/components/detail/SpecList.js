@@ -6,13 +6,15 @@ import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { Text } from '../../../../components/ui/Text';
 import { colors, spacing } from '../../../../infrastructure/theme';
+import { Note } from '../Note';
 
-export function SpecList({ part }) {
+export function SpecList({ part, isSingleSource, action }) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('parts.detail.specifications')} />
+      <SectionHeader title={t('parts.detail.specifications')} action={action} />
+      {isSingleSource && <Note icon="information-outline" text={t('parts.detail.singleSource')} style={styles.note} />}
       <ListCard>
         {getSpecRows(t, part).map(({ label, text }) => (
           <View key={label} accessible style={styles.row}>
@@ -29,6 +31,7 @@ export function SpecList({ part }) {
 
 const styles = StyleSheet.create({
   section: { marginTop: -spacing.md },
+  note: { marginBottom: spacing.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

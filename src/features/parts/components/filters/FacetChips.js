@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,15 +8,6 @@ import { Text } from '../../../../components/ui/Text';
 import { TextButton } from '../../../../components/ui/TextButton';
 import { formatInteger } from '../../../../infrastructure/formatters';
 import { colors, spacing } from '../../../../infrastructure/theme';
-
-const MAX_UNCOLLAPSED_OPTION_COUNT = 12;
-const COLLAPSED_OPTION_COUNT = 8;
-
-/** Returns the selected options and those with the most parts, in their own order. */
-function getCollapsedOptions(options) {
-  const commonOptions = sortBy(options, (option) => -option.count).slice(0, COLLAPSED_OPTION_COUNT);
-  return options.filter((option) => option.isSelected || commonOptions.includes(option));
-}
 
 function OptionChip({ valueText, option: { count, isSelected }, onPress }) {
   const { t } = useTranslation();
@@ -38,15 +28,17 @@ function OptionChip({ valueText, option: { count, isSelected }, onPress }) {
   );
 }
 
-export function FacetChips({ facet: { filter, options }, onToggle }) {
+export function FacetChips({ facet: { filter, commonOptions, otherOptions }, onToggle }) {
   const { t } = useTranslation();
-  const [isCollapsed, setIsCollapsed] = useState(options.length > MAX_UNCOLLAPSED_OPTION_COUNT);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownOtherOptions = otherOptions.filter((option) => isExpanded || option.isSelected);
+  const hiddenOptionCount = otherOptions.length - shownOtherOptions.length;
   const label = t(filter.labelKey);
 
   return (
     <Field label={label}>
       <View role="group" aria-label={label} style={styles.chips}>
-        {(isCollapsed ? getCollapsedOptions(options) : options).map((option) => (
+        {[...commonOptions, ...shownOtherOptions].map((option) => (
           <OptionChip
             key={String(option.value)}
             valueText={filter.formatValue(t, option.value)}
@@ -54,12 +46,12 @@ export function FacetChips({ facet: { filter, options }, onToggle }) {
             onPress={() => onToggle(option.value)}
           />
         ))}
-        {isCollapsed && (
+        {hiddenOptionCount > 0 && (
           <TextButton
             icon="chevron-down"
-            title={t('parts.filters.showAllOptions', { optionCount: options.length })}
+            title={t('parts.filters.more', { optionCount: hiddenOptionCount })}
             accessibilityHint={label}
-            onPress={() => setIsCollapsed(false)}
+            onPress={() => setIsExpanded(true)}
           />
         )}
       </View>

@@ -7,12 +7,13 @@ import { PriceRangeFields } from './PriceRangeFields';
 import { Button } from '../../../../components/ui/Button';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { spacing } from '../../../../infrastructure/theme';
-import { EMPTY_CRITERIA, getFacets, toggleFilterValue } from '../../listing/filterParts';
+import { getFacets } from '../../listing/facets';
+import { EMPTY_CRITERIA, toggleFilterValue } from '../../listing/filterParts';
 
 /** Every change applies at once, so closing the sheet in any way keeps it. */
 export function FilterSheet({ listing, onClose }) {
   const { t } = useTranslation();
-  const { candidateParts, parts, filters, updateOptions } = listing;
+  const { candidateParts, parts, filters, isLoading, updateOptions } = listing;
   const { criteria } = listing.options;
   const facets = useMemo(() => getFacets(candidateParts, filters, criteria), [candidateParts, filters, criteria]);
   const [resetCount, setResetCount] = useState(0);
@@ -25,7 +26,11 @@ export function FilterSheet({ listing, onClose }) {
   const footer = (
     <>
       <Button variant="secondary" title={t('parts.filters.reset')} onPress={resetCriteria} style={styles.reset} />
-      <Button title={t('parts.filters.show', { count: parts.length })} onPress={onClose} style={styles.show} />
+      <Button
+        title={isLoading ? t('common.done') : t('parts.filters.show', { count: parts.length })}
+        onPress={onClose}
+        style={styles.show}
+      />
     </>
   );
 

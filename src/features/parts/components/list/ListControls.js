@@ -3,21 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow } from './ChipRow';
+import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
 import { SortButton } from './SortButton';
 import { Chip } from '../../../../components/ui/Chip';
-import { Text } from '../../../../components/ui/Text';
 import { colors, spacing } from '../../../../infrastructure/theme';
 import { getActiveFilters } from '../../listing/activeFilters';
 import { FilterButton } from '../filters/FilterButton';
 
-/** The search field, chips, result count and sort order above a list. `children` is the row of category chips. */
-export function ListControls({ listing, caption, children }) {
+/** The search field, chips, result count and sort order above a list. `children` is the first row of chips. */
+export function ListControls({ listing, caption, summaryChip, children }) {
   const { t } = useTranslation();
-  const { options, filters, parts, clearCount, updateOptions } = listing;
+  const { options, filters, clearCount, updateOptions } = listing;
   const changeQuery = useCallback((query) => updateOptions({ query }), [updateOptions]);
   const activeFilters = getActiveFilters(t, filters, options.criteria);
-  const countText = t('parts.list.count', { count: parts.length });
 
   return (
     <View>
@@ -41,9 +40,8 @@ export function ListControls({ listing, caption, children }) {
         </ChipRow>
       )}
       <View style={styles.summary}>
-        <Text aria-live="polite" variant="caption" color={colors.textMuted} numberOfLines={2} style={styles.caption}>
-          {caption ? `${countText} · ${caption}` : countText}
-        </Text>
+        <ResultCount listing={listing} caption={caption} />
+        {summaryChip}
         <SortButton
           category={options.category}
           sortName={options.sortName}
@@ -59,11 +57,10 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     marginLeft: spacing.lg,
     paddingRight: spacing.lg,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  caption: { flex: 1 },
 });

@@ -1,10 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { NoPartsMatch } from './NoPartsMatch';
+import { EmptyList } from './EmptyList';
 import { VirtualList } from '../../../../components/ui/VirtualList';
-import { spacing } from '../../../../infrastructure/theme';
 
 function getPartId(part) {
   return part.id;
@@ -15,7 +13,7 @@ function getPartCategory(part) {
   return part.category;
 }
 
-export function PartList({ listing, renderItem, header, emptyAction, bottomInset = 0 }) {
+export function PartList({ listing, renderItem, header, emptyAction, renderHiddenReason, bottomInset = 0 }) {
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
@@ -35,14 +33,8 @@ export function PartList({ listing, renderItem, header, emptyAction, bottomInset
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={listing.parts.length > 0 ? header : undefined}
       ListEmptyComponent={
-        <View style={styles.empty}>
-          <NoPartsMatch listing={listing}>{emptyAction}</NoPartsMatch>
-        </View>
+        <EmptyList listing={listing} renderItem={renderItem} renderReason={renderHiddenReason} action={emptyAction} />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { paddingTop: spacing.lg },
-});

@@ -10,6 +10,7 @@ import { Touchable } from '../../../../components/ui/Touchable';
 import { useIsNarrowLayout } from '../../../../components/ui/useIsNarrowLayout';
 import { formatYen } from '../../../../infrastructure/formatters';
 import { categoryColors, colors, spacing } from '../../../../infrastructure/theme';
+import { getSortScore } from '../../listing/sortTable';
 
 function InlineFigures({ keySpec, price, priceNote, badges }) {
   return (
@@ -40,9 +41,10 @@ function StackedFigures({ keySpec, price, priceNote, badges }) {
 }
 
 /** `badges` and `priceNote` are optional elements. `action` is a button at the end of the row. */
-export const PartRow = memo(function PartRow({ part, isScoreShown, badges, priceNote, action, onPress }) {
+export const PartRow = memo(function PartRow({ part, sortName, badges, priceNote, action, onPress }) {
   const { t } = useTranslation();
   const isNarrowLayout = useIsNarrowLayout();
+  const score = getSortScore(part, sortName);
   const figures = {
     keySpec: (
       <Text variant="detail" color={colors.textMuted}>
@@ -69,9 +71,9 @@ export const PartRow = memo(function PartRow({ part, isScoreShown, badges, price
             <Text variant="caption" color={colors.textMuted}>
               {part.maker}
             </Text>
-            {isScoreShown && part.perfScore !== null && (
+            {score !== null && (
               <Text variant="caption" weight="semibold" color={categoryColors[part.category]} style={styles.trailing}>
-                {t('parts.list.score', { perfScore: part.perfScore })}
+                {t('parts.list.score', { score })}
               </Text>
             )}
           </View>
