@@ -4,7 +4,7 @@ import { createItems } from './partFactories';
 import { evaluateBuild } from '../redux/compatibility/evaluateBuild';
 
 /** Returns a build as Compare and the share texts take it. `itemFields` maps a slot to further fields of its items. */
-export function createEvaluatedBuild(parts, { name = 'Test build', itemFields = {} } = {}) {
+export function createEvaluatedBuild(parts, { name = 'Test build', itemFields = {}, otherItems = [] } = {}) {
   const items = createItems(parts).map((item) => ({ ...item, ...itemFields[item.slot] }));
-  return { id: uniqueId('build-'), name, items, evaluation: evaluateBuild(items) };
+  return { id: uniqueId('build-'), name, items, otherItems, evaluation: evaluateBuild(items, otherItems) };
 }

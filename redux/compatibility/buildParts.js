@@ -1,3 +1,5 @@
+import { CATEGORIES } from '../catalog/categories';
+
 const CORE_SLOTS = ['cpu', 'motherboard', 'memory', 'psu', 'case'];
 
 /** Returns the parts of `items` by slot, as every rule takes them. An empty slot is null. */
@@ -8,6 +10,7 @@ export function getBuildParts(items) {
     memory: null,
     memoryQuantity: 1,
     gpu: null,
+    gpuQuantity: 1,
     drives: [],
     psu: null,
     case: null,
@@ -22,8 +25,19 @@ export function getBuildParts(items) {
     if (slot === 'memory') {
       parts.memoryQuantity = quantity;
     }
+    if (slot === 'gpu') {
+      parts.gpuQuantity = quantity;
+    }
   }
   return parts;
+}
+
+export function getFilledSlots(parts) {
+  return CATEGORIES.filter((slot) => (slot === 'storage' ? parts.drives.length > 0 : parts[slot]));
+}
+
+export function hasCoreSlots(filledSlots) {
+  return CORE_SLOTS.every((slot) => filledSlots.includes(slot));
 }
 
 export function hasCoreParts(parts) {
@@ -40,6 +54,10 @@ export function isNvmeDrive(drive) {
 
 export function isSataDrive(drive) {
   return !isNvmeDrive(drive);
+}
+
+export function isHdd(drive) {
+  return drive.specs.kind === 'HDD';
 }
 
 /** Returns `parts` with `part` at the address. A replaced memory kit keeps its quantity. */

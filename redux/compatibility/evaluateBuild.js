@@ -1,15 +1,11 @@
-import mapValues from 'lodash/mapValues';
-
-import { countUnpricedItems, getTotalPriceJpy } from '../builds/itemPrice';
-import { findConflict, findSkippedFits, FITS } from './advisories/fits';
-import { findInfoAdvisories } from './advisories/infoAdvisories';
-import { findMissingPartAdvisories } from './advisories/missingParts';
 import { getBuildParts, hasCoreParts } from './buildParts';
 import { isFail } from './checks/checkResult';
-import { CHECKS } from './checks/checks';
+import { getCheckResults } from './checks/describeChecks';
 import { getSlotResults } from './itemProblems';
-import { getPowerDraw, getRecommendedPsuW, sumPowerDraw } from './power';
-import { collectProblems } from './problems';
+import { getPeakPowerW, getPowerDraw, getRecommendedPsuW, sumPowerDraw } from './power';
+import { hasUncheckedConnectors } from './rules/powerRules';
+import { findFindings, getActiveRules } from './rules/runRules';
+import { countUnpricedItems, getTotalPriceJpy } from '../builds/itemPrice';
 
 function getStatus(items, parts, problems) {
   if (items.length === 0) {
@@ -28,6 +24,13 @@ function getPerformanceScore({ cpu, gpu }) {
   return gpu ? Math.round((cpu.perfScore + gpu.perfScore) / 2) : cpu.perfScore;
 }
 
+/** Returns a skipped fit for each other item that is a PC part, since no rule has its specs. */
+function findUncheckedParts(otherItems) {
+  return otherItems
+    .filter((otherItem) => otherItem.uncheckedCategory)
+    .map((otherItem) => ({ code: 'uncheckedPart', slots: [], unknownSlots: [], messageParams: {}, otherItem }));
+}
+
 /**
  * Returns the status, totals, five checks and advisories of a build.
  *
@@ -37,9 +40,7 @@ function getPerformanceScore({ cpu, gpu }) {
 export function evaluateBuild(items, otherItems = []) {
   const lines = [...items, ...otherItems];
   const parts = getBuildParts(items);
-  const checks = mapValues(CHECKS, ({ runCheck }) => runCheck(parts));
-  const conflicts = FITS.map((fit) => findConflict(fit, parts)).filter(Boolean);
-  const problems = collectProblems(Object.values(checks), conflicts);
+  const { problems, advisories, skippedFits } = findFindings(parts, getActiveRules(parts));
   const powerDraw = getPowerDraw(parts);
   const estimatedPowerW = sumPowerDraw(powerDraw);
 
@@ -48,13 +49,23 @@ export function evaluateBuild(items, otherItems = []) {
     totalPriceJpy: getTotalPriceJpy(lines),
     unpricedItemCount: countUnpricedItems(lines),
     estimatedPowerW,
-    power: { ...powerDraw, recommendedPsuW: parts.cpu || parts.gpu ? getRecommendedPsuW(estimatedPowerW) : null },
+    power: {
+      ...powerDraw,
+      peakPowerW: getPeakPowerW(parts),
+      recommendedPsuW: parts.cpu || parts.gpu ? getRecommendedPsuW(estimatedPowerW) : null,
+    },
     coreCount: parts.cpu?.specs.cores ?? null,
     performanceScore: getPerformanceScore(parts),
-    checks,
+    checks: getCheckResults(parts, problems),
     problems,
     slotResults: getSlotResults(problems),
-    advisories: [...conflicts, ...findMissingPartAdvisories(parts), ...findInfoAdvisories(parts, checks)],
-    skippedFits: findSkippedFits(parts),
+    advisories,
+    skippedFits: [...skippedFits, ...findUncheckedParts(otherItems)],
+    hasUncheckedConnectors: hasUncheckedConnectors(parts),
   };
+}
+
+/** Returns whether nothing is left to do: the status is OK, no part is missing and no fit was skipped. */
+export function isReadyToBuild({ status, advisories, skippedFits }) {
+  return status === 'ok' && skippedFits.length === 0 && advisories.every(({ severity }) => severity !== 'missing');
 }

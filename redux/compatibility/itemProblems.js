@@ -1,19 +1,23 @@
-import { isNvmeDrive, isSataDrive } from './buildParts';
+import { RULES_BY_CODE } from './rules/rules';
 
-const DRIVE_FILTERS = { m2SlotsExceeded: isNvmeDrive, sataPortsExceeded: isSataDrive };
-
-function isProblemOfItem(problem, { slot, part }) {
-  return problem.slots.includes(slot) && (slot !== 'storage' || DRIVE_FILTERS[problem.code](part));
+function isRuleAboutPart({ slots, concernsDrive }, part) {
+  return slots.includes(part.category) && (part.category !== 'storage' || !concernsDrive || concernsDrive(part));
 }
 
-/** Returns whether `problem` is the item's own, or one that the item contributes to. */
+/** Returns whether `rule` is about `part`, or `part` contributes to its outcome for `parts`. */
+export function isPartInvolved(rule, parts, part) {
+  return isRuleAboutPart(rule, part) || (rule.getContributingSlots?.(parts).includes(part.category) ?? false);
+}
+
 export function isItemInvolved(problem, item) {
-  return isProblemOfItem(problem, item) || (problem.contributingSlots?.includes(item.slot) ?? false);
+  return (
+    isRuleAboutPart(RULES_BY_CODE[problem.code], item.part) || (problem.contributingSlots?.includes(item.slot) ?? false)
+  );
 }
 
 /** Returns the problems that belong on the row of `item`. */
 export function getItemProblems(problems, item) {
-  return problems.filter((problem) => isProblemOfItem(problem, item));
+  return problems.filter(({ code }) => isRuleAboutPart(RULES_BY_CODE[code], item.part));
 }
 
 /** Returns the worst result of each slot that has a problem. `problems` must list fails first. */

@@ -1,3 +1,3 @@
-import { CHECKS } from './checks';
+import { CHECK_DESCRIBERS } from './describeChecks';
 
-export const CHECK_NAMES = Object.keys(CHECKS);
+export const CHECK_NAMES = Object.keys(CHECK_DESCRIBERS);

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { getStatusText } from './statusText';
-import { STATUS_APPEARANCE } from '../compatibility/resultAppearance';
+import { getVerdict } from './statusText';
 import { Badge } from '../ui/Badge';
 
 export function StatusBadge({ evaluation, style }) {
   const { t } = useTranslation();
-  return <Badge text={getStatusText(t, evaluation)} {...STATUS_APPEARANCE[evaluation.status]} style={style} />;
+  const { text, icon, color } = getVerdict(t, evaluation);
+  return <Badge text={text} icon={icon} color={color} style={style} />;
 }

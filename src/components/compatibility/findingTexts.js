@@ -1,13 +1,17 @@
 import mapValues from 'lodash/mapValues';
 
+import { formatSpecValue } from '../parts/specValue';
+
 // Selects the plural form (`count`) or the variant (`context`) of the texts that have several.
 const TEXT_SELECTORS = {
   memoryMatch: ({ memorySlots }) => ({ count: memorySlots }),
   memorySlotsExceeded: ({ memorySlots }) => ({ count: memorySlots }),
   caseFitsMotherboardAndGpu: ({ clearanceMm }) => clearanceMm === 0 && { context: 'noClearance' },
-  radiatorUnsupported: ({ radiatorSizesMm }) => radiatorSizesMm.length === 0 && { context: 'none' },
+  radiatorUnsupported: ({ radiatorSizesMm }) => radiatorSizesMm?.length === 0 && { context: 'none' },
   m2SlotsExceeded: ({ m2Slots }) => (m2Slots === 0 ? { context: 'none' } : { count: m2Slots }),
   sataPortsExceeded: ({ sataPorts }) => (sataPorts === 0 ? { context: 'none' } : { count: sataPorts }),
+  cpuUnsupportedByChipset: ({ cpuSocket }) => cpuSocket === 'AM4' && { context: 'am4' },
+  gpuPowerCablesUnconfirmed: ({ is16PinUnconfirmed }) => is16PinUnconfirmed && { context: '16Pin' },
   biosUpdate: ({ hasBiosFlashback }) => hasBiosFlashback && { context: 'flashback' },
 };
 
@@ -15,21 +19,26 @@ function translateFinding(t, { code, messageParams }, textName) {
   return t(`compatibility.findings.${code}.${textName}`, {
     ...mapValues(messageParams, (value) => (Array.isArray(value) ? value.join(' / ') : value)),
     ...TEXT_SELECTORS[code]?.(messageParams),
+    generation: messageParams.generation && formatSpecValue(t, 'cpu', 'generation', messageParams.generation),
     estimateNote: messageParams.isTdpEstimated ? t('compatibility.estimateNote') : '',
   });
 }
 
-function joinTexts(t, texts) {
+function joinTexts(t, texts, conjunction) {
   if (texts.length === 1) {
     return texts[0];
   }
-  return t('compatibility.list', { head: texts.slice(0, -1).join(t('common.listSeparator')), last: texts.at(-1) });
+  return t(`compatibility.lists.${conjunction}`, {
+    head: texts.slice(0, -1).join(t('common.listSeparator')),
+    last: texts.at(-1),
+  });
 }
 
 function joinPartNames(t, partNames) {
   return joinTexts(
     t,
     partNames.map((partName) => t(`compatibility.partNames.${partName}`)),
+    'and',
   );
 }
 
@@ -57,6 +66,11 @@ export function getSlotNote(t, problem, slot) {
   return translateFinding(t, problem, `notes.${slot}`);
 }
 
+/** Returns the short form of a missing-part advisory or a note. */
+export function getAdvisoryBadgeText(t, advisory) {
+  return translateFinding(t, advisory, 'badge');
+}
+
 export function getAdvisoryTitle(t, advisory) {
   return t(`compatibility.findings.${advisory.code}.title`);
 }
@@ -65,20 +79,36 @@ export function getFixTitle(t, problem) {
   return t(`compatibility.findings.${problem.code}.fixTitle`);
 }
 
-/** Returns what an OK build still needs ("needs a graphics card"), or null. */
-export function getMissingPartsText(t, { status, advisories }) {
-  const missingSlots = advisories.filter(({ severity }) => severity === 'missing').map(({ slots }) => slots[0]);
-  if (status !== 'ok' || missingSlots.length === 0) {
-    return null;
-  }
-  return t('compatibility.missingParts', { parts: joinPartNames(t, missingSlots) });
+export function getSkippedFitTitle(t, { code }) {
+  return t(`compatibility.findings.${code}.skipped.title`);
 }
 
-/** Returns what Kumiki cannot check, and the fits that it skipped for an unknown value. */
-export function getUncheckedText(t, { skippedFits }) {
-  if (skippedFits.length === 0) {
-    return t('compatibility.unchecked');
+export function getSkippedFitBadgeText(t, { code }) {
+  return t(`compatibility.findings.${code}.skipped.badge`);
+}
+
+/** Returns which figure of the part in `slot` is unknown. It is shown under that part's name. */
+export function getUnknownFigureText(t, skippedFit, slot) {
+  return translateFinding(t, skippedFit, `skipped.unknown.${slot}`);
+}
+
+/** Returns what is known about a skipped fit ("This radiator is **420 mm**."), or null if no figure is. */
+export function getKnownFigureText(t, skippedFit) {
+  if (skippedFit.otherItem) {
+    return translateFinding(t, skippedFit, 'skipped.explanation');
   }
-  const fitNames = skippedFits.map((code) => t(`compatibility.findings.${code}.fitName`));
-  return t('compatibility.uncheckedWithSkippedFits', { fits: joinTexts(t, fitNames) });
+  const knownSlot = skippedFit.slots.find((slot) => !skippedFit.unknownSlots.includes(slot));
+  return knownSlot ? translateFinding(t, skippedFit, `skipped.known.${knownSlot}`) : null;
+}
+
+/** Returns the closing line of "Before you buy". */
+export function getUncheckedText(t, { hasUncheckedConnectors }) {
+  const topics = ['memoryHeight', 'thickness', ...(hasUncheckedConnectors ? ['connectors'] : [])];
+  const topicTexts = topics.map((topic) => t(`compatibility.uncheckedTopics.${topic}`));
+  return t('compatibility.unchecked', { topics: joinTexts(t, topicTexts, 'or') });
+}
+
+export function getMissingPartsText(t, { status, advisories }) {
+  const missingSlots = advisories.filter(({ severity }) => severity === 'missing').map(({ slots }) => slots[0]);
+  return status === 'ok' && missingSlots.length > 0 ? t(`compatibility.verdict.needs.${missingSlots[0]}`) : null;
 }

@@ -14,7 +14,7 @@ import { showToast } from '../../../components/ui/showToast';
 import { Text } from '../../../components/ui/Text';
 import { ROUTES } from '../../../infrastructure/routes';
 import { colors, spacing } from '../../../infrastructure/theme';
-import { DiscardGuard } from '../components/customPart/DiscardGuard';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../components/customPart/FormTextField';
 import { SpecFields } from '../components/customPart/SpecFields';
 import { createCustomPart, createFormValues, validateName } from '../customPartValues';

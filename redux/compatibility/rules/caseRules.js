@@ -1,0 +1,93 @@
+const PSU_SIZE_RANKS = { SFX: 1, 'SFX-L': 2, ATX: 3 };
+
+export function getGpuClearanceMm(gpu, pcCase) {
+  return pcCase.specs.maxGpuLengthMm - gpu.specs.lengthMm;
+}
+
+function getPsuSizeValues(parts) {
+  return { formFactor: parts.psu.specs.formFactor, psuFormFactors: parts.case.specs.psuFormFactors };
+}
+
+/** @type {import('./rules').Rule[]} */
+export const CASE_RULES = [
+  {
+    code: 'formFactorUnsupported',
+    severity: 'fail',
+    checkName: 'case',
+    slots: ['case', 'motherboard'],
+    getValues: (parts) => ({
+      formFactor: parts.motherboard.specs.formFactor,
+      supportedFormFactors: parts.case.specs.supportedFormFactors,
+    }),
+    isViolated: ({ formFactor, supportedFormFactors }) => !supportedFormFactors.includes(formFactor),
+  },
+  {
+    code: 'gpuLengthExceeded',
+    severity: 'warn',
+    checkName: 'case',
+    slots: ['case', 'gpu'],
+    getValues: (parts) => ({ lengthMm: parts.gpu.specs.lengthMm, maxGpuLengthMm: parts.case.specs.maxGpuLengthMm }),
+    isViolated: ({ lengthMm, maxGpuLengthMm }) => lengthMm > maxGpuLengthMm,
+  },
+  {
+    code: 'gpuThicknessExceeded',
+    severity: 'conflict',
+    slots: ['case', 'gpu'],
+    requiredSpecs: { case: 'expansionSlotCount', gpu: 'slotCount' },
+    isApplicable: (parts) => parts.case.specs.supportedFormFactors.every((formFactor) => formFactor === 'Mini-ITX'),
+    getValues: (parts) => ({
+      slotCount: parts.gpu.specs.slotCount,
+      expansionSlotCount: parts.case.specs.expansionSlotCount,
+    }),
+    isViolated: ({ slotCount, expansionSlotCount }) => slotCount > expansionSlotCount,
+  },
+  {
+    code: 'multipleGpus',
+    severity: null,
+    slots: ['gpu'],
+    isApplicable: ({ gpuQuantity }) => gpuQuantity > 1,
+    getValues: ({ gpuQuantity }) => ({ gpuQuantity }),
+  },
+  {
+    code: 'coolerHeightExceeded',
+    severity: 'conflict',
+    slots: ['cooler', 'case'],
+    requiredSpecs: { cooler: 'heightMm', case: 'maxCoolerHeightMm' },
+    isApplicable: ({ cooler }) => cooler.specs.type === 'air',
+    getValues: (parts) => ({
+      heightMm: parts.cooler.specs.heightMm,
+      maxCoolerHeightMm: parts.case.specs.maxCoolerHeightMm,
+    }),
+    isViolated: ({ heightMm, maxCoolerHeightMm }) => heightMm > maxCoolerHeightMm,
+  },
+  {
+    code: 'radiatorUnsupported',
+    severity: 'conflict',
+    slots: ['cooler', 'case'],
+    requiredSpecs: { cooler: 'radiatorSizeMm', case: 'radiatorSizesMm' },
+    isApplicable: ({ cooler }) => cooler.specs.type === 'AIO',
+    getValues: (parts) => ({
+      radiatorSizeMm: parts.cooler.specs.radiatorSizeMm,
+      radiatorSizesMm: parts.case.specs.radiatorSizesMm,
+    }),
+    isViolated: ({ radiatorSizeMm, radiatorSizesMm }) => !radiatorSizesMm.includes(radiatorSizeMm),
+  },
+  {
+    code: 'psuFormFactorUnsupported',
+    severity: 'conflict',
+    slots: ['psu', 'case'],
+    requiredSpecs: { case: 'psuFormFactors' },
+    getValues: getPsuSizeValues,
+    isViolated: ({ formFactor, psuFormFactors }) =>
+      psuFormFactors.every((supportedFormFactor) => PSU_SIZE_RANKS[formFactor] > PSU_SIZE_RANKS[supportedFormFactor]),
+  },
+  {
+    code: 'psuBracketRequired',
+    severity: 'info',
+    slots: ['psu', 'case'],
+    isApplicable: (parts) => parts.case.specs.psuFormFactors !== null,
+    getValues: getPsuSizeValues,
+    isViolated: ({ formFactor, psuFormFactors }) =>
+      formFactor !== 'ATX' && psuFormFactors.every((supportedFormFactor) => supportedFormFactor === 'ATX'),
+  },
+];

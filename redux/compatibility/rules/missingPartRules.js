@@ -1,0 +1,28 @@
+/** @type {import('./rules').Rule[]} */
+export const MISSING_PART_RULES = [
+  {
+    code: 'noVideoOutput',
+    severity: 'missing',
+    missingSlot: 'gpu',
+    slots: ['cpu'],
+    getValues: ({ cpu }) => ({ hasIgpu: cpu.specs.hasIgpu }),
+    isViolated: ({ hasIgpu }) => !hasIgpu,
+  },
+  {
+    code: 'noCooler',
+    severity: 'missing',
+    missingSlot: 'cooler',
+    slots: ['cpu'],
+    requiredSpecs: { cpu: 'includesCooler' },
+    getValues: ({ cpu }) => ({ includesCooler: cpu.specs.includesCooler }),
+    isViolated: ({ includesCooler }) => !includesCooler,
+  },
+  {
+    code: 'noStorage',
+    severity: 'missing',
+    missingSlot: 'storage',
+    slots: [],
+    getValues: () => ({}),
+    isViolated: () => true,
+  },
+];
