@@ -1,24 +1,56 @@
-import { Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
 import { materialColors } from './palettes';
 import { Fans } from './shapes/Fans';
 import { Housing } from './shapes/Housing';
 import { RepeatedRect } from './shapes/RepeatedRect';
+import { getLargestFormFactor } from '../../../../redux/catalog/derivedSpecs';
 import { categoryColors } from '../../../infrastructure/theme';
 
-const FEET = { count: 2, x: 30, y: 80, stepX: 50, width: 10, height: 4, rx: 1 };
-const VENTS = { count: 10, x: 31, y: 70, stepX: 4, width: 1.6, height: 6, rx: 0.8 };
+// By the largest motherboard that the case takes.
+const LAYOUTS_BY_FORM_FACTOR = {
+  'Mini-ITX': { width: 56, height: 36, fanCount: 1, shroudHeight: 0 },
+  microATX: { width: 58, height: 58, fanCount: 2, shroudHeight: 11 },
+  ATX: { width: 68, height: 76, fanCount: 3, shroudHeight: 14 },
+  'E-ATX': { width: 92, height: 80, fanCount: 3, shroudHeight: 14 },
+};
+const FRAME_WIDTH = 5;
+const FOOT = { width: 10, height: 4, rx: 1 };
+const VENT = { stepX: 4, width: 1.6, height: 6, rx: 0.8 };
 
-export function CaseIllustration({ palette }) {
+export function CaseIllustration({ specs, palette }) {
+  const { width, height, fanCount, shroudHeight } = LAYOUTS_BY_FORM_FACTOR[getLargestFormFactor(specs)];
+  const windowSize = { width: width - 2 * FRAME_WIDTH, height: height - 2 * FRAME_WIDTH - shroudHeight };
+
   return (
-    <>
-      <RepeatedRect {...FEET} fill={palette.blade} />
-      <Housing x={24} y={7} width={72} height={74} rx={5} palette={palette} />
-      <Rect x={28} y={11} width={64} height={54} rx={2.5} fill={materialColors.caseInterior} />
-      <Rect x={32} y={15} width={35} height={45} rx={1.5} fill={materialColors.caseTray} />
-      <Fans count={3} cx={81} cy={21} r={8} stepY={17} palette={palette} ringColor={categoryColors.case} />
-      <Path d="M30 11h32L28 56V13Z" fill={materialColors.reflection} fillOpacity={0.06} />
-      <RepeatedRect {...VENTS} fill={palette.recess} />
-    </>
+    <G transform={`translate(${60 - width / 2} ${43.5 - height / 2})`}>
+      <RepeatedRect {...FOOT} count={2} x={6} y={height - 1} stepX={width - 22} fill={palette.blade} />
+      <Housing width={width} height={height} rx={5} palette={palette} />
+      <SideWindow {...windowSize} fanCount={fanCount} palette={palette} />
+      {shroudHeight > 0 && (
+        <RepeatedRect {...VENT} count={Math.floor(width / 7)} x={7} y={height - shroudHeight} fill={palette.recess} />
+      )}
+    </G>
+  );
+}
+
+function SideWindow({ width, height, fanCount, palette }) {
+  const fanSize = (height - 2) / fanCount;
+
+  return (
+    <G transform={`translate(${FRAME_WIDTH} ${FRAME_WIDTH})`}>
+      <Rect width={width} height={height} rx={2.5} fill={palette.recess} />
+      <Rect x={3} y={3} width={width - fanSize - 7} height={height - 6} rx={1.5} fill={palette.body} />
+      <Fans
+        count={fanCount}
+        cx={width - fanSize / 2 - 2}
+        cy={1 + fanSize / 2}
+        r={fanSize / 2 - 0.5}
+        stepY={fanSize}
+        palette={palette}
+        ringColor={categoryColors.case}
+      />
+      <Path d={`M0 0h${width / 2}L0 ${height * 0.8}Z`} fill={materialColors.reflection} fillOpacity={0.06} />
+    </G>
   );
 }

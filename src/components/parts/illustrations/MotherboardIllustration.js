@@ -1,76 +1,48 @@
-import clamp from 'lodash/clamp';
 import { G, Rect } from 'react-native-svg';
 
-import { materialColors } from './palettes';
+import { materialColors, platformColors } from './palettes';
 import { Housing } from './shapes/Housing';
+import { Label } from './shapes/Label';
 import { RepeatedRect } from './shapes/RepeatedRect';
-import { categoryColors } from '../../../infrastructure/theme';
 
 const LAYOUTS_BY_FORM_FACTOR = {
-  'Mini-ITX': { height: 56, extraSlotCount: 0 },
-  microATX: { height: 66, extraSlotCount: 1 },
-  ATX: { height: 80, extraSlotCount: 2 },
-  'E-ATX': { height: 80, extraSlotCount: 2 },
+  'Mini-ITX': { width: 50, height: 50, extraSlotCount: 0 },
+  microATX: { width: 66, height: 64, extraSlotCount: 1 },
+  ATX: { width: 66, height: 84, extraSlotCount: 3 },
+  'E-ATX': { width: 88, height: 84, extraSlotCount: 3 },
 };
-const MEMORY_SLOT = { y: 4, stepX: 8, width: 2.4, height: 35, rx: 1 };
+const MEMORY_SLOT = { y: 4, stepX: 4, width: 2.2, height: 26, rx: 1 };
+const EXPANSION_SLOT = { x: 6, stepY: 10, width: 38, height: 3, rx: 1 };
 
 export function MotherboardIllustration({ specs, palette }) {
-  const { height, extraSlotCount } = LAYOUTS_BY_FORM_FACTOR[specs.formFactor];
-  const memorySlotPairCount = clamp(Math.ceil(specs.memorySlots / 2), 1, 2);
+  const { width, height, extraSlotCount } = LAYOUTS_BY_FORM_FACTOR[specs.formFactor];
+  const isCompact = extraSlotCount === 0;
+  const memorySlotCount = Math.min(specs.memorySlots, isCompact ? 2 : 4);
+  const accentColor = specs.socket.startsWith('LGA') ? platformColors.intel : platformColors.amd;
 
   return (
-    <G transform={`translate(27 ${45 - height / 2})`}>
-      <Housing width={66} height={height} rx={3} palette={palette} fill={palette.body} />
-      <HeatSinks palette={palette} />
-      <Connectors palette={palette} />
-      <RepeatedRect {...MEMORY_SLOT} count={memorySlotPairCount} x={44} fill={palette.recess} />
-      <RepeatedRect {...MEMORY_SLOT} count={memorySlotPairCount} x={48} fill={categoryColors.motherboard} />
-      {extraSlotCount > 0 && (
+    <G transform={`translate(${60 - width / 2} ${45 - height / 2})`}>
+      <Housing width={width} height={height} rx={3} palette={palette} fill={palette.body} />
+      <Rect x={2} y={3} width={9} height={28} rx={2} fill={palette.blade} />
+      <Socket x={(width - 4 * memorySlotCount) / 2 - 6} palette={palette} />
+      <RepeatedRect {...MEMORY_SLOT} count={memorySlotCount} x={width - 3 - 4 * memorySlotCount} fill={accentColor} />
+      <Rect x={3} y={33} width={width - 6} height={14} rx={2} fill={materialColors.sticker} />
+      <Label text={specs.chipset ?? specs.socket} x={width / 2} y={44.6} fontSize={13} maxWidth={42} fill={accentColor} />
+      {!isCompact && (
         <>
-          <RepeatedRect
-            count={extraSlotCount}
-            x={8}
-            y={58.5}
-            stepY={10}
-            width={34}
-            height={3}
-            rx={1}
-            fill={palette.recess}
-          />
-          <Rect x={47} y={47} width={15} height={height - 53} rx={2} fill={palette.blade} />
+          <RepeatedRect {...EXPANSION_SLOT} count={extraSlotCount} y={54} fill={materialColors.darkMetal} />
+          <Rect x={48} y={51} width={width - 52} height={height - 55} rx={2} fill={palette.blade} />
         </>
       )}
     </G>
   );
 }
 
-function HeatSinks({ palette }) {
+function Socket({ x, palette }) {
   return (
     <>
-      <Rect x={2} y={3} width={12} height={36} rx={2} fill={palette.blade} />
-      <Rect x={7} y={8} width={2} height={26} rx={1} fill={categoryColors.motherboard} />
-      <Rect x={17} y={3} width={23} height={6} rx={1.5} fill={palette.blade} />
-      <Rect x={15} y={41} width={30} height={4} rx={1} fill={palette.blade} />
-    </>
-  );
-}
-
-function Connectors({ palette }) {
-  return (
-    <>
-      <Rect
-        x={19}
-        y={14}
-        width={19}
-        height={20}
-        rx={2}
-        fill={palette.recess}
-        stroke={materialColors.metal}
-        strokeWidth={1.4}
-      />
-      <Rect x={24} y={19} width={9} height={10} rx={1} fill={materialColors.contact} />
-      <Rect x={61.5} y={13} width={3} height={17} rx={1} fill={palette.recess} />
-      <Rect x={8} y={48.5} width={34} height={3} rx={1} fill={materialColors.metal} />
+      <Rect x={x} y={7} width={19} height={20} rx={2} fill={palette.recess} stroke={materialColors.metal} strokeWidth={1.4} />
+      <Rect x={x + 5} y={12} width={9} height={10} rx={1} fill={materialColors.contact} />
     </>
   );
 }

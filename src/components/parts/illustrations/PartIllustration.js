@@ -6,7 +6,7 @@ import { CpuIllustration } from './CpuIllustration';
 import { GpuIllustration } from './GpuIllustration';
 import { MemoryIllustration } from './MemoryIllustration';
 import { MotherboardIllustration } from './MotherboardIllustration';
-import { getPalette } from './palettes';
+import { getPartPalette } from './palettes';
 import { PsuIllustration } from './PsuIllustration';
 import { Canvas } from './shapes/Canvas';
 import { StorageIllustration } from './StorageIllustration';
@@ -27,7 +27,7 @@ export const PartIllustration = memo(function PartIllustration({ part, width, ac
   const Illustration = ILLUSTRATIONS_BY_CATEGORY[part.category];
   return (
     <Canvas viewBoxWidth={120} viewBoxHeight={90} width={width} accessibilityLabel={accessibilityLabel}>
-      <Illustration specs={part.specs} palette={getPalette(part.color)} />
+      <Illustration specs={part.specs} palette={getPartPalette(part)} />
     </Canvas>
   );
 });

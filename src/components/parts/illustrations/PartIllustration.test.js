@@ -1,6 +1,9 @@
 import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import uniq from 'lodash/uniq';
 
+import { getPalette, getPartPalette } from './palettes';
 import { PartIllustration } from './PartIllustration';
+import { FORM_FACTORS_LARGEST_FIRST } from '../../../../redux/catalog/derivedSpecs';
 import {
   createCase,
   createCooler,
@@ -71,6 +74,41 @@ test.each([
   [null, 'NVMe'],
 ])('labels a drive whose capacityGb is %s "%s"', async (capacityGb, expectedText) => {
   await renderPart(createStorage({ kind: 'NVMe', capacityGb }));
+
+  expect(getSvgTexts()).toEqual([expectedText]);
+});
+
+test.each([
+  ['board', (formFactor) => createMotherboard({ formFactor })],
+  ['case', (formFactor) => createCase({ supportedFormFactors: [formFactor] })],
+])('draws a larger %s for each larger form factor', async (description, createPart) => {
+  const areas = [];
+  for (const formFactor of FORM_FACTORS_LARGEST_FIRST) {
+    await renderPart(createPart(formFactor));
+    const [{ props }] = getSvgElementsByColor('stroke', getPalette('black').edge);
+    areas.push(props.width * props.height);
+  }
+
+  expect(areas).toEqual(uniq(areas).sort((first, second) => second - first));
+});
+
+test('gives cases of different colors different housings', () => {
+  const cases = [
+    createCase({ color: 'black' }),
+    createCase({ color: 'white' }),
+    createCase({ color: 'other', name: 'XR Pastel Blue' }),
+    createCase({ color: 'other', name: 'Terra Jade' }),
+    createCase({ color: 'other', name: 'FLP01' }),
+  ];
+
+  expect(uniq(cases.map((part) => getPartPalette(part).panel))).toHaveLength(cases.length);
+});
+
+test.each([
+  ['B850', 'B850'],
+  [null, 'AM5'],
+])('labels an AM5 board whose chipset is %s "%s"', async (chipset, expectedText) => {
+  await renderPart(createMotherboard({ socket: 'AM5', chipset }));
 
   expect(getSvgTexts()).toEqual([expectedText]);
 });

@@ -3,6 +3,18 @@ const PART_PALETTES = {
   white: { body: '#DCE2EB', panel: '#F3F6FA', edge: '#FFFFFF', recess: '#8E9AAC', blade: '#F3F6FA', label: '#465163' },
 };
 
+/** For a part that is neither black nor white: the words of a product name that give its color. */
+const NAMED_COLORS = [
+  { pattern: /\b(silver|gr[ae]y|smoke)\b/i, color: '#9AA5B5' },
+  { pattern: /\b(blue|teal)\b/i, color: '#5E93CF' },
+  { pattern: /\b(green|mint|jade|olive)\b/i, color: '#6FA784' },
+  { pattern: /\b(pink|purple|lilac)\b/i, color: '#CF94C4' },
+  { pattern: /\bred\b/i, color: '#C9565A' },
+  { pattern: /\b(beige|brown|bronze|gold|yellow)\b/i, color: '#C7AE84' },
+];
+
+export const platformColors = { amd: '#FF9F6B', intel: '#6CB8FF' };
+
 /** Colors that do not depend on the part's `color`. */
 export const materialColors = {
   metal: '#B9C3D1',
@@ -24,4 +36,13 @@ export const materialColors = {
 /** Returns the palette for a part's `color`. Every value but 'white' is drawn in black. */
 export function getPalette(color) {
   return color === 'white' ? PART_PALETTES.white : PART_PALETTES.black;
+}
+
+/** As `getPalette`, but the housing of a part whose `color` is 'other' takes the color in its name, or gray. */
+export function getPartPalette({ color, name }) {
+  if (color !== 'other') {
+    return getPalette(color);
+  }
+  const namedColor = NAMED_COLORS.find(({ pattern }) => pattern.test(name)) ?? NAMED_COLORS[0];
+  return { ...PART_PALETTES.black, panel: namedColor.color, label: materialColors.engraving };
 }
