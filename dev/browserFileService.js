@@ -1,8 +1,9 @@
 /** A stand-in for the file service in the browser preview, where expo-file-system is unavailable. */
 export const browserFileService = {
-  async shareFile({ fileName, content, mimeType }) {
+  async shareFile({ fileName, content, mimeType, encoding }) {
+    const data = encoding === 'base64' ? Uint8Array.from(atob(content), (byte) => byte.charCodeAt(0)) : content;
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([data], { type: mimeType }));
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);

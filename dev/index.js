@@ -3,6 +3,7 @@ import { use } from 'react';
 import { Platform } from 'react-native';
 
 import { browserFileService } from './browserFileService';
+import { browserImageService } from './browserImageService';
 import { getSampleBuilds, SAMPLES_STORED_KEY } from './sampleBuilds';
 import { storeBuilds } from './storeBuilds';
 import { App } from '../src/App';
@@ -13,7 +14,7 @@ const realServices = createServices();
 const services = {
   ...realServices,
   catalogClient: createCatalogClient({ baseUrl: process.env.EXPO_PUBLIC_FAKE_API_URL }),
-  files: Platform.OS === 'web' ? browserFileService : realServices.files,
+  ...(Platform.OS === 'web' && { files: browserFileService, images: browserImageService }),
 };
 
 async function storeSamplesOnce() {

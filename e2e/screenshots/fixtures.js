@@ -26,10 +26,12 @@ function createAppDriver(page, language, projectName) {
   const { t } = createI18n(language);
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).first();
   const getTab = (routeName) => getControl(t(`common.tabs.${routeName}`), 'tab');
+  const getScreenshotPath = (name) => path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`);
 
   return {
     t,
     language,
+    getScreenshotPath,
     press: (name, role) => getControl(name, role).click(),
     openTab: (routeName) => getTab(routeName).click(),
 
@@ -46,7 +48,7 @@ function createAppDriver(page, language, projectName) {
 
     async capture(name) {
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, projectName, `${name}.png`) });
+      await page.screenshot({ path: getScreenshotPath(name) });
     },
   };
 }

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createCompleteParts } from '../partFactories';
-import { openBuild, pressControl, renderApp } from '../renderApp';
+import { advanceTime, openBuild, pressControl, renderApp } from '../renderApp';
 
 const parts = createCompleteParts();
 
@@ -76,16 +76,61 @@ test('dismissing the system dialog shows no toast', async () => {
   expect(screen.queryByText(/share dialog/)).not.toBeOnTheScreen();
 });
 
-test('a second tap opens no second dialog while the first is open', async () => {
+test('a second tap while the system dialog is opening opens no second one', async () => {
   const { sharing } = await openShareSheet();
-  sharing.shareText.mockReturnValue(new Promise(() => {}));
 
-  // Unlike `press`, userEvent does not wait for the handler's promise.
-  const shareButton = screen.getByRole('button', { name: 'Share as text' });
-  await userEvent.press(shareButton);
-  await userEvent.press(shareButton);
+  await pressControl('Share as text');
+  await pressControl('Share as text');
 
   expect(sharing.shareText).toHaveBeenCalledTimes(1);
+});
+
+test('Share works again after a dialog whose promise never settles', async () => {
+  const { sharing } = await openShareSheet();
+  sharing.shareText.mockReturnValue(new Promise(() => {}));
+  await pressControl('Share as text');
+  await advanceTime(1000);
+
+  await pressControl('Share as text');
+
+  expect(sharing.shareText).toHaveBeenCalledTimes(2);
+});
+
+test('the sheet hides the editor from screen readers', async () => {
+  await openShareSheet();
+
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
+});
+
+describe('the image', () => {
+  async function openImagePreview() {
+    const services = await openShareSheet();
+    await pressControl('Image', 'radio');
+    return services;
+  }
+
+  test('is shared as a PNG file', async () => {
+    const { files, images } = await openImagePreview();
+    images.capturePng.mockResolvedValue('iVBORw0K');
+
+    await pressControl('Share image');
+
+    expect(files.shareFile).toHaveBeenCalledWith({
+      fileName: 'kumiki-build.png',
+      content: 'iVBORw0K',
+      encoding: 'base64',
+      mimeType: 'image/png',
+    });
+  });
+
+  test('reports a failed capture', async () => {
+    const { images } = await openImagePreview();
+    images.capturePng.mockRejectedValue(new Error('unavailable'));
+
+    await pressControl('Share image');
+
+    expect(screen.getByText('Couldn’t share the image')).toBeOnTheScreen();
+  });
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { PreviewSheet } from './components/PreviewSheet';
-import { selectBuildById, selectBuildItems } from '../../../redux/builds/selectors';
+import { selectBuildById, selectBuildItems, selectOtherItems } from '../../../redux/builds/selectors';
 import { selectBuildEvaluation } from '../../../redux/compatibility/selectors';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -12,6 +12,7 @@ export function ShareSheet({ buildId, onClose }) {
   const { t } = useTranslation();
   const build = useSelector((state) => selectBuildById(state, buildId));
   const items = useSelector((state) => selectBuildItems(state, buildId));
+  const otherItems = useSelector((state) => selectOtherItems(state, buildId));
   const evaluation = useSelector((state) => selectBuildEvaluation(state, buildId));
 
   if (items.length === 0) {
@@ -23,5 +24,5 @@ export function ShareSheet({ buildId, onClose }) {
       </Sheet>
     );
   }
-  return <PreviewSheet name={build.name} items={items} evaluation={evaluation} onClose={onClose} />;
+  return <PreviewSheet build={{ name: build.name, items, otherItems, evaluation }} onClose={onClose} />;
 }

@@ -1,17 +1,24 @@
-import { useRef } from 'react';
+import throttle from 'lodash/throttle';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/ui/showToast';
 import { useServices } from '../../contexts/ServicesContext';
 
 // Constant, so that a build's name never becomes part of a path.
-const FILE_NAME = 'kumiki-build.txt';
+const TEXT_FILE = { fileName: 'kumiki-build.txt', mimeType: 'text/plain' };
+const IMAGE_FILE = { fileName: 'kumiki-build.png', mimeType: 'image/png', encoding: 'base64' };
 
-/** Returns the three ways to send `text`. Each reports its outcome in a toast. */
-export function useShareActions(text) {
+// Covers the time until the system dialog appears, in which Android would reject a second one.
+// It is not a lock, because on iOS the promise never settles when the user cancels an activity.
+const DIALOG_THROTTLE_MS = 1000;
+
+/** Returns the ways to send `text` or the view `imageRef`. Each reports its outcome in a toast. */
+export function useShareActions(text, imageRef) {
   const { t } = useTranslation();
-  const { clipboard, files, sharing } = useServices();
-  const isDialogOpenRef = useRef(false);
+  const { clipboard, files, images, sharing } = useServices();
+  const [runThrottled] = useState(() => throttle((callback) => callback(), DIALOG_THROTTLE_MS, { trailing: false }));
+  const [isCapturing, setIsCapturing] = useState(false);
 
   async function copyText() {
     try {
@@ -22,21 +29,12 @@ export function useShareActions(text) {
     }
   }
 
-  async function runShareDialog(openDialog, failureMessage) {
-    // The system rejects a second dialog, so a double tap would be reported as a failure.
-    if (isDialogOpenRef.current) {
-      return;
-    }
-    isDialogOpenRef.current = true;
-    try {
-      await openDialog();
-    } catch {
-      showToast(failureMessage, { type: 'error', action: { title: t('share.copyInstead'), onPress: copyText } });
-    }
-    isDialogOpenRef.current = false;
+  function runShareDialog(openDialog, failureMessage) {
+    const action = { title: t('share.copyInstead'), onPress: copyText };
+    runThrottled(() => openDialog().catch(() => showToast(failureMessage, { type: 'error', action })));
   }
 
-  // Only iOS reports a dismissal, and only for text, so neither toast claims that anything was sent.
+  // Only iOS reports a dismissal, and only for text, so no toast claims that anything was sent.
   async function openTextDialog() {
     if ((await sharing.shareText(text)) === 'shared') {
       showToast(t('share.textHandedOver'));
@@ -44,13 +42,29 @@ export function useShareActions(text) {
   }
 
   async function openFileDialog() {
-    await files.shareFile({ fileName: FILE_NAME, content: text, mimeType: 'text/plain' });
+    await files.shareFile({ ...TEXT_FILE, content: text });
     showToast(t('share.fileHandedOver'));
   }
 
+  async function captureImage() {
+    setIsCapturing(true);
+    try {
+      return await images.capturePng(imageRef);
+    } finally {
+      setIsCapturing(false);
+    }
+  }
+
+  async function openImageDialog() {
+    await files.shareFile({ ...IMAGE_FILE, content: await captureImage() });
+    showToast(t('share.imageHandedOver'));
+  }
+
   return {
+    isCapturing,
     copyText,
     shareText: () => runShareDialog(openTextDialog, t('share.shareFailed')),
     shareFile: () => runShareDialog(openFileDialog, t('share.fileFailed')),
+    shareImage: () => runShareDialog(openImageDialog, t('share.imageFailed')),
   };
 }

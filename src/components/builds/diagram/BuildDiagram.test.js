@@ -16,8 +16,8 @@ import { categoryColors, colors } from '../../../infrastructure/theme';
 
 const ALL_PARTS = createCompleteParts();
 
-function createDiagram(parts, { memoryQuantity, ...diagramProps } = {}) {
-  return <BuildDiagram items={createItems(parts, { memoryQuantity })} width={160} {...diagramProps} />;
+function createDiagram(parts, { memoryQuantity, gpuQuantity, ...diagramProps } = {}) {
+  return <BuildDiagram items={createItems(parts, { memoryQuantity, gpuQuantity })} width={160} {...diagramProps} />;
 }
 
 function getTransparentElements() {
@@ -56,6 +56,12 @@ test.each(['NVMe', 'SATA SSD', 'HDD'])('draws four %s drives at four positions',
 
   const positions = getSvgElementsByColor('stroke', categoryColors.storage).map(({ props }) => `${props.x},${props.y}`);
   expect(new Set(positions).size).toBe(4);
+});
+
+test.each([1, 2])('draws a graphics card of quantity %i as many times', async (gpuQuantity) => {
+  await render(createDiagram([createGpu()], { gpuQuantity }));
+
+  expect(getSvgElementsByColor('fill', categoryColors.gpu)).toHaveLength(gpuQuantity);
 });
 
 test('keeps a card of extreme length inside the viewBox', async () => {

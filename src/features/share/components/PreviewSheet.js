@@ -1,34 +1,43 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ScaledPreview } from './ScaledPreview';
 import { ShareButtons } from './ShareButtons';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { colors, radii, spacing } from '../../../infrastructure/theme';
+import { BuildImage, IMAGE_WIDTH } from '../image/BuildImage';
 import { createFullText } from '../text/fullText';
 import { createShortText } from '../text/shortText';
 
-const TEXT_CREATORS_BY_FORMAT = { full: createFullText, short: createShortText };
+const FORMATS = ['full', 'short', 'image'];
 
-export function PreviewSheet({ name, items, evaluation, onClose }) {
+export function PreviewSheet({ build, onClose }) {
   const { t } = useTranslation();
   const [format, setFormat] = useState('full');
-  const text = TEXT_CREATORS_BY_FORMAT[format](t, { name, items, evaluation });
-  const formatOptions = Object.keys(TEXT_CREATORS_BY_FORMAT).map((value) => ({
-    value,
-    title: t(`share.formats.${value}`),
-  }));
+  const imageRef = useRef(null);
+  const isImage = format === 'image';
+  // The full text is also what the user can copy when sharing the image fails.
+  const text = format === 'short' ? createShortText(t, build) : createFullText(t, build);
+  const formatOptions = FORMATS.map((value) => ({ value, title: t(`share.formats.${value}`) }));
+  const footer = <ShareButtons text={text} imageRef={imageRef} isImage={isImage} />;
 
   return (
-    <Sheet title={t('share.title')} hasOwnList footer={<ShareButtons text={text} />} onClose={onClose}>
+    <Sheet title={t('share.title')} hasOwnList footer={footer} onClose={onClose}>
       <View style={styles.content}>
         <SegmentedControl label={t('share.formatLabel')} options={formatOptions} value={format} onChange={setFormat} />
-        <ScrollView key={format} style={styles.preview} contentContainerStyle={styles.previewContent}>
-          <Text selectable variant="explanation" color={colors.textSecondary} style={styles.previewText}>
-            {text}
-          </Text>
+        <ScrollView key={format} style={[styles.preview, isImage && styles.imagePreview]}>
+          {isImage ? (
+            <ScaledPreview contentWidth={IMAGE_WIDTH}>
+              <BuildImage ref={imageRef} build={build} />
+            </ScaledPreview>
+          ) : (
+            <Text selectable variant="explanation" color={colors.textSecondary} style={styles.previewText}>
+              {text}
+            </Text>
+          )}
         </ScrollView>
       </View>
     </Sheet>
@@ -43,6 +52,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  previewContent: { padding: spacing.md },
-  previewText: { lineHeight: 21 },
+  imagePreview: { flexGrow: 0, borderColor: colors.borderStrong },
+  previewText: { margin: spacing.md, lineHeight: 21 },
 });

@@ -5,10 +5,21 @@ import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../../infrastructure/theme';
 import { useShareActions } from '../useShareActions';
 
-export function ShareButtons({ text }) {
+export function ShareButtons({ text, imageRef, isImage }) {
   const { t } = useTranslation();
-  const { copyText, shareFile, shareText } = useShareActions(text);
+  const { isCapturing, copyText, shareFile, shareImage, shareText } = useShareActions(text, imageRef);
 
+  if (isImage) {
+    return (
+      <Button
+        title={t('share.actions.image')}
+        icon="export-variant"
+        isBusy={isCapturing}
+        onPress={shareImage}
+        style={styles.button}
+      />
+    );
+  }
   return (
     <View style={styles.row}>
       <Button

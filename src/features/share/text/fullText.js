@@ -1,28 +1,41 @@
-import { getQuantitySuffix, getSlotPrefix, getStatusLine, getTotalLine } from './sharedLines';
-import { getItemPriceJpy, hasUserPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import {
+  getDiscontinuedSuffix,
+  getLabelPrefix,
+  getNameWithMaker,
+  getOwnedSuffix,
+  getQuantitySuffix,
+  getUncheckedSuffix,
+} from './lineTexts';
+import { getStatusLine, getTotalLine } from './summaryLines';
+import { getItemPriceJpy, hasEnteredPrice, isOwned } from '../../../../redux/builds/itemPrice';
 import { CHECK_NAMES } from '../../../../redux/compatibility/checks/checkNames';
 import { getCheckProblems } from '../../../../redux/compatibility/checks/checkResult';
-import { getAdvisoryTitle, getPlainExplanation } from '../../../components/compatibility/findingTexts';
-import { formatYen } from '../../../infrastructure/formatters';
+import { getPriceText } from '../../../components/builds/priceTexts';
+import {
+  getAdvisoryTitle,
+  getPlainExplanation,
+  getSkippedFitTitle,
+} from '../../../components/compatibility/findingTexts';
 
-function getPriceSuffix(t, item) {
-  if (isOwned(item)) {
-    return t('share.text.ownedSuffix');
+function getPriceSuffix(t, line) {
+  if (isOwned(line)) {
+    return '';
   }
-  const priceJpy = getItemPriceJpy(item);
-  const priceText = hasUserPrice(item) ? t('share.text.enteredPrice', { price: priceJpy }) : formatYen(priceJpy);
-  return t('share.text.priceSeparator') + priceText;
+  const priceJpy = getItemPriceJpy(line);
+  const replacesReferencePrice = line.part && (line.isCustom || line.isBought || hasEnteredPrice(line));
+  const note = priceJpy !== null && replacesReferencePrice ? t('share.text.enteredSuffix') : '';
+  return t('share.text.priceSeparator') + getPriceText(t, priceJpy) + note;
 }
 
-// Names are concatenated, because i18next would interpret `{{` and `$t(` inside them.
-function getItemLine(t, item) {
-  const { maker, name } = item.part;
+function getItemLine(t, line) {
   return [
-    getSlotPrefix(t, item),
-    maker ? `${maker} ${name}` : name,
-    item.isDiscontinued ? t('share.text.discontinuedSuffix') : '',
-    getQuantitySuffix(item),
-    getPriceSuffix(t, item),
+    getLabelPrefix(t, line),
+    getNameWithMaker(line),
+    getDiscontinuedSuffix(t, line),
+    getUncheckedSuffix(t, line),
+    getQuantitySuffix(line),
+    getOwnedSuffix(t, line),
+    getPriceSuffix(t, line),
   ].join('');
 }
 
@@ -44,23 +57,30 @@ function getAdvisoryLines(t, advisory) {
   return [t('share.text.advisory', { title: getAdvisoryTitle(t, advisory) }), getExplanationLine(t, advisory)];
 }
 
-/** Returns the build's name, parts, totals, check results and advisories as plain text. */
-export function createFullText(t, { name, items, evaluation }) {
-  const { estimatedPowerW, checks, advisories } = evaluation;
+function getSkippedFitLines(t, skippedFit) {
+  const titleLine = t('share.text.skippedFit', { title: getSkippedFitTitle(t, skippedFit) });
+  return skippedFit.otherItem ? [titleLine, `→ ${skippedFit.otherItem.name}`] : [titleLine];
+}
+
+/** Returns the build's name, items, totals, check results and advisories as plain text, which parsePartList reads back. */
+export function createFullText(t, build) {
+  const { name, items, otherItems, evaluation } = build;
+  const { estimatedPowerW, checks, advisories, skippedFits } = evaluation;
   const paragraphs = [
     [name],
-    items.map((item) => getItemLine(t, item)),
-    [getTotalLine(t, items, evaluation), t('share.text.power', { powerW: estimatedPowerW })],
+    [...items, ...otherItems].map((line) => getItemLine(t, line)),
+    [getTotalLine(t, build), t('share.text.power', { powerW: estimatedPowerW })],
     [
       getStatusLine(t, evaluation),
       ...CHECK_NAMES.flatMap((checkName) => getCheckLines(t, checkName, checks[checkName])),
     ],
   ];
-  if (advisories.length > 0) {
-    paragraphs.push([
-      t('share.text.advisoriesHeading'),
-      ...advisories.flatMap((advisory) => getAdvisoryLines(t, advisory)),
-    ]);
+  const beforeBuyingLines = [
+    ...advisories.flatMap((advisory) => getAdvisoryLines(t, advisory)),
+    ...skippedFits.flatMap((skippedFit) => getSkippedFitLines(t, skippedFit)),
+  ];
+  if (beforeBuyingLines.length > 0) {
+    paragraphs.push([t('share.text.advisoriesHeading'), ...beforeBuyingLines]);
   }
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
 }

@@ -1,6 +1,13 @@
 import { createFullText } from './fullText';
 import { createEvaluatedBuild } from '../../../../test/createEvaluatedBuild';
-import { createCase, createCpu, createMemory, createMotherboard, createPsu } from '../../../../test/partFactories';
+import {
+  createCase,
+  createCompleteParts,
+  createCpu,
+  createMemory,
+  createMotherboard,
+  createPsu,
+} from '../../../../test/partFactories';
 import { createI18n } from '../../../infrastructure/i18n/createI18n';
 
 const TEMPLATE_LIKE_NAME = '{{total}} <b>$t(x) $& **🎮**';
@@ -38,9 +45,27 @@ test.each([
   ['a quantity', { quantity: 2 }, '[Memory] Crucial Pro ×2 – ¥24,000'],
   ['an entered price', { quantity: 2, priceOverrideJpy: 9000 }, '[Memory] Crucial Pro ×2 – ¥18,000 (entered price)'],
   ['an owned part', { priceOverrideJpy: 0 }, '[Memory] Crucial Pro (already owned)'],
+  ['a partly owned part', { quantity: 3, ownedQuantity: 1 }, '[Memory] Crucial Pro ×3 (1 already owned) – ¥24,000'],
   ['a discontinued part', { isDiscontinued: true }, '[Memory] Crucial Pro (discontinued) – ¥12,000'],
 ])('marks %s', (description, memoryFields, expectedLine) => {
   expect(getLines([memory], { itemFields: { memory: memoryFields } })).toContain(expectedLine);
+});
+
+test('shows an unknown price as unknown in the line and in the total', () => {
+  const lines = getLines([cpu, { ...memory, priceJpy: null }]);
+
+  expect(lines).toContain('[Memory] Crucial Pro – No price');
+  expect(lines).toContain('Total: ¥30,000 + 1 unpriced (reference prices)');
+});
+
+test.each([
+  [{ name: 'Fan', priceJpy: 1500, quantity: 3 }, '[Other] Fan ×3 – ¥4,500'],
+  [{ name: 'Fan ×3', priceJpy: 4500 }, '[Other] Fan ×3 ×1 – ¥4,500'],
+  [{ name: 'Windows', priceJpy: null }, '[Other] Windows – No price'],
+  [{ name: 'Mouse', priceJpy: 0 }, '[Other] Mouse (already owned)'],
+  [{ name: 'KRPW 600W', priceJpy: 6000, uncheckedCategory: 'psu' }, '[PSU] KRPW 600W (not checked) – ¥6,000'],
+])('lists the other item %j after the parts', (otherItem, expectedLine) => {
+  expect(getLines([cpu], { otherItems: [{ quantity: 1, ...otherItem }] })[3]).toBe(expectedLine);
 });
 
 test('marks a total that does not consist of reference prices', () => {
@@ -59,12 +84,25 @@ describe('a build without a drive', () => {
   const lines = getLines([cpu, createMotherboard(), memory, createPsu(), createCase()]);
 
   test('says what it needs beside its status', () => {
-    expect(lines).toContain('Compatibility: OK · needs a drive');
+    expect(lines).toContain('Compatibility: Checks OK · needs a drive');
   });
 
   test('ends with the advisory', () => {
     expect(lines.slice(-3)).toEqual(['Before you buy', '• No drive', expect.stringContaining('Add an SSD')]);
   });
+});
+
+test('names a skipped fit in the verdict and under "Before you buy"', () => {
+  const lines = getLines(createCompleteParts({ case: createCase({ maxCoolerHeightMm: null }) }));
+
+  expect(lines).toContain('Compatibility: Checks OK · 1 fit to confirm');
+  expect(lines.slice(-2)).toEqual(['Before you buy', '• To confirm: Will the cooler fit in the case?']);
+});
+
+test('names the other item that was not checked', () => {
+  const otherItems = [{ name: TEMPLATE_LIKE_NAME, priceJpy: null, quantity: 1, uncheckedCategory: 'storage' }];
+
+  expect(getLines(createCompleteParts(), { otherItems }).at(-1)).toBe(`→ ${TEMPLATE_LIKE_NAME}`);
 });
 
 test('omits retailer links', () => {

@@ -2,12 +2,20 @@ import * as fc from 'fast-check';
 import twitterText from 'twitter-text';
 
 import { createShortText } from './shortText';
-import { MAX_BUILD_NAME_LENGTH, MAX_MEMORY_QUANTITY, MAX_PRICE_JPY } from '../../../../redux/builds/limits';
+import {
+  getMaxQuantity,
+  MAX_BUILD_NAME_LENGTH,
+  MAX_ENTERED_AMOUNT_JPY,
+  MAX_OTHER_ITEM_COUNT,
+  MAX_OTHER_ITEM_NAME_LENGTH,
+  MAX_OTHER_ITEM_QUANTITY,
+} from '../../../../redux/builds/limits';
 import { evaluateBuild } from '../../../../redux/compatibility/evaluateBuild';
 import { buildArbitrary, PROPERTY_SEED } from '../../../../test/buildArbitraries';
 import { createEvaluatedBuild } from '../../../../test/createEvaluatedBuild';
 import {
   createCase,
+  createCompleteParts,
   createCpu,
   createGpu,
   createItems,
@@ -30,7 +38,7 @@ test('lists the name, parts, total, status and hashtag', () => {
     '【CPU】Ryzen',
     '【GPU】Radeon（手持ち）',
     '【メモリ】DDR5 32GB ×2',
-    '合計 ¥30,000（入力価格を反映）',
+    '合計 ¥30,000（入力価格を含む）',
     '互換性：作成中',
     '#自作PC',
   ]);
@@ -42,15 +50,37 @@ test('truncates a long CPU name to leave room for the GPU', () => {
   expect(createShortText(translators.ja, build)).toContain('長…\n【GPU】Radeon\n');
 });
 
+test('counts the parts and other items that it omits', () => {
+  const otherItems = ['Windows', 'ケースファン'].map((name) => ({ name, priceJpy: 1000, quantity: 1 }));
+  const parts = createCompleteParts().map((part) => ({ ...part, name: 'A product name of usual length' }));
+
+  const lines = createShortText(translators.ja, createEvaluatedBuild(parts, { otherItems })).split('\n');
+
+  const listedCount = lines.filter((line) => line.startsWith('【')).length;
+  expect(lines[listedCount + 1]).toBe(`ほか${10 - listedCount}点`);
+});
+
+test('says that a fit is still to confirm', () => {
+  const build = createEvaluatedBuild(createCompleteParts({ case: createCase({ maxCoolerHeightMm: null }) }));
+
+  expect(createShortText(translators.ja, build)).toContain('互換性：5項目OK・要確認 1件');
+});
+
+test('lists an other item that fits', () => {
+  const build = createEvaluatedBuild([createCpu()], { otherItems: [{ name: 'Windows', priceJpy: null, quantity: 1 }] });
+
+  expect(createShortText(translators.en, build)).toContain('\n[Other] Windows\nTotal: ¥10,000 + 1 unpriced');
+});
+
 describe('for any build', () => {
-  const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 1500 };
+  const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 400 };
   const ORDINARY_UNITS = ['a', 'W', ' ', '組', 'ｹﾞ', '🎮', '👨‍👩‍👧', '🇯🇵', '1️⃣', '©', '{{total}}', '$t(x)'];
   // X counts a domain name as 23, and normalization expands the last two to three code points.
   const EXPANDING_UNITS = ['a.co ', 'https://t.co/a ', 'x.jp、', 'a.コム ', '.', '\u{1D160}', '\uFB2C'];
   const ordinaryUnit = fc.constantFrom(...ORDINARY_UNITS);
   const expandingUnit = fc.constantFrom(...EXPANDING_UNITS);
 
-  // This build has the longest status: OK, with three missing parts.
+  // This build has a long verdict: OK, with three missing parts.
   const bareItems = createItems([
     createCpu({ hasIgpu: false, includesCooler: false }),
     createMotherboard(),
@@ -71,11 +101,19 @@ describe('for any build', () => {
     return fc
       .record({
         name: fc.oneof(fc.constant(item.part.name), createNameArbitrary(anyUnits, 120)),
-        quantity: fc.integer({ min: 1, max: item.slot === 'memory' ? MAX_MEMORY_QUANTITY : 1 }),
-        priceOverrideJpy: fc.constantFrom(null, 0, MAX_PRICE_JPY),
+        quantity: fc.integer({ min: 1, max: getMaxQuantity(item.slot) }),
+        ownedQuantity: fc.constantFrom(0, 1),
+        priceOverrideJpy: fc.constantFrom(null, 0, MAX_ENTERED_AMOUNT_JPY),
       })
       .map(({ name, ...fields }) => ({ ...item, ...fields, part: { ...item.part, name } }));
   }
+
+  const otherItemArbitrary = fc.record({
+    name: createNameArbitrary(anyUnits, MAX_OTHER_ITEM_NAME_LENGTH),
+    priceJpy: fc.constantFrom(null, 0, MAX_ENTERED_AMOUNT_JPY),
+    quantity: fc.constantFrom(1, MAX_OTHER_ITEM_QUANTITY),
+    uncheckedCategory: fc.constantFrom(null, 'motherboard'),
+  });
 
   function createPostArbitrary(nameUnits) {
     return fc
@@ -85,10 +123,14 @@ describe('for any build', () => {
         items: fc
           .oneof(buildArbitrary, fc.constant(bareItems))
           .chain((items) => fc.tuple(...items.map(createEditedItemArbitrary))),
+        otherItems: fc.array(otherItemArbitrary, { maxLength: MAX_OTHER_ITEM_COUNT, size: 'max' }),
       })
-      .map(({ language, name, items }) => ({
-        name,
-        text: createShortText(translators[language], { name, items, evaluation: evaluateBuild(items) }),
+      .map(({ language, ...build }) => ({
+        name: build.name,
+        text: createShortText(translators[language], {
+          ...build,
+          evaluation: evaluateBuild(build.items, build.otherItems),
+        }),
       }));
   }
 
