@@ -4,15 +4,20 @@
  */
 import { once } from 'node:events';
 
-import { createFakeCatalogServer, FIXED_RESPONSE } from './fakeCatalogServer.cjs';
+import { createFakeCatalogServer } from './fakeCatalogServer.cjs';
 import { createCatalogClient } from '../src/infrastructure/api/catalogClient';
+import { createCpu, createGpu } from '../test/partFactories';
+import { createCatalog } from '../test/storedDataFactories';
+
+const snapshot = createCatalog({ parts: [createCpu(), createGpu()] });
+const FIXED_RESPONSE = createCatalog({ version: 2, revision: 'fake-revision', removedIds: [snapshot.parts[1].id] });
 
 async function fetchFromFakeServer({ mode, delayMs, timeoutMs }) {
-  const server = createFakeCatalogServer({ mode, delayMs });
+  const server = createFakeCatalogServer({ snapshot, mode, delayMs });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const client = createCatalogClient({ baseUrl: `http://127.0.0.1:${server.address().port}`, timeoutMs });
   try {
-    return await client.fetchCatalogChanges('2027-01-10T00:00:00Z');
+    return await client.fetchCatalogChanges({ revision: snapshot.revision, updatedAfter: '2027-01-10T00:00:00Z' });
   } finally {
     await once(server.close(), 'close');
   }
@@ -21,6 +26,10 @@ async function fetchFromFakeServer({ mode, delayMs, timeoutMs }) {
 describe('the catalog client against the fake server', () => {
   test('returns the fixed response', async () => {
     await expect(fetchFromFakeServer({ mode: 'fixed' })).resolves.toEqual(FIXED_RESPONSE);
+  });
+
+  test('returns the whole snapshot in mode full', async () => {
+    await expect(fetchFromFakeServer({ mode: 'full' })).resolves.toMatchObject({ isFull: true, parts: snapshot.parts });
   });
 
   test('returns a response that is delayed by less than timeoutMs', async () => {

@@ -20,7 +20,9 @@ export function createTestServices(overrides = {}) {
   return {
     storage: createMemoryStorage(),
     catalogClient: {
-      fetchCatalogChanges: jest.fn(async () => ({ version: catalogSnapshot.version, parts: [], removedIds: [] })),
+      fetchCatalogChanges: jest.fn(async ({ revision }) =>
+        createCatalog({ version: catalogSnapshot.version, revision }),
+      ),
     },
     browser: { openUrl: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}), readText: jest.fn(async () => '') },

@@ -4,7 +4,7 @@ import { exportBackup } from '../redux/backup/exportBackup';
 import { planRestore } from '../redux/backup/planRestore';
 import { restoreBuilds } from '../redux/backup/restoreBuilds';
 import { createStore } from '../redux/createStore';
-import { launchApp } from '../redux/launchApp';
+import { completeLaunch, launchApp } from '../redux/launchApp';
 import { updateCatalog } from '../redux/updateCatalog';
 
 /** Resolves once every promise that waits for no timer or injected delay has settled. */
@@ -17,6 +17,7 @@ export async function launchTestStore(overrides = {}) {
   const services = createTestServices({ catalogSnapshot: createCatalog(), ...overrides });
   const { dispatch, getState } = createStore(services);
   await dispatch(launchApp());
+  await dispatch(completeLaunch());
   await flushPromises();
 
   return {
@@ -32,7 +33,9 @@ export async function launchTestStore(overrides = {}) {
     },
     async receiveCatalogChanges(changes) {
       const version = getState().catalog.version + 1;
-      services.catalogClient.fetchCatalogChanges.mockResolvedValueOnce(createCatalog({ version, ...changes }));
+      services.catalogClient.fetchCatalogChanges.mockResolvedValueOnce(
+        createCatalog({ version, revision: `revision-${version}`, ...changes }),
+      );
       await dispatch(updateCatalog());
     },
     async exportBackupText() {

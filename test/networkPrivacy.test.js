@@ -43,10 +43,12 @@ test('the catalog call is the only network request of a visit to every tab', asy
   expect(callNetworkGlobal).not.toHaveBeenCalled();
 });
 
-test('the catalog call carries only the cursor', () => {
+test('the catalog call carries only the catalog’s cursor and revision', () => {
   const [request] = sendAxiosRequest.mock.lastCall;
 
-  expect(axios.getUri(request)).toBe('https://catalog.invalid/catalog/parts?updatedAfter=2027-01-02T00:00:00Z');
+  expect(axios.getUri(request)).toBe(
+    'https://catalog.invalid/catalog/parts?updatedAfter=2027-01-02T00:00:00Z&includeUnpriced=true&revision=revision-1',
+  );
   expect(Object.keys(request.headers.toJSON())).toEqual(['Accept']);
   expect(request).toMatchObject({ method: 'get', data: undefined, withCredentials: false });
 });

@@ -89,7 +89,7 @@ test('storage notices', async ({ app, page }) => {
   await app.launch({
     builds: [getSampleBuilds(app.language).gaming],
     editStorage: (entries) =>
-      Object.assign(entries, { 'builds/corrupt': '{', 'builds/newer': '{"formatVersion":2}', 'builds/failing': '{}' }),
+      Object.assign(entries, { 'builds/corrupt': '{', 'builds/newer': '{"formatVersion":99}', 'builds/failing': '{}' }),
   });
   await app.openTab('Builds');
   await app.capture('settings-notice-unreadable');

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { expo as appConfig } from '../../app.json';
 import catalogSnapshot from '../../assets/catalog.json';
 import { storeBuilds } from '../../dev/storeBuilds';
+import { loadCompleteCatalog } from '../../redux/catalog/loadCatalog';
 import { syncCatalog } from '../../redux/catalog/syncCatalog';
 import { createStore } from '../../redux/createStore';
 import { scheduler } from '../../src/infrastructure/services/scheduler';
@@ -15,14 +17,16 @@ export async function createStorageEntries({ builds, catalog }) {
   const services = {
     storage,
     catalogSnapshot,
-    catalogClient: { fetchCatalogChanges: async () => catalog },
+    catalogClient: { fetchCatalogChanges: async () => ({ ...catalog, skippedIds: [] }) },
     scheduler,
     clock: { getNow: () => new Date((nowMs += 1)) },
     idGenerator: { generateId: randomUUID },
-    device: { languageCode: 'en' },
+    device: { languageCode: 'en', appVersion: appConfig.version },
   };
   if (catalog) {
-    await createStore(services).dispatch(syncCatalog());
+    const { dispatch } = createStore(services);
+    await dispatch(loadCompleteCatalog());
+    await dispatch(syncCatalog());
   }
   await storeBuilds(services, builds);
   return Object.fromEntries(storage.values);

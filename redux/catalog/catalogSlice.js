@@ -2,52 +2,65 @@ import { createSlice, freeze } from '@reduxjs/toolkit';
 
 import { getCursor } from './catalogChanges';
 
-// `parts` is frozen shallowly before it enters the state, which stops Immer from visiting every part.
-export function createCatalogState({ version, parts, removedIds }) {
+/** Returns the catalog of a device that has never synced. */
+export function getSnapshotCatalog({ version, revision, parts, removedIds }) {
   return {
     version,
-    parts: freeze([...parts]),
-    removedIds,
-    isComplete: true,
+    revision,
     cursor: getCursor(parts),
     syncedAt: null,
-    // The version whose parts the next launch can read, from the cache or from the bundled snapshot.
-    storedVersion: version,
-    sync: { status: 'idle' },
-    isSyncNoticeVisible: false,
+    // Frozen shallowly before it enters the state, which stops Immer from visiting every part.
+    parts: freeze([...parts]),
+    removedIds,
+    // The parts whose current version this app cannot read.
+    skippedIds: [],
   };
+}
+
+export function createCatalogState(snapshot) {
+  return {
+    ...getSnapshotCatalog(snapshot),
+    isComplete: false,
+    sync: { status: 'idle' },
+    // 'hidden', 'visible' or 'dismissed'. A dismissed notice stays away until a sync has succeeded.
+    syncNotice: 'hidden',
+  };
+}
+
+function assignCatalog(state, catalog) {
+  freeze(catalog.parts);
+  Object.assign(state, catalog);
 }
 
 const catalogSlice = createSlice({
   name: 'catalog',
-  initialState: createCatalogState({ version: 0, parts: [], removedIds: [] }),
+  initialState: createCatalogState({ version: 0, revision: null, parts: [], removedIds: [] }),
   reducers: {
     catalogLoaded(state, { payload: catalog }) {
-      freeze(catalog.parts);
-      Object.assign(state, catalog, { storedVersion: catalog.version });
+      assignCatalog(state, catalog);
     },
     catalogChanged(state, { payload: catalog }) {
-      freeze(catalog.parts);
-      Object.assign(state, catalog);
+      assignCatalog(state, catalog);
     },
-    catalogStored(state) {
-      state.storedVersion = state.version;
+    syncDeferred(state) {
+      state.sync = { status: 'deferred' };
     },
     syncStarted(state) {
       state.sync = { status: 'syncing' };
     },
-    syncSucceeded(state, { payload: { syncedAt, changedPartCount } }) {
-      state.syncedAt = syncedAt;
-      state.sync = { status: 'succeeded', changedPartCount };
-      state.isSyncNoticeVisible = false;
+    syncSucceeded(state, { payload: changedPartCount }) {
+      state.sync = { status: 'succeeded', changedPartCount, skippedPartCount: state.skippedIds.length };
+      state.syncNotice = 'hidden';
     },
     syncFailed(state, { payload: failureKind }) {
       state.sync = { status: 'failed', failureKind };
       // An app without a server address would show the notice at every launch, and its user cannot act on it.
-      state.isSyncNoticeVisible = failureKind !== 'notConfigured';
+      if (state.syncNotice === 'hidden' && failureKind !== 'notConfigured') {
+        state.syncNotice = 'visible';
+      }
     },
     syncNoticeDismissed(state) {
-      state.isSyncNoticeVisible = false;
+      state.syncNotice = 'dismissed';
     },
   },
 });
@@ -55,7 +68,7 @@ const catalogSlice = createSlice({
 export const {
   catalogChanged,
   catalogLoaded,
-  catalogStored,
+  syncDeferred,
   syncFailed,
   syncNoticeDismissed,
   syncStarted,

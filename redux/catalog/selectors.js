@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import dayjs from 'dayjs';
 
 import { CATEGORIES } from './categories';
+import { indexPartsById } from './snapshotDifference';
 
 const SYNC_INTERVAL_HOURS = 24;
 
@@ -26,10 +27,7 @@ export const selectPartsByCategory = createSelector([selectAllParts], (parts) =>
   return partsByCategory;
 });
 
-export const selectPartsById = createSelector(
-  [selectAllParts],
-  (parts) => new Map(parts.map((part) => [part.id, part])),
-);
+export const selectPartsById = createSelector([selectAllParts], indexPartsById);
 
 export function selectPartById(state, partId) {
   return selectPartsById(state).get(partId);
@@ -37,18 +35,27 @@ export function selectPartById(state, partId) {
 
 export const selectRemovedIds = createSelector([(state) => state.catalog.removedIds], (partIds) => new Set(partIds));
 
-/** Returns `{ status: 'idle' | 'syncing' | 'succeeded' | 'failed', changedPartCount?, failureKind? }`. */
+export const selectSkippedIds = createSelector([(state) => state.catalog.skippedIds], (partIds) => new Set(partIds));
+
+/**
+ * Returns `{ status: 'idle' | 'deferred' | 'syncing' | 'succeeded' | 'failed' }`, with `changedPartCount` and
+ * `skippedPartCount` after a success, and `failureKind` after a failure.
+ */
 export function selectSync(state) {
   return state.catalog.sync;
 }
 
+export function selectIsSyncPending(state) {
+  return ['deferred', 'syncing'].includes(state.catalog.sync.status);
+}
+
 export function selectIsSyncNoticeVisible(state) {
-  return state.catalog.isSyncNoticeVisible;
+  return state.catalog.syncNotice === 'visible';
 }
 
 export function selectIsSyncDue(state, now) {
-  const { syncedAt } = state.catalog;
-  if (syncedAt === null) {
+  const { syncedAt, sync } = state.catalog;
+  if (syncedAt === null || sync.status === 'deferred') {
     return true;
   }
   const elapsedHours = dayjs(now).diff(syncedAt, 'hour', true);

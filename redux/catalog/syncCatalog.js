@@ -1,45 +1,64 @@
-import { mergeCatalogChanges } from './catalogChanges';
-import { catalogChanged, syncFailed, syncStarted, syncSucceeded } from './catalogSlice';
-import { saveCatalog } from './persistence';
+import { removeUnusedCacheKeys, writeCache } from './catalogCache';
+import { applyResponse, countChangedParts } from './catalogChanges';
+import { catalogChanged, syncDeferred, syncFailed, syncStarted, syncSucceeded } from './catalogSlice';
 import { selectCatalog } from './selectors';
+import { getDifference, indexPartsById, loadSnapshotParts } from './snapshotDifference';
 
-/** Returns the number of parts that `changes` added, updated or removed. */
-function applyChanges(changes) {
-  return (dispatch, getState) => {
-    const currentCatalog = selectCatalog(getState());
-    if (changes.version === currentCatalog.version) {
-      return 0;
-    }
-    const { catalog, changedPartCount } = mergeCatalogChanges(currentCatalog, changes);
-    dispatch(catalogChanged(catalog));
-    return changedPartCount;
+/** Stores `catalog` with `response` applied. Resolves to the new catalog, or to null when a write failed. */
+async function storeResponse(services, catalog, response) {
+  const { clock, scheduler } = services;
+  const snapshotPartsById = indexPartsById(await loadSnapshotParts(services));
+  const nextCatalog = {
+    ...(await applyResponse(catalog, response, { snapshotPartsById, scheduler })),
+    syncedAt: clock.getNow().toISOString(),
   };
+  const { parts, removedIds, skippedIds, ...metadata } = nextCatalog;
+  const lists = { ...getDifference(snapshotPartsById, parts), removedIds, skippedIds };
+  try {
+    await writeCache(services, { metadata, lists });
+    return nextCatalog;
+  } catch {
+    return null;
+  } finally {
+    await removeUnusedCacheKeys(services);
+  }
 }
 
-/** Does nothing while another sync runs. A failure is recorded in the state, not thrown. */
+/**
+ * Resolves to whether the catalog now equals the server's. A failure is recorded in the state and changes nothing
+ * else. Does nothing while another sync runs, and is deferred while the catalog is loading.
+ */
 export function syncCatalog() {
-  return async (dispatch, getState, { catalogClient, clock }) => {
-    const { version, cursor, sync } = selectCatalog(getState());
-    if (sync.status === 'syncing') {
-      return;
+  return async (dispatch, getState, services) => {
+    const catalog = selectCatalog(getState());
+    if (!catalog.isComplete) {
+      dispatch(syncDeferred());
+      return false;
+    }
+    if (catalog.sync.status === 'syncing') {
+      return false;
     }
     dispatch(syncStarted());
 
-    let changes;
+    let response;
     try {
-      changes = await catalogClient.fetchCatalogChanges(cursor);
+      response = await services.catalogClient.fetchCatalogChanges({
+        revision: catalog.revision,
+        updatedAfter: catalog.cursor,
+      });
     } catch (error) {
       dispatch(syncFailed(error.kind ?? 'network'));
-      return;
+      return false;
     }
-    if (changes.version < version) {
-      dispatch(syncFailed('olderVersion'));
-      return;
+    const nextCatalog = await storeResponse(services, catalog, response);
+    if (!nextCatalog) {
+      dispatch(syncFailed('storage'));
+      return false;
     }
 
-    const changedPartCount = dispatch(applyChanges(changes));
-    const syncedAt = clock.getNow().toISOString();
-    await dispatch(saveCatalog(syncedAt));
-    dispatch(syncSucceeded({ syncedAt, changedPartCount }));
+    const changedPartCount = await countChangedParts(catalog.parts, nextCatalog.parts, services.scheduler);
+    dispatch(catalogChanged(nextCatalog));
+    dispatch(syncSucceeded(changedPartCount));
+    return true;
   };
 }

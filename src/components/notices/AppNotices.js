@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Notice } from './Notice';
 import { SaveFailureNotice } from './SaveFailureNotice';
+import { SyncFailureNotice } from './SyncFailureNotice';
 import { unreadableNoticeDismissed } from '../../../redux/builds/buildsSlice';
 import { loadBuilds } from '../../../redux/builds/persistence';
 import {
@@ -11,7 +12,6 @@ import {
   selectIsUnreadableNoticeDismissed,
   selectUnreadableBuildCounts,
 } from '../../../redux/builds/selectors';
-import { syncNoticeDismissed } from '../../../redux/catalog/catalogSlice';
 import { selectIsSyncNoticeVisible } from '../../../redux/catalog/selectors';
 
 /** The storage and sync problems that concern every screen, most serious first. */
@@ -47,14 +47,7 @@ export function AppNotices() {
           onDismiss={() => dispatch(unreadableNoticeDismissed())}
         />
       )}
-      {isSyncNoticeVisible && (
-        <Notice
-          tone="quiet"
-          icon="cloud-off-outline"
-          message={t('settings.notices.syncFailed')}
-          onDismiss={() => dispatch(syncNoticeDismissed())}
-        />
-      )}
+      {isSyncNoticeVisible && <SyncFailureNotice />}
     </>
   );
 }

@@ -82,7 +82,7 @@ test('Retry after a failed read lists the stored builds', async () => {
 
 describe('with unreadable builds', () => {
   beforeEach(() =>
-    openBuildsTab(createMemoryStorage({ 'builds/a': '{', 'builds/b': '{', 'builds/c': '{"formatVersion":2}' })),
+    openBuildsTab(createMemoryStorage({ 'builds/a': '{', 'builds/b': '{', 'builds/c': '{"formatVersion":99}' })),
   );
 
   test('counts damaged and too new builds separately', () => {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, getTint, radii, sizes, spacing } from '../../infrastructure/theme';
 import { Icon } from '../ui/Icon';
@@ -14,11 +14,12 @@ const TONES = {
   error: { backgroundColor: getTint(colors.fail), iconColor: colors.fail, textColor: colors.text },
 };
 
+const ICON_SIZE = 18;
 // A notice does not scroll, so larger text could cover a small screen.
 const MAX_NOTICE_FONT_SCALE = 1.5;
 
 /** A banner below the screen's header. A screen reader announces an error at once. */
-export function Notice({ tone, icon, message, onRetry, onDismiss }) {
+export function Notice({ tone, icon, message, isRetrying = false, onRetry, onDismiss }) {
   const { t } = useTranslation();
   const { backgroundColor, iconColor, textColor } = TONES[tone];
 
@@ -30,16 +31,27 @@ export function Notice({ tone, icon, message, onRetry, onDismiss }) {
 
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} size={18} color={iconColor} />
+      {isRetrying ? (
+        <ActivityIndicator aria-hidden color={iconColor} style={styles.spinner} />
+      ) : (
+        <Icon name={icon} size={ICON_SIZE} color={iconColor} />
+      )}
       <Text variant="detail" color={textColor} maxFontSizeMultiplier={MAX_NOTICE_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
-      {onRetry && <TextButton title={t('common.retry')} onPress={onRetry} style={styles.retry} />}
+      {onRetry && (
+        <TextButton
+          title={t('common.retry')}
+          aria-busy={isRetrying}
+          onPress={isRetrying ? undefined : onRetry}
+          style={styles.retry}
+        />
+      )}
       {onDismiss && (
         <IconButton
           icon="close"
           label={t('settings.notices.dismiss')}
-          size={18}
+          size={ICON_SIZE}
           color={colors.textSecondary}
           onPress={onDismiss}
           style={styles.dismiss}
@@ -59,6 +71,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.control,
   },
+  spinner: { width: ICON_SIZE },
   message: { flex: 1, paddingLeft: spacing.sm, paddingVertical: spacing.sm },
   // The message may extend into the empty part of the touch target.
   dismiss: { marginLeft: -spacing.sm },

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Notice } from './Notice';
@@ -10,12 +8,6 @@ import { showToast } from '../ui/showToast';
 export function SaveFailureNotice() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-
-  // The user may leave to free up space and come back, and the system may end the app once it is in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => dispatch(retrySaving()));
-    return () => subscription.remove();
-  }, [dispatch]);
 
   async function retryAndReport() {
     const isSaved = await dispatch(retrySaving());

@@ -127,7 +127,7 @@ describe('Restore from a backup', () => {
     ['no content', createPickedFile(''), /file is empty/],
     ['other content', createPickedFile('{}'), /isn’t a Kumiki backup/],
     ['a missing end', createPickedFile(createBackupText([newBuild]).slice(0, -9)), /cut off/],
-    ['a newer format', createPickedFile('{"format":"kumiki-backup","formatVersion":2}'), /newer version/],
+    ['a newer format', createPickedFile('{"format":"kumiki-backup","formatVersion":99}'), /newer version/],
     ['an invalid build', createBackupFile([newBuild, {}]), /Build number 2 /],
     ['more than 50 MB', { sizeBytes: 60_000_000 }, /larger than 50\sMB/],
     ['2,001 builds', createBackupFile(createSavedBuilds(2001)), /has 2,001 builds.*up to 2,000/],

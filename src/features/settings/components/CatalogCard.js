@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { SyncResult } from './SyncResult';
-import { selectCatalog, selectSync } from '../../../../redux/catalog/selectors';
+import { selectCatalog, selectIsSyncPending, selectSync } from '../../../../redux/catalog/selectors';
 import { updateCatalog } from '../../../../redux/updateCatalog';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -15,11 +15,11 @@ import { spacing } from '../../../infrastructure/theme';
 export function CatalogCard() {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const { version, parts, syncedAt } = useSelector(selectCatalog);
+  const { version, parts, isComplete, syncedAt } = useSelector(selectCatalog);
   const sync = useSelector(selectSync);
   // The result of the sync at launch is not shown, because it may be hours old.
   const [hasRequestedUpdate, setHasRequestedUpdate] = useState(false);
-  const isSyncing = sync.status === 'syncing';
+  const isSyncing = useSelector(selectIsSyncPending);
 
   function requestUpdate() {
     dispatch(updateCatalog());
@@ -30,7 +30,7 @@ export function CatalogCard() {
     <Card isPadded style={styles.card}>
       <View style={styles.stats}>
         <Stat title={t('settings.catalog.version')} value={version} />
-        <Stat title={t('settings.catalog.partCount')} value={formatInteger(parts.length)} />
+        <Stat title={t('settings.catalog.partCount')} value={isComplete ? formatInteger(parts.length) : '…'} />
         <Stat
           title={t('settings.catalog.lastUpdate')}
           value={syncedAt ? formatDate(syncedAt, i18n.language, 'dateTime') : t('settings.catalog.neverUpdated')}

@@ -3,24 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { RESULT_APPEARANCE } from '../../../components/compatibility/resultAppearance';
+import { getSyncResultText } from '../../../components/notices/syncResultText';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { colors, spacing } from '../../../infrastructure/theme';
 
-function getResultText(t, { status, failureKind, changedPartCount }) {
-  if (status === 'failed') {
-    return t(`settings.catalog.failures.${failureKind}`);
-  }
-  return changedPartCount > 0
-    ? t('settings.catalog.updated', { count: changedPartCount })
-    : t('settings.catalog.upToDate');
-}
-
 /** The outcome of a finished `sync`. */
 export function SyncResult({ sync }) {
   const { t } = useTranslation();
-  const text = getResultText(t, sync);
-  const { icon, color } = RESULT_APPEARANCE[sync.status === 'failed' ? 'warn' : 'pass'];
+  const text = getSyncResultText(t, sync);
+  const isUpToDate = sync.status === 'succeeded' && sync.skippedPartCount === 0;
+  const { icon, color } = RESULT_APPEARANCE[isUpToDate ? 'pass' : 'warn'];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
