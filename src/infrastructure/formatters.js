@@ -3,8 +3,8 @@ import dayjs from 'dayjs';
 export const UNKNOWN_VALUE_TEXT = '—';
 
 const DATE_PATTERNS = {
-  en: { date: 'MMM D, YYYY', monthDay: 'MMM D', dateTime: 'MMM D, H:mm' },
-  ja: { date: 'YYYY年M月D日', monthDay: 'M月D日', dateTime: 'M月D日 H:mm' },
+  en: { date: 'MMM D, YYYY', month: 'MMM YYYY', monthDay: 'MMM D', dateTime: 'MMM D, H:mm' },
+  ja: { date: 'YYYY年M月D日', month: 'YYYY年M月', monthDay: 'M月D日', dateTime: 'M月D日 H:mm' },
 };
 
 // Japanese and English group digits alike. Intl.NumberFormat would load locale data during the launch.
@@ -23,7 +23,7 @@ export function formatYenDifference(differenceJpy) {
   return `${differenceJpy > 0 ? '+' : '−'}${formatYen(Math.abs(differenceJpy))}`;
 }
 
-/** @param {'date' | 'monthDay' | 'dateTime'} style */
+/** @param {'date' | 'month' | 'monthDay' | 'dateTime'} style */
 export function formatDate(date, language, style = 'date') {
   return dayjs(date).format(DATE_PATTERNS[language][style]);
 }
