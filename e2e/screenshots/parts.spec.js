@@ -1,9 +1,10 @@
 import { test } from './fixtures';
-import catalogSnapshot from '../../assets/catalog.json';
 import { getCatalogPart, getSampleBuilds } from '../../dev/sampleBuilds';
 import { CATEGORIES } from '../../redux/catalog/categories';
+import { createCatalogResponse } from '../support/catalogResponse';
 
 const GPU = getCatalogPart('gpu-msi-rtx-5070-ti-ventus-3x-oc-16gb');
+const UNPRICED_GPU = getCatalogPart('gpu-pny-geforce-rtx-3050-verto-8gb');
 const DRIVE = getCatalogPart('storage-wd-black-sn7100-1tb');
 
 function enterQuery({ app, page }, query) {
@@ -45,12 +46,35 @@ test('list', async ({ app, page }) => {
   await app.capture('parts-list-other-categories');
   await enterQuery({ app, page }, 'zzz');
   await app.capture('parts-list-no-match');
+  await enterQuery({ app, page }, 'MSI RTX 5070 Ti Phantom Edition');
+  await app.capture('parts-list-closest');
+  await enterQuery({ app, page }, 'rtx 3080');
+  await app.capture('parts-list-unpriced');
+  await app.press(app.t('parts.toggles.pricedOnly'), 'checkbox');
+  await app.capture('parts-list-hidden-unpriced');
+});
+
+test('rows', async ({ app, page }) => {
+  await app.launch();
+  for (const category of ['motherboard', 'case']) {
+    await selectCategory(app, category);
+    await app.capture(`parts-list-${category}`);
+  }
+  await enterQuery({ app, page }, 'NR200P');
+  await app.capture('parts-list-case-colors');
+  await app.press(app.t('parts.search.clear'));
+  await selectCategory(app, 'cpu');
+  await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
+  await app.press(app.t('parts.sort.orders.multiCore'), 'radio');
+  await app.capture('parts-list-by-multi-core');
 });
 
 test('filters', async ({ app, page }) => {
   await app.launch();
   await app.press(app.t('parts.filters.title'));
   await app.capture('parts-filters-all');
+  await app.press(new RegExp(`^${app.t('parts.filters.more', { optionCount: '' }).slice(0, 4)}`));
+  await app.capture('parts-filters-more');
   await app.press(app.t('common.close'));
   for (const category of CATEGORIES) {
     await selectCategory(app, category);
@@ -80,11 +104,15 @@ test('detail', async ({ app, page }) => {
   await app.capture('parts-add-no-builds');
   await app.press(app.t('common.close'));
 
+  await app.press(app.t('common.back'));
+  await openDetail({ app, page }, UNPRICED_GPU);
+  await app.capture('parts-detail-unpriced');
+
   for (const partId of ['cpu-9800x3d', 'case-nzxt-h5-flow-2024-black', 'cooler-noctua-nh-d15-g2']) {
     const part = getCatalogPart(partId);
     await app.press(app.t('common.back'));
     await openDetail({ app, page }, part);
-    await app.scrollTo(page.getByText(app.t('parts.detail.specifications'), { exact: true }));
+    await app.scrollTo(page.getByText(app.t('parts.detail.priceNotice')));
     await app.capture(`parts-detail-${part.category}`);
   }
 });
@@ -103,6 +131,19 @@ test('add to build', async ({ app, page }) => {
   await app.capture('parts-add-drive');
 });
 
+test('replacing two memory kits', async ({ app, page }) => {
+  const [kit, otherKit] = [
+    'memory-gskill-flare-x5-ddr5-6000-2x16gb',
+    'memory-corsair-vengeance-ddr5-6000-cl38-2x16gb-white',
+  ].map(getCatalogPart);
+  await openEditor({ app, page }, { ...getSampleBuilds(app.language).gaming, memoryQuantity: 2 });
+  await app.press(app.t('builds.actions.open', { name: kit.name }));
+  await app.press(app.t('editor.menu.replace'));
+  await app.capture('parts-picker-kits');
+  await openDetail({ app, page }, otherKit);
+  await app.capture('parts-detail-kits');
+});
+
 test('picker', async ({ app, page }) => {
   await openEditor({ app, page }, { name: 'AM5', parts: [getCatalogPart('cpu-9800x3d'), GPU] });
   await openPicker(app, 'motherboard');
@@ -110,13 +151,20 @@ test('picker', async ({ app, page }) => {
   await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
   await app.press(app.t('parts.sort.orders.priceAscending'), 'radio');
   await app.capture('parts-picker');
-  await app.press(app.t('parts.picker.compatibleOnly'), 'checkbox');
+  await app.press(app.t('parts.toggles.compatibleOnly'), 'checkbox');
   await app.capture('parts-picker-compatible-only');
   await pressText(page, 'B840M EAGLE WIFI6');
   await app.capture('parts-detail-from-picker');
   await app.press(app.t('common.back'));
   await enterQuery({ app, page }, 'B450 Steel Legend');
+  await app.capture('parts-picker-hidden');
+  await enterQuery({ app, page }, 'ASRock B850 Steel Legend Phantom');
   await app.capture('parts-picker-no-match');
+  await app.press(app.t('common.close'));
+
+  await openPicker(app, 'case');
+  await enterQuery({ app, page }, 'mini-itx');
+  await app.capture('parts-picker-case');
   await app.press(app.t('common.close'));
 
   await openPicker(app, 'psu');
@@ -129,6 +177,14 @@ test('picker', async ({ app, page }) => {
   await app.capture('parts-picker-replace');
 });
 
+test('part of a build', async ({ app, page }) => {
+  const part = getCatalogPart('case-fractal-design-meshify-c-black');
+  await openEditor({ app, page }, { name: 'AM4', parts: [part] });
+  await pressText(page, part.name);
+  await app.scrollTo(page.getByText(app.t('parts.detail.noPriceNotice')));
+  await app.capture('parts-detail-single-source');
+});
+
 test('custom and discontinued parts', async ({ app, page }) => {
   const customCooler = {
     category: 'cooler',
@@ -137,7 +193,7 @@ test('custom and discontinued parts', async ({ app, page }) => {
     specs: { type: 'air', sockets: ['AM4', 'AM5'], maxTdpW: 150, heightMm: null, radiatorSizeMm: null },
   };
   await page.route('**/catalog/parts*', (route) =>
-    route.fulfill({ json: { version: catalogSnapshot.version + 1, parts: [], removedIds: [GPU.id] } }),
+    route.fulfill({ json: createCatalogResponse({ removedIds: [GPU.id] }) }),
   );
   await openEditor({ app, page }, { name: 'AM4', parts: [GPU], customParts: [customCooler] });
   await pressText(page, GPU.name);

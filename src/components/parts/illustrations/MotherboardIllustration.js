@@ -27,7 +27,14 @@ export function MotherboardIllustration({ specs, palette }) {
       <Socket x={(width - 4 * memorySlotCount) / 2 - 6} palette={palette} />
       <RepeatedRect {...MEMORY_SLOT} count={memorySlotCount} x={width - 3 - 4 * memorySlotCount} fill={accentColor} />
       <Rect x={3} y={33} width={width - 6} height={14} rx={2} fill={materialColors.sticker} />
-      <Label text={specs.chipset ?? specs.socket} x={width / 2} y={44.6} fontSize={13} maxWidth={42} fill={accentColor} />
+      <Label
+        text={specs.chipset ?? specs.socket}
+        x={width / 2}
+        y={44.6}
+        fontSize={13}
+        maxWidth={42}
+        fill={accentColor}
+      />
       {!isCompact && (
         <>
           <RepeatedRect {...EXPANSION_SLOT} count={extraSlotCount} y={54} fill={materialColors.darkMetal} />
@@ -41,7 +48,16 @@ export function MotherboardIllustration({ specs, palette }) {
 function Socket({ x, palette }) {
   return (
     <>
-      <Rect x={x} y={7} width={19} height={20} rx={2} fill={palette.recess} stroke={materialColors.metal} strokeWidth={1.4} />
+      <Rect
+        x={x}
+        y={7}
+        width={19}
+        height={20}
+        rx={2}
+        fill={palette.recess}
+        stroke={materialColors.metal}
+        strokeWidth={1.4}
+      />
       <Rect x={x + 5} y={12} width={9} height={10} rx={1} fill={materialColors.contact} />
     </>
   );

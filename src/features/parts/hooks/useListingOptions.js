@@ -4,10 +4,11 @@ import { EMPTY_CRITERIA, getCrossCategoryCriteria } from '../listing/filterParts
 import { DEFAULT_SORT_NAME, getSortNames } from '../listing/sortTable';
 
 /** Holds what the user has chosen above a parts list. `toggleNames` lists the chips that are on. */
-export function useListingOptions({ lockedCategory, initialToggleNames }) {
+export function useListingOptions({ lockedCategory, initialQuery, initialToggleNames }) {
   const unfilteredOptions = { query: '', category: lockedCategory, criteria: EMPTY_CRITERIA, toggleNames: [] };
   const [options, setOptions] = useState({
     ...unfilteredOptions,
+    query: initialQuery,
     toggleNames: initialToggleNames,
     sortName: DEFAULT_SORT_NAME,
   });

@@ -23,10 +23,11 @@ const NO_PARTS = [];
 export function usePartListing({
   lockedCategory = null,
   toggles = COMMON_TOGGLES,
+  initialQuery = '',
   initialToggleNames = [],
   orderBestMatches = identity,
 } = {}) {
-  const optionsState = useListingOptions({ lockedCategory, initialToggleNames });
+  const optionsState = useListingOptions({ lockedCategory, initialQuery, initialToggleNames });
   const { query, category, criteria, toggleNames, sortName } = optionsState.options;
   const isCatalogComplete = useSelector(selectIsCatalogComplete);
   const partsInDefaultOrder = useSelector(selectPartsInDefaultOrder);

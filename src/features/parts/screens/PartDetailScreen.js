@@ -5,10 +5,12 @@ import { useSelector } from 'react-redux';
 
 import { selectBuildItems } from '../../../../redux/builds/selectors';
 import { selectPartById } from '../../../../redux/catalog/selectors';
+import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen, ScreenScrollView } from '../../../components/ui/Screen';
 import { StackHeader } from '../../../components/ui/ScreenHeader';
 import { spacing } from '../../../infrastructure/theme';
+import { ChangePreview } from '../components/detail/ChangePreview';
 import {
   AddToBuildButton,
   ChoosePartButton,
@@ -39,9 +41,9 @@ function MissingPartScreen() {
   );
 }
 
-/** With `buildId`, the editor passes `itemPosition` and the picker `pickerPosition`. */
+/** With `buildId`, the editor passes `itemPosition` and the picker `pickerPosition` and its `otherItemId`. */
 export function PartDetailScreen({ route }) {
-  const { partId, buildId, itemPosition, pickerPosition } = route.params;
+  const { partId, buildId, itemPosition, pickerPosition, otherItemId } = route.params;
   const catalogPart = useSelector((state) => selectPartById(state, partId));
   const item = useSelector((state) =>
     selectBuildItems(state, buildId).find(
@@ -63,7 +65,7 @@ export function PartDetailScreen({ route }) {
       return <ReplacePartButton buildId={buildId} item={item} />;
     }
     if (pickerPosition !== undefined) {
-      return <ChoosePartButton part={part} buildId={buildId} position={pickerPosition} />;
+      return <ChoosePartButton part={part} buildId={buildId} position={pickerPosition} otherItemId={otherItemId} />;
     }
     return (
       <>
@@ -81,7 +83,12 @@ export function PartDetailScreen({ route }) {
         contentContainerStyle={styles.content}
       >
         <PartHero part={part} />
-        <PartSummary part={part} isCustom={item?.isCustom} isDiscontinued={item?.isDiscontinued} />
+        <PartSummary part={part} item={item} />
+        {pickerPosition !== undefined && (
+          <Card isPadded accessible>
+            <ChangePreview buildId={buildId} part={part} position={pickerPosition} otherItemId={otherItemId} />
+          </Card>
+        )}
         <RetailerButtons part={part} />
         <PerformanceCard part={part} />
         <SpecList

@@ -1,12 +1,8 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 
-import { findItem } from '../../../../redux/builds/buildItems';
-import { selectBuildItems } from '../../../../redux/builds/selectors';
-import { createCandidateChecker } from '../../../../redux/compatibility/candidateProblems';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { StackHeader } from '../../../components/ui/ScreenHeader';
@@ -16,58 +12,40 @@ import { spacing } from '../../../infrastructure/theme';
 import { ListControls } from '../components/list/ListControls';
 import { PartList } from '../components/list/PartList';
 import { getCheckedPartsText } from '../components/picker/checkedPartsText';
+import { HiddenReason } from '../components/picker/HiddenReason';
 import { PickerChips } from '../components/picker/PickerChips';
 import { PickerNotes } from '../components/picker/PickerNotes';
 import { PickerRow } from '../components/picker/PickerRow';
-import { usePartListing } from '../hooks/usePartListing';
+import { usePickerListing } from '../hooks/usePickerListing';
 import { usePickPart } from '../hooks/usePickPart';
-import { orderByFit } from '../listing/pickerOrder';
-import { COMMON_TOGGLES } from '../listing/toggles';
+import { usePickTarget } from '../hooks/usePickTarget';
 
 export function PartPickerScreen({ navigation, route }) {
-  const { buildId, slot, position, isCompatibleOnly } = route.params;
+  const { buildId, slot, position, otherItemId, initialPriceJpy } = route.params;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const items = useSelector((state) => selectBuildItems(state, buildId));
-  const currentItem = findItem(items, { slot, position });
-  const getProblems = useMemo(() => createCandidateChecker(items, { slot, position }), [items, slot, position]);
-  const toggles = useMemo(
-    () => ({ ...COMMON_TOGGLES, compatibleOnly: (part) => getProblems(part).length === 0 }),
-    [getProblems],
-  );
-  const orderBestMatches = useCallback(
-    (parts, hasQuery) =>
-      orderByFit(parts, {
-        getFit: (part) => (getProblems(part).length === 0 ? 'fits' : 'problem'),
-        currentPartId: currentItem?.part.id,
-        hasQuery,
-      }),
-    [getProblems, currentItem],
-  );
-  const listing = usePartListing({
-    lockedCategory: slot,
-    toggles,
-    initialToggleNames: isCompatibleOnly ? ['compatibleOnly'] : [],
-    orderBestMatches,
-  });
-  const pickPart = usePickPart({ buildId, position });
+  const target = usePickTarget(route.params);
+  const { items, currentItem, assess } = target;
+  const listing = usePickerListing(target, route.params);
+  const pickPart = usePickPart(route.params);
 
   const renderItem = useCallback(
     ({ item: part }) => (
       <PickerRow
         part={part}
         sortName={listing.options.sortName}
-        problems={getProblems(part)}
-        currentItem={currentItem}
-        onPress={() => navigation.navigate(ROUTES.partDetail, { partId: part.id, buildId, pickerPosition: position })}
+        target={target}
+        onPress={() =>
+          navigation.navigate(ROUTES.partDetail, { partId: part.id, buildId, pickerPosition: position, otherItemId })
+        }
         onPick={pickPart}
       />
     ),
-    [buildId, position, currentItem, getProblems, listing.options.sortName, navigation, pickPart],
+    [buildId, position, otherItemId, target, listing.options.sortName, navigation, pickPart],
   );
 
   function openCustomPartForm(initialName) {
-    navigation.navigate(ROUTES.customPart, { buildId, slot, position, initialName });
+    navigation.navigate(ROUTES.customPart, { buildId, slot, position, otherItemId, initialName, initialPriceJpy });
   }
 
   const header = (
@@ -75,7 +53,7 @@ export function PartPickerScreen({ navigation, route }) {
       <TextButton
         icon="plus"
         title={t('parts.picker.customPart')}
-        onPress={() => openCustomPartForm()}
+        onPress={() => openCustomPartForm(route.params.initialQuery)}
         style={styles.customPartButton}
       />
     </StackHeader>
@@ -90,6 +68,7 @@ export function PartPickerScreen({ navigation, route }) {
         listing={listing}
         renderItem={renderItem}
         header={<PickerNotes buildId={buildId} slot={slot} currentItem={currentItem} />}
+        renderHiddenReason={(part) => <HiddenReason part={part} assessment={assess(part)} />}
         emptyAction={
           <Button
             variant="tinted"

@@ -15,7 +15,7 @@ import { openBuild, pressControl, renderApp, typeText } from '../../../../test/r
 const cpu = createCpu({ name: 'Ryzen 7', socket: 'AM5', tdpW: 120 });
 const am5Board = createMotherboard({ name: 'B850 Pro', socket: 'AM5', priceJpy: 25_000 });
 const intelBoard = createMotherboard({ name: 'B760 Pro', socket: 'LGA1700', priceJpy: 12_000 });
-const PARTS = [cpu, am5Board, intelBoard];
+const PARTS = [cpu, intelBoard, am5Board];
 
 async function openEditor(build, parts = PARTS) {
   const services = await renderApp({ parts, builds: [{ name: 'My PC', ...build }] });
@@ -38,10 +38,10 @@ function getRow(part) {
   return screen.getByRole('button', { name: new RegExp(`${part.name}.*¥`) });
 }
 
-test('lists only the category of its slot', async () => {
+test('lists the category of its slot, with what fits first', async () => {
   await openMotherboardPicker();
 
-  expect(getListedNames(PARTS).sort()).toEqual(['B760 Pro', 'B850 Pro']);
+  expect(getListedNames(PARTS)).toEqual(['B850 Pro', 'B760 Pro']);
 });
 
 test('gives the reason on an incompatible row only', async () => {
@@ -57,20 +57,38 @@ test('names the part that the rows are checked against', async () => {
   expect(screen.getByText('2 parts · Checked against Ryzen 7')).toBeOnTheScreen();
 });
 
-test('badges a conflict that is not one of the five checks', async () => {
-  const slimCase = createCase({ maxCoolerHeightMm: 75 });
-  const towerCooler = createCooler({ heightMm: 160 });
-  await openEditor({ parts: [slimCase] }, [slimCase, towerCooler]);
-  await pressControl('CPU cooler: Choose…');
+describe('"Compatible only"', () => {
+  test('hides a conflict, and keeps an unconfirmed fit with its mark', async () => {
+    const cooler = createCooler({ heightMm: 160 });
+    const cases = [75, null].map((maxCoolerHeightMm) =>
+      createCase({ name: `Case ${maxCoolerHeightMm}`, maxCoolerHeightMm }),
+    );
+    await openEditor({ parts: [cooler] }, [cooler, ...cases]);
+    await pressControl('Case: Choose…');
+    await pressControl('Compatible only', 'checkbox');
 
-  expect(getRow(towerCooler)).toHaveTextContent(/Too tall/);
+    expect(getListedNames(cases)).toEqual(['Case null']);
+    expect(getRow(cases[1])).toHaveTextContent(/Confirm the cooler height/);
+  });
+
+  test('says why it hides what was searched for, and shows it on request', async () => {
+    await openMotherboardPicker();
+    await pressControl('Compatible only', 'checkbox');
+    await typeText('Search parts', 'B760');
+    expect(screen.getByText('1 match is hidden')).toBeOnTheScreen();
+    expect(screen.getByText('Different socket')).toBeOnTheScreen();
+
+    await pressControl('Show 1 part');
+    expect(screen.getByRole('button', { name: 'Choose B760 Pro' })).toBeOnTheScreen();
+  });
 });
 
-test('hides badged rows with "Compatible only"', async () => {
+test('says on the detail of a part what choosing it would do', async () => {
   await openMotherboardPicker();
-  await pressControl('Compatible only', 'checkbox');
+  await pressControl(/B760 Pro.*¥/);
 
-  expect(getListedNames(PARTS)).toEqual(['B850 Pro']);
+  expect(screen.getByText('Different socket')).toBeOnTheScreen();
+  expect(screen.getByText('1 error')).toBeOnTheScreen();
 });
 
 test('puts even an incompatible part in the build with one tap', async () => {
@@ -119,6 +137,23 @@ describe('when the slot is filled', () => {
     expect(getRow(intelBoard)).toHaveTextContent(/−¥13,000/);
   });
 
+  test('shows no difference from an unpriced part', async () => {
+    const oldBoard = createMotherboard({ name: 'B450 Pro', priceJpy: null });
+    await openEditor({ parts: [oldBoard] }, [oldBoard, am5Board]);
+    await replacePart(oldBoard);
+
+    expect(getRow(am5Board)).not.toHaveTextContent(/[+−±]¥/);
+  });
+
+  test('offers to undo the pick', async () => {
+    await openEditor({ parts: [am5Board] });
+    await replacePart(am5Board);
+    await pressControl('Choose B760 Pro');
+    await pressControl('Undo');
+
+    expect(screen.getByRole('button', { name: 'Actions for B850 Pro' })).toBeOnTheScreen();
+  });
+
   test('takes the difference from an entered price', async () => {
     await openEditor({ parts: [am5Board], priceOverrides: { motherboard: 10_000 } });
     await replacePart(am5Board);
@@ -126,12 +161,12 @@ describe('when the slot is filled', () => {
     expect(getRow(intelBoard)).toHaveTextContent(/\+¥2,000/);
   });
 
-  test('multiplies the difference by the number of memory kits', async () => {
+  test('gives the price of all memory kits, and their difference', async () => {
     const kits = [10_000, 13_000].map((priceJpy) => createMemory({ priceJpy }));
     await openEditor({ parts: [kits[0]], memoryQuantity: 2 }, kits);
     await replacePart(kits[0]);
 
-    expect(getRow(kits[1])).toHaveTextContent(/\+¥6,000/);
+    expect(getRow(kits[1])).toHaveTextContent(/2 kits: ¥26,000\+¥6,000/);
   });
 });
 

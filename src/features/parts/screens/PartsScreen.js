@@ -23,10 +23,7 @@ export function PartsScreen({ navigation }) {
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.Parts')} />}>
-      <ListControls
-        listing={listing}
-        summaryChip={<ToggleChip listing={listing} name="pricedOnly" title={t('parts.list.pricedOnly')} />}
-      >
+      <ListControls listing={listing} summaryChip={<ToggleChip listing={listing} name="pricedOnly" />}>
         <CategoryChips category={category} onSelect={listing.selectCategory} />
       </ListControls>
       <PartList listing={listing} renderItem={renderItem} />

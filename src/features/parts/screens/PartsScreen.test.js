@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createCpu, createGpu } from '../../../../test/partFactories';
 import { getListedNames } from '../../../../test/partQueries';
@@ -9,6 +10,7 @@ const PARTS = [
   createCpu({ name: 'Ryzen 5', maker: 'AMD', socket: 'AM4', priceJpy: 20_000, perfScore: 50 }),
   createCpu({ name: 'Core i5', maker: 'Intel', socket: 'LGA1700', generation: 'Core 14th Gen', priceJpy: 30_000 }),
   createGpu({ name: 'GeForce RTX 5070', maker: 'MSI', priceJpy: 100_000 }),
+  createGpu({ name: 'GeForce GTX 1060', maker: 'MSI', chipset: 'GeForce GTX 1060', priceJpy: null }),
 ];
 
 beforeEach(() => renderApp({ parts: PARTS }));
@@ -18,7 +20,35 @@ async function openCpuFilters() {
   await pressControl('Filters');
 }
 
+test('announces the number of matches', async () => {
+  await typeText('Search parts', 'ryzen');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 parts');
+});
+
+describe('an unpriced part', () => {
+  test('says so in its row', () => {
+    expect(screen.getByRole('button', { name: /GTX 1060/ })).toHaveTextContent(/No price$/);
+  });
+
+  test('is hidden by "With price", and shown again from the empty list', async () => {
+    await pressControl('With price', 'checkbox');
+    await typeText('Search parts', '1060');
+    expect(getListedNames(PARTS)).toEqual([]);
+
+    await pressControl('Show 1 part');
+    expect(getListedNames(PARTS)).toEqual(['GeForce GTX 1060']);
+  });
+});
+
 describe('sort', () => {
+  test('orders by name, with unpriced parts last', async () => {
+    await pressControl('Sort: Best match');
+    await pressControl('Name', 'radio');
+
+    expect(getListedNames(PARTS)).toEqual(['Core i5', 'GeForce RTX 5070', 'Ryzen 5', 'Ryzen 7', 'GeForce GTX 1060']);
+  });
+
   test('orders the matches by price', async () => {
     await typeText('Search parts', 'cpu');
     await pressControl('Sort: Best match');
@@ -71,9 +101,10 @@ describe('filters', () => {
     expect(getListedNames(PARTS).sort()).toEqual(['Ryzen 5', 'Ryzen 7']);
   });
 
-  test('do not carry over to another category', async () => {
+  test('carry only the price range, not the maker, over to another category', async () => {
     await openCpuFilters();
     await pressControl('AMD, 2 parts', 'checkbox');
+    await typeText('Minimum price', '25000');
     await pressControl('Close');
     await pressControl('GPU', 'radio');
 
@@ -118,6 +149,13 @@ describe('"No parts match"', () => {
     await pressControl('CPU: show 1 match');
 
     expect(getListedNames(PARTS)).toEqual(['Core i5']);
+  });
+
+  test('offers the closest parts', async () => {
+    await typeText('Search parts', 'MSI RTX 5070 Phantom');
+
+    expect(screen.getByText('No parts match')).toBeOnTheScreen();
+    expect(getListedNames(PARTS)).toEqual(['GeForce RTX 5070']);
   });
 
   test('names the filters as the cause when they hide every match', async () => {

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { BuildOption } from './BuildOption';
 import { selectSavedBuilds } from '../../../../../redux/builds/selectors';
 import { setPart } from '../../../../../redux/builds/thunks';
 import { useCreateBuild } from '../../../../components/builds/useCreateBuild';
+import { useEditBuild } from '../../../../components/builds/useEditBuild';
+import { useSavedToast } from '../../../../components/builds/useSavedToast';
 import { Button } from '../../../../components/ui/Button';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { showToast } from '../../../../components/ui/showToast';
 import { VirtualList } from '../../../../components/ui/VirtualList';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { ROUTES } from '../../../../infrastructure/routes';
@@ -20,33 +21,36 @@ const MIN_VIRTUALIZED_BUILD_COUNT = 6;
 
 export function AddToBuildSheet({ part, onClose }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const editBuild = useEditBuild();
+  const showSavedToast = useSavedToast();
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { saveNewBuild } = useCreateBuild();
   const builds = useSelector(selectSavedBuilds);
   const isVirtualized = builds.length >= MIN_VIRTUALIZED_BUILD_COUNT;
 
-  function confirmAddition(buildId, message) {
-    haptics.signalSelection();
-    onClose();
-    showToast(message, {
-      action: {
-        title: t('parts.addToBuild.openBuild'),
-        onPress: () => navigation.navigate(ROUTES.editor, { buildId }, { pop: true }),
-      },
-    });
+  function createOpenAction(buildId) {
+    return {
+      title: t('parts.addToBuild.openBuild'),
+      onPress: () => navigation.navigate(ROUTES.editor, { buildId }, { pop: true }),
+    };
   }
 
-  function addToBuild(build) {
-    dispatch(setPart({ buildId: build.id, part }));
-    confirmAddition(build.id, t('parts.addToBuild.added', { name: build.name }));
+  function addToBuild({ id: buildId, name }) {
+    haptics.signalSelection();
+    onClose();
+    editBuild(buildId, setPart({ buildId, part }), {
+      message: t('parts.addToBuild.added', { name }),
+      action: createOpenAction(buildId),
+    });
   }
 
   function addToNewBuild() {
     const buildId = saveNewBuild({ parts: [part] });
     if (buildId !== null) {
-      confirmAddition(buildId, t('parts.addToBuild.addedToNewBuild'));
+      haptics.signalSelection();
+      onClose();
+      showSavedToast(t('parts.addToBuild.addedToNewBuild'), { action: createOpenAction(buildId) });
     }
   }
 

@@ -26,9 +26,9 @@ export function AddToBuildButton({ part }) {
   );
 }
 
-export function ChoosePartButton({ part, buildId, position }) {
+export function ChoosePartButton({ part, buildId, position, otherItemId }) {
   const { t } = useTranslation();
-  const pickPart = usePickPart({ buildId, position });
+  const pickPart = usePickPart({ buildId, position, otherItemId });
 
   return <Button icon="check" title={t('parts.detail.choose')} onPress={() => pickPart(part)} style={styles.button} />;
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasReferencePrice } from '../../../../../redux/builds/itemPrice';
-import { getPriceText } from '../../../../components/builds/priceTexts';
+import { getUnitPriceJpy, hasReferencePrice } from '../../../../../redux/builds/itemPrice';
 import { Badge } from '../../../../components/ui/Badge';
 import { Text } from '../../../../components/ui/Text';
-import { formatDate } from '../../../../infrastructure/formatters';
+import { formatDate, formatYen } from '../../../../infrastructure/formatters';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../../infrastructure/theme';
 
 function getPriceNoticeKey({ part, isCustom, isDiscontinued }) {
@@ -18,9 +17,27 @@ function getPriceNoticeKey({ part, isCustom, isDiscontinued }) {
   return isDiscontinued ? 'parts.detail.discontinuedPriceNotice' : 'parts.detail.priceNotice';
 }
 
-export function PartSummary({ part, isCustom, isDiscontinued }) {
+function Price({ priceJpy }) {
+  const { t } = useTranslation();
+
+  if (priceJpy > 0) {
+    return (
+      <Text variant="total" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {formatYen(priceJpy)}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="figure" color={colors.textSecondary}>
+      {t(priceJpy === 0 ? 'parts.detail.owned' : 'common.price.unknown')}
+    </Text>
+  );
+}
+
+/** `item` is the part's item, if the detail was opened from a build. */
+export function PartSummary({ part, item }) {
   const { t, i18n } = useTranslation();
-  const isPriced = hasReferencePrice(part);
+  const { isCustom, isDiscontinued } = item ?? {};
 
   return (
     <View style={styles.summary}>
@@ -37,13 +54,7 @@ export function PartSummary({ part, isCustom, isDiscontinued }) {
         {part.name}
       </Text>
       <View style={styles.priceRow}>
-        <Text
-          variant={isPriced ? 'total' : 'figure'}
-          color={isPriced ? colors.text : colors.textSecondary}
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {getPriceText(t, part.priceJpy)}
-        </Text>
+        <Price priceJpy={isCustom ? getUnitPriceJpy(item) : part.priceJpy} />
         {part.priceDate && (
           <Text variant="caption" color={colors.textMuted}>
             {t('parts.detail.priceDate', { date: formatDate(part.priceDate, i18n.language) })}

@@ -21,7 +21,7 @@ export function ListControls({ listing, caption, summaryChip, children }) {
   return (
     <View>
       <View style={styles.searchRow}>
-        <SearchField key={clearCount} onChangeQuery={changeQuery} />
+        <SearchField key={clearCount} query={options.query} onChangeQuery={changeQuery} />
         <FilterButton listing={listing} isActive={activeFilters.length > 0} />
       </View>
       {children}

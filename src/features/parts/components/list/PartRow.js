@@ -20,8 +20,8 @@ function InlineFigures({ keySpec, price, priceNote, badges }) {
         <View style={styles.trailing}>{price}</View>
       </View>
       <View style={styles.notes}>
+        {priceNote}
         {badges}
-        {priceNote && <View style={styles.trailing}>{priceNote}</View>}
       </View>
     </>
   );
@@ -102,6 +102,13 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   trailing: { marginLeft: 'auto' },
-  notes: { flexDirection: 'row', gap: spacing.sm },
-  badges: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
+  notes: { flexDirection: 'row-reverse', flexWrap: 'wrap', columnGap: spacing.sm },
+  badges: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+  },
 });

@@ -12,13 +12,14 @@ import { colors, MAX_FONT_SCALE, radii, sizes, spacing } from '../../../../infra
 const DEBOUNCE_MS = 200;
 const MAX_QUERY_LENGTH = 120;
 
-/** The input is uncontrolled: writing its text back would interrupt an IME composition. */
-export function SearchField({ onChangeQuery }) {
+/** The input is uncontrolled and reads `query` only on mount: writing its text back would interrupt an IME composition. */
+export function SearchField({ query, onChangeQuery }) {
   const { t } = useTranslation();
   const fontFamily = useInputFontFamily();
   const isNarrowLayout = useIsNarrowLayout();
   const inputRef = useRef(null);
-  const [hasText, setHasText] = useState(false);
+  const [initialText] = useState(query);
+  const [hasText, setHasText] = useState(query !== '');
   const reportQuery = useMemo(() => debounce(onChangeQuery, DEBOUNCE_MS), [onChangeQuery]);
 
   useEffect(() => reportQuery.cancel, [reportQuery]);
@@ -61,6 +62,7 @@ export function SearchField({ onChangeQuery }) {
       autoCorrect={false}
       maxLength={MAX_QUERY_LENGTH}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      defaultValue={initialText}
       ref={inputRef}
       right={renderClearButton}
       onChangeText={changeText}

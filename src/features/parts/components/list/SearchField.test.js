@@ -15,7 +15,7 @@ beforeEach(() => {
   onChangeQuery.mockClear();
   return render(
     <I18nextProvider i18n={createI18n('en')}>
-      <SearchField onChangeQuery={onChangeQuery} />
+      <SearchField query="" onChangeQuery={onChangeQuery} />
     </I18nextProvider>,
   );
 });
@@ -35,5 +35,5 @@ test('never writes text back to the input, which would interrupt an IME', async 
   await enterText('らいｚ');
 
   const { value, defaultValue } = screen.getByLabelText('Search parts').props;
-  expect([value, defaultValue]).toEqual([undefined, undefined]);
+  expect([value, defaultValue]).toEqual([undefined, '']);
 });

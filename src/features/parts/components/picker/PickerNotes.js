@@ -2,10 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { getItemPriceJpy } from '../../../../../redux/builds/itemPrice';
+import { getItemPriceJpy, isOwned } from '../../../../../redux/builds/itemPrice';
 import { selectBuildEvaluation } from '../../../../../redux/compatibility/selectors';
 import { spacing } from '../../../../infrastructure/theme';
 import { Note } from '../Note';
+
+function getBaselineText(t, currentItem) {
+  const priceJpy = getItemPriceJpy(currentItem);
+  if (priceJpy === null) {
+    return t('parts.picker.unpricedBaseline');
+  }
+  return t(isOwned(currentItem) ? 'parts.picker.ownedBaseline' : 'parts.picker.priceBaseline', { priceJpy });
+}
 
 /** What the rows are measured against: the recommended wattage, and the price of the item being replaced. */
 export function PickerNotes({ buildId, slot, currentItem }) {
@@ -16,21 +24,12 @@ export function PickerNotes({ buildId, slot, currentItem }) {
     <>
       {slot === 'psu' && recommendedPsuW !== null && (
         <Note
-          style={styles.note}
           icon="lightning-bolt"
           text={t('parts.picker.recommendedWattage', { recommendedPsuW })}
-        />
-      )}
-      {currentItem && getItemPriceJpy(currentItem) !== null && (
-        <Note
           style={styles.note}
-          icon="swap-horizontal"
-          text={t(currentItem.quantity > 1 ? 'parts.picker.kitPriceBaseline' : 'parts.picker.priceBaseline', {
-            quantity: currentItem.quantity,
-            priceJpy: getItemPriceJpy(currentItem),
-          })}
         />
       )}
+      {currentItem && <Note icon="swap-horizontal" text={getBaselineText(t, currentItem)} style={styles.note} />}
     </>
   );
 }

@@ -1,24 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getReplacementDifferenceJpy } from '../../../../../redux/builds/itemPrice';
+import { hasFindings } from '../../../../../redux/compatibility/assessChange';
+import { ChangeBadges } from '../../../../components/compatibility/ChangeBadges';
 import { Badge } from '../../../../components/ui/Badge';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Text } from '../../../../components/ui/Text';
 import { formatYenDifference } from '../../../../infrastructure/formatters';
-import { colors, getTint, radii } from '../../../../infrastructure/theme';
+import { colors, getTint, radii, spacing } from '../../../../infrastructure/theme';
 import { PartRow } from '../list/PartRow';
-import { ProblemBadges } from '../ProblemBadges';
+import { getReplacementQuantityText } from '../quantityText';
 
-/** `currentItem` is the item that picking `part` replaces, if any. */
-export function PickerRow({ part, problems, currentItem, onPick, ...rowProps }) {
+/** `target` is the result of `usePickTarget`. */
+export function PickerRow({ part, target: { currentItem, otherItem, assess }, onPick, ...rowProps }) {
   const { t } = useTranslation();
+  const assessment = assess(part);
   const isCurrent = currentItem?.part.id === part.id;
 
-  const badges = (isCurrent || problems.length > 0) && (
+  const badges = (isCurrent || hasFindings(assessment)) && (
     <>
       {isCurrent && <Badge text={t('parts.picker.current')} icon="check" color={colors.accent} />}
-      <ProblemBadges problems={problems} slot={part.category} />
+      <ChangeBadges assessment={assessment} />
     </>
   );
   const pickButton = (
@@ -35,26 +38,36 @@ export function PickerRow({ part, problems, currentItem, onPick, ...rowProps }) 
     <PartRow
       part={part}
       badges={badges}
-      priceNote={currentItem && !isCurrent && <PriceDifference part={part} currentItem={currentItem} />}
+      priceNote={currentItem && !otherItem && !isCurrent && <ReplacementPrice part={part} currentItem={currentItem} />}
       action={pickButton}
       {...rowProps}
     />
   );
 }
 
-function PriceDifference({ part, currentItem }) {
+function ReplacementPrice({ part, currentItem }) {
+  const { t } = useTranslation();
+  const quantityText = getReplacementQuantityText(t, currentItem, part);
   const differenceJpy = getReplacementDifferenceJpy(currentItem, part);
 
   return (
-    differenceJpy !== null && (
-      <Text variant="caption" weight="semibold" color={differenceJpy < 0 ? colors.pass : colors.textSecondary}>
-        {formatYenDifference(differenceJpy)}
-      </Text>
-    )
+    <View style={styles.replacementPrice}>
+      {quantityText && (
+        <Text variant="caption" color={colors.textSecondary}>
+          {quantityText}
+        </Text>
+      )}
+      {differenceJpy !== null && (
+        <Text variant="caption" weight="semibold" color={differenceJpy < 0 ? colors.pass : colors.textSecondary}>
+          {formatYenDifference(differenceJpy)}
+        </Text>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   pickButton: { borderRadius: radii.pill, backgroundColor: getTint(colors.accent) },
+  replacementPrice: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   currentButton: { backgroundColor: colors.accent },
 });

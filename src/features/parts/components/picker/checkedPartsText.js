@@ -1,11 +1,8 @@
-import { FITS } from '../../../../../redux/compatibility/advisories/fits';
-import { CHECKS } from '../../../../../redux/compatibility/checks/checks';
-
-const RULE_SLOT_LISTS = [...Object.values(CHECKS).map((check) => check.inputSlots), ...FITS.map((fit) => fit.slots)];
+import { getRelatedSlots } from '../../../../../redux/compatibility/rules/rules';
 
 /** Returns what the badges in the picker of `slot` refer to, or null if no item shares a rule with it. */
 export function getCheckedPartsText(t, items, slot) {
-  const relatedSlots = RULE_SLOT_LISTS.filter((slots) => slots.includes(slot)).flat();
+  const relatedSlots = getRelatedSlots(slot);
   const [firstItem, ...otherItems] = items.filter((item) => item.slot !== slot && relatedSlots.includes(item.slot));
   if (!firstItem) {
     return null;
