@@ -55,11 +55,11 @@ export function TextField({
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
-          returnKeyType="done"
+          returnKeyType={inputProps.multiline ? 'default' : 'done'}
           selectionColor={colors.accent}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={[styles.input, { fontFamily }]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { fontFamily }]}
           {...inputProps}
         />
         {suffix && <Text color={colors.textMuted}>{suffix}</Text>}
@@ -90,5 +90,11 @@ const styles = StyleSheet.create({
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  multiline: {
+    height: 168,
+    paddingVertical: spacing.md,
+    fontSize: textVariants.body.fontSize,
+    textAlignVertical: 'top',
   },
 });

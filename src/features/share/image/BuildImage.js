@@ -2,27 +2,29 @@ import { StyleSheet, View } from 'react-native';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { ImageSummary } from './ImageSummary';
-import { OtherItemGrid, PartTable } from './ImageTables';
+import { ImageTables } from './ImageTables';
 import { Logo } from '../../../components/ui/Logo';
 import { Text } from '../../../components/ui/Text';
 import { FontScalingContext } from '../../../contexts/FontScalingContext';
 import { colors, spacing } from '../../../infrastructure/theme';
 
-export const IMAGE_WIDTH = 450;
+// A build of eight parts is then within 3:4, which X shows uncropped.
+export const IMAGE_WIDTH = 500;
 
 const PADDING = 20;
-const GLOW_HEIGHT = 400;
+const GLOW = { cx: 130, cy: 140, r: 320 };
+const GLOW_SIZE = { width: IMAGE_WIDTH, height: GLOW.cy + GLOW.r };
 
 function Glow() {
   return (
-    <Svg aria-hidden width={IMAGE_WIDTH} height={GLOW_HEIGHT} style={styles.glow}>
+    <Svg aria-hidden {...GLOW_SIZE} style={styles.glow}>
       <Defs>
-        <RadialGradient id="imageGlow" cx={120} cy={120} r={GLOW_HEIGHT - 120} gradientUnits="userSpaceOnUse">
+        <RadialGradient id="imageGlow" {...GLOW} gradientUnits="userSpaceOnUse">
           <Stop offset="0" stopColor={colors.accent} stopOpacity={0.3} />
           <Stop offset="1" stopColor={colors.accent} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      <Rect width={IMAGE_WIDTH} height={GLOW_HEIGHT} fill="url(#imageGlow)" />
+      <Rect {...GLOW_SIZE} fill="url(#imageGlow)" />
     </Svg>
   );
 }
@@ -35,8 +37,7 @@ export function BuildImage({ ref, build }) {
         <Glow />
         <Text variant="sheetTitle">{build.name}</Text>
         <ImageSummary build={build} width={IMAGE_WIDTH - 2 * PADDING} />
-        <PartTable items={build.items} />
-        {build.otherItems.length > 0 && <OtherItemGrid otherItems={build.otherItems} />}
+        <ImageTables items={build.items} otherItems={build.otherItems} />
         <View style={styles.footer}>
           <Logo size={22} />
           <Text variant="label" color={colors.textSecondary}>

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { I18nextProvider } from 'react-i18next';
 
 import { BuildImage } from './BuildImage';
@@ -35,6 +36,13 @@ test('shows neither an unknown price nor an owned part as ¥0', async () => {
   expect(getRow('AMD Ryzen')).toHaveTextContent(/No price$/);
   expect(getRow('Mouse')).toHaveTextContent(/Owned$/);
   expect(screen.getByText('+ 1 unpriced')).toBeOnTheScreen();
+});
+
+test('shows every one of 20 other items', async () => {
+  const otherItems = times(20, (index) => ({ id: index, name: `Cable ${index}`, priceJpy: 500, quantity: 1 }));
+  await renderImage([createCpu()], { otherItems });
+
+  otherItems.forEach(({ name }) => expect(getRow(name)).toHaveTextContent(/¥500$/));
 });
 
 test('no text follows the font scale', async () => {

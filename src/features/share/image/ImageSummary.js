@@ -11,9 +11,9 @@ import { formatYen } from '../../../infrastructure/formatters';
 import { colors, spacing } from '../../../infrastructure/theme';
 import { getTotalContext } from '../text/summaryLines';
 
-const DIAGRAM_WIDTH = 204;
-const COLUMN_GAP = 18;
-const TOTAL_FONT = { fontSize: 40, lineHeight: 48 };
+const DIAGRAM_WIDTH = 228;
+const COLUMN_GAP = 22;
+const TOTAL_FONT = { fontSize: 44, lineHeight: 53 };
 
 export function ImageSummary({ build, width }) {
   const { t } = useTranslation();

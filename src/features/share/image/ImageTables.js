@@ -6,7 +6,10 @@ import { getPriceText } from '../../../components/builds/priceTexts';
 import { Card, ListCard } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
 import { categoryColors, colors, spacing } from '../../../infrastructure/theme';
-import { getNameWithMaker, getOwnedSuffix, getQuantitySuffix, getUncheckedSuffix } from '../text/lineTexts';
+import { getLabel, getNameWithMaker, getOwnedSuffix, getQuantitySuffix, getUncheckedSuffix } from '../text/lineTexts';
+
+// More other items than this get two columns, which keeps the image short enough for a timeline.
+const MAX_OTHER_ITEM_ROW_COUNT = 3;
 
 function getDescription(t, line) {
   // An owned line says so in place of its price.
@@ -30,28 +33,32 @@ function LinePrice({ line, variant }) {
   );
 }
 
-export function PartTable({ items }) {
+function LineTable({ lines }) {
   const { t } = useTranslation();
 
   return (
     <ListCard>
-      {items.map((item, index) => (
-        <View key={index} style={styles.partRow}>
-          <Text variant="caption" weight="semibold" color={categoryColors[item.slot]} style={styles.category}>
-            {t(`common.shortCategories.${item.slot}`)}
+      {lines.map((line, index) => (
+        <View key={index} style={styles.row}>
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={categoryColors[line.slot] ?? colors.textMuted}
+            style={styles.category}
+          >
+            {getLabel(t, line)}
           </Text>
           <Text variant="label" style={styles.description}>
-            {getDescription(t, item)}
+            {getDescription(t, line)}
           </Text>
-          <LinePrice line={item} variant="body" />
+          <LinePrice line={line} variant="body" />
         </View>
       ))}
     </ListCard>
   );
 }
 
-/** Has two columns, so that a long list keeps the image short enough for a timeline. */
-export function OtherItemGrid({ otherItems }) {
+function OtherItemGrid({ otherItems }) {
   const { t } = useTranslation();
 
   return (
@@ -68,15 +75,27 @@ export function OtherItemGrid({ otherItems }) {
   );
 }
 
+export function ImageTables({ items, otherItems }) {
+  if (otherItems.length <= MAX_OTHER_ITEM_ROW_COUNT) {
+    return <LineTable lines={[...items, ...otherItems]} />;
+  }
+  return (
+    <>
+      <LineTable lines={items} />
+      <OtherItemGrid otherItems={otherItems} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  partRow: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 5,
   },
-  category: { width: 74 },
+  category: { width: 76 },
   description: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 6 },
   gridCell: { width: '50%', flexDirection: 'row', gap: 6, paddingHorizontal: spacing.md, paddingVertical: 3 },

@@ -4,9 +4,13 @@ import { isOwned } from '../../../../redux/builds/itemPrice';
 
 const TRAILING_QUANTITY_PATTERN = /[×x*]\s*\d+$/i;
 
-export function getLabelPrefix(t, line) {
+export function getLabel(t, line) {
   const category = line.slot ?? line.uncheckedCategory;
-  return t('share.text.labelPrefix', { label: t(category ? `common.shortCategories.${category}` : 'share.other') });
+  return t(category ? `common.shortCategories.${category}` : 'share.other');
+}
+
+export function getLabelPrefix(t, line) {
+  return t('share.text.labelPrefix', { label: getLabel(t, line) });
 }
 
 export function getName(line) {
