@@ -96,6 +96,32 @@ test('empty and unfinished builds', async ({ app, page }) => {
   await app.capture('compare-unfinished-status');
 });
 
+test('unpriced parts, other items and fits to confirm', async ({ app, page }) => {
+  const { gaming, white, warning } = getSampleBuilds(app.language);
+  const replacePart = (build, part) => [...build.parts.filter(({ category }) => category !== part.category), part];
+  await openCompare(
+    app,
+    markCompared([
+      { ...gaming, otherItems: [{ name: 'Windows 11 Home', priceJpy: 18000 }] },
+      {
+        name: white.name,
+        parts: replacePart(white, getCatalogPart('gpu-asus-geforce-rtx-4060-ti-rog-strix-gaming-oc-16gb')),
+        otherItems: [{ name: 'Kingston SSD', uncheckedCategory: 'storage' }],
+      },
+      {
+        name: warning.name,
+        parts: gaming.parts.filter(({ category }) => category !== 'gpu'),
+        priceOverrides: { cpu: 200_000 },
+      },
+    ]),
+  );
+  await app.capture('compare-no-best');
+  await scrollBy(page, 520);
+  await app.capture('compare-indexes');
+  await scrollBy(page, 5000);
+  await app.capture('compare-other-items');
+});
+
 test('identical builds', async ({ app, page }) => {
   const { gaming } = getSampleBuilds(app.language);
   await openCompare(app, markCompared([gaming, { ...gaming, name: gaming.name + app.t('builds.duplicateSuffix') }]));

@@ -8,7 +8,17 @@ const MIN_REGULAR_CONTENT_WIDTH = 84;
 function createLayout({ screenMargin, rowPadding, cellPadding }, windowWidth, columnCount) {
   const rowInset = CARD_BORDER_WIDTH + rowPadding;
   const columnWidth = (windowWidth - 2 * (screenMargin + rowInset)) / columnCount;
-  return { screenMargin, rowPadding, rowInset, cellPadding, columnWidth, contentWidth: columnWidth - 2 * cellPadding };
+  // Text outside the cards keeps the regular screen margin in the dense layout too.
+  const textMargin = spacing.lg - screenMargin;
+  return {
+    screenMargin,
+    textMargin,
+    rowPadding,
+    rowInset,
+    cellPadding,
+    columnWidth,
+    contentWidth: columnWidth - 2 * cellPadding,
+  };
 }
 
 /** Returns the horizontal dimensions at which `columnCount` columns fit in `windowWidth` without scrolling. */

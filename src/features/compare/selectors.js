@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectBuildById, selectBuildItems, selectComparedBuildIds } from '../../../redux/builds/selectors';
+import {
+  selectBuildById,
+  selectBuildItems,
+  selectComparedBuildIds,
+  selectOtherItems,
+} from '../../../redux/builds/selectors';
 import { selectBuildEvaluation } from '../../../redux/compatibility/selectors';
 
 /** `(state, buildId)`. Returns what Compare shows of a build, with the same identity until that changes. */
@@ -9,9 +14,10 @@ export const selectEvaluatedBuild = createSelector(
     (state, buildId) => buildId,
     (state, buildId) => selectBuildById(state, buildId)?.name,
     selectBuildItems,
+    selectOtherItems,
     selectBuildEvaluation,
   ],
-  (id, name, items, evaluation) => ({ id, name, items, evaluation }),
+  (id, name, items, otherItems, evaluation) => ({ id, name, items, otherItems, evaluation }),
 );
 
 /** Returns a new array on every call, so compare its results with `shallowEqual`. */

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { BuildDiagram } from '../../../components/builds/diagram/BuildDiagram';
+import { getTotalText } from '../../../components/builds/priceTexts';
 import { StatusBadge } from '../../../components/builds/StatusBadge';
 import { getStatusText } from '../../../components/builds/statusText';
 import { useToggleCompare } from '../../../components/builds/useToggleCompare';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
-import { formatYen } from '../../../infrastructure/formatters';
 import { colors, radii, spacing } from '../../../infrastructure/theme';
 import { selectEvaluatedBuild } from '../selectors';
 
@@ -18,7 +18,7 @@ export const BuildPickerRow = memo(function BuildPickerRow({ buildId, isSelected
   const { t } = useTranslation();
   const toggleCompare = useToggleCompare();
   const { name, items, evaluation } = useSelector((state) => selectEvaluatedBuild(state, buildId));
-  const totalText = formatYen(evaluation.totalPriceJpy);
+  const totalText = getTotalText(t, evaluation);
 
   return (
     <Touchable

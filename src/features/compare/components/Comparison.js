@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { DiagramHeaders, NameHeaders } from './ColumnHeaders';
+import { IndexTable } from './IndexTable';
 import { MetricRow } from './MetricRow';
 import { PartsTable } from './PartsTable';
 import { StatusRow } from './StatusRow';
@@ -10,11 +12,13 @@ import { ListCard } from '../../../components/ui/Card';
 import { ROUTES } from '../../../infrastructure/routes';
 import { spacing } from '../../../infrastructure/theme';
 import { getColumnLayout } from '../columnLayout';
-import { compareMetrics } from '../compareMetrics';
+import { createMetricRows } from '../metricRows';
+import { BUILD_METRICS } from '../metrics';
 
 const NAME_HEADERS_INDEX = 1;
 
 export const Comparison = memo(function Comparison({ builds }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const layout = getColumnLayout(useWindowDimensions().width, builds.length);
   const openBuild = (buildId) => navigation.navigate(ROUTES.editor, { buildId });
@@ -27,11 +31,12 @@ export const Comparison = memo(function Comparison({ builds }) {
       <DiagramHeaders builds={builds} layout={layout} onOpenBuild={openBuild} />
       <NameHeaders builds={builds} layout={layout} onOpenBuild={openBuild} />
       <ListCard>
-        {compareMetrics(builds).map((row) => (
+        {createMetricRows(t, BUILD_METRICS, builds).map((row) => (
           <MetricRow key={row.name} row={row} layout={layout} />
         ))}
         <StatusRow builds={builds} layout={layout} />
       </ListCard>
+      <IndexTable builds={builds} layout={layout} />
       <PartsTable builds={builds} layout={layout} />
     </ScrollView>
   );

@@ -10,16 +10,15 @@ import { colors, compareSeriesColors, getTint, radii, spacing } from '../../../i
 
 export function MetricRow({ row, layout }) {
   const { t } = useTranslation();
-  const title = t(`compare.metrics.${row.name}`);
   const figureTexts = row.cells.map(({ valueText }) => valueText ?? UNKNOWN_VALUE_TEXT);
 
   return (
-    <TableRow title={title} hint={t(row.hintKey)} layout={layout}>
-      {row.cells.map(({ build, valueText, barFraction, isBest, noteKey }, columnIndex) => (
+    <TableRow title={row.title} hint={row.hint} footnote={row.noBestReason} layout={layout}>
+      {row.cells.map(({ build, valueText, barFraction, isBest, notes }, columnIndex) => (
         <TableCell
           key={build.id}
           buildName={build.name}
-          spokenTexts={[title, valueText ?? t('compare.noValue'), noteKey && t(noteKey), isBest && t('compare.best')]}
+          spokenTexts={[row.title, valueText ?? t('compare.noValue'), ...notes, isBest && t('compare.best')]}
           layout={layout}
           style={[styles.cell, isBest && styles.bestCell]}
         >
@@ -31,7 +30,11 @@ export function MetricRow({ row, layout }) {
             color={isBest ? colors.pass : colors.text}
           />
           <MetricBar fraction={barFraction} width={layout.contentWidth} color={compareSeriesColors[columnIndex]} />
-          {noteKey && <CellText color={colors.textSecondary}>{t(noteKey)}</CellText>}
+          {notes.map((note) => (
+            <CellText key={note} color={colors.textSecondary}>
+              {note}
+            </CellText>
+          ))}
           {isBest && (
             <View style={styles.bestMarker}>
               <Icon name="star" size={12} color={colors.onAccent} />

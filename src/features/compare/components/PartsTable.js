@@ -1,25 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DifferencesSwitch } from './DifferencesSwitch';
 import { SlotRow } from './SlotRow';
 import { Card, ListCard } from '../../../components/ui/Card';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { Text } from '../../../components/ui/Text';
-import { colors, spacing } from '../../../infrastructure/theme';
-import { compareSlots } from '../compareSlots';
+import { colors } from '../../../infrastructure/theme';
+import { createSlotRows } from '../slotRows';
 
 export function PartsTable({ builds, layout }) {
   const { t } = useTranslation();
   const [isDifferencesOnly, setIsDifferencesOnly] = useState(false);
-  const rows = compareSlots(builds).filter((row) => row.hasDifference || !isDifferencesOnly);
-  // Text outside the cards keeps the regular screen margin in the dense layout too.
-  const textMarginStyle = { marginHorizontal: spacing.lg - layout.screenMargin };
+  const rows = createSlotRows(builds).filter((row) => row.hasDifference || !isDifferencesOnly);
 
   return (
     <View>
-      <View style={textMarginStyle}>
+      <View style={{ marginHorizontal: layout.textMargin }}>
         <SectionHeader
           title={t('compare.parts.title')}
           action={<DifferencesSwitch isOn={isDifferencesOnly} onChange={setIsDifferencesOnly} />}
@@ -28,7 +26,7 @@ export function PartsTable({ builds, layout }) {
       {rows.length > 0 ? (
         <ListCard>
           {rows.map((row) => (
-            <SlotRow key={row.slot} row={row} layout={layout} />
+            <SlotRow key={row.titleKey} row={row} layout={layout} />
           ))}
         </ListCard>
       ) : (
@@ -36,13 +34,6 @@ export function PartsTable({ builds, layout }) {
           <Text color={colors.textSecondary}>{t('compare.parts.noDifferences')}</Text>
         </Card>
       )}
-      <Text variant="caption" color={colors.textMuted} style={[styles.footnote, textMarginStyle]}>
-        {t('compare.parts.scoreNote')}
-      </Text>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { marginTop: spacing.md },
-});

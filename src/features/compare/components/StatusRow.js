@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CellText, TableCell, TableRow } from './TableRow';
-import { getStatusText } from '../../../components/builds/statusText';
-import { getMissingPartsText } from '../../../components/compatibility/findingTexts';
-import { STATUS_APPEARANCE } from '../../../components/compatibility/resultAppearance';
+import { getVerdict } from '../../../components/builds/statusText';
 import { Badge } from '../../../components/ui/Badge';
 import { colors, spacing } from '../../../infrastructure/theme';
 
@@ -15,15 +13,11 @@ export function StatusRow({ builds, layout }) {
   return (
     <TableRow title={title} layout={layout}>
       {builds.map(({ id, name, evaluation }) => {
-        const missingPartsText = getMissingPartsText(t, evaluation);
+        const { text, headline, detail, icon, color } = getVerdict(t, evaluation);
         return (
-          <TableCell key={id} buildName={name} spokenTexts={[title, getStatusText(t, evaluation)]} layout={layout}>
-            <Badge
-              text={t(`common.statuses.${evaluation.status}`)}
-              {...STATUS_APPEARANCE[evaluation.status]}
-              style={layout.isDense && styles.stackedBadge}
-            />
-            {missingPartsText && <CellText color={colors.textSecondary}>{missingPartsText}</CellText>}
+          <TableCell key={id} buildName={name} spokenTexts={[title, text]} layout={layout}>
+            <Badge text={headline} icon={icon} color={color} style={layout.isDense && styles.stackedBadge} />
+            {detail && <CellText color={colors.textSecondary}>{detail}</CellText>}
           </TableCell>
         );
       })}

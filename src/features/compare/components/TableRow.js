@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../infrastructure/theme';
 
-export function TableRow({ title, hint, layout, children }) {
+export function TableRow({ title, hint, footnote, layout, children }) {
   return (
     <View style={[styles.row, { paddingHorizontal: layout.rowPadding }]}>
       <View style={[styles.heading, { paddingHorizontal: layout.cellPadding }]}>
@@ -18,6 +18,11 @@ export function TableRow({ title, hint, layout, children }) {
         )}
       </View>
       <View style={styles.cells}>{children}</View>
+      {footnote && (
+        <Text variant="caption" color={colors.textMuted} style={{ paddingHorizontal: layout.cellPadding }}>
+          {footnote}
+        </Text>
+      )}
     </View>
   );
 }

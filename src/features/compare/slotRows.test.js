@@ -1,13 +1,13 @@
-import { compareSlots } from './compareSlots';
+import { createSlotRows } from './slotRows';
 import { createEvaluatedBuild } from '../../../test/createEvaluatedBuild';
 import { createMemory, createStorage } from '../../../test/partFactories';
 
 const memory = createMemory({ modules: 2 });
 
 function getDifferingSlots(...builds) {
-  return compareSlots(builds)
+  return createSlotRows(builds)
     .filter((row) => row.hasDifference)
-    .map((row) => row.slot);
+    .map((row) => row.titleKey.split('.').pop());
 }
 
 test.each([
@@ -34,4 +34,14 @@ test('finds a difference between custom parts with the same id and different spe
   );
 
   expect(getDifferingSlots(...builds)).toEqual(['memory']);
+});
+
+test('has no row for other items when no build has any', () => {
+  expect(createSlotRows([createEvaluatedBuild([memory])])).toHaveLength(8);
+});
+
+test('finds a difference in the other items', () => {
+  const otherItems = [{ name: 'Windows', priceJpy: 18000, quantity: 1 }];
+
+  expect(getDifferingSlots(createEvaluatedBuild([]), createEvaluatedBuild([], { otherItems }))).toEqual(['otherItems']);
 });
