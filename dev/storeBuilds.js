@@ -1,29 +1,28 @@
-import {
-  createBuild,
-  retrySaving,
-  setCustomPart,
-  setMemoryQuantity,
-  setPriceOverride,
-  toggleCompare,
-} from '../redux/builds/thunks';
+import { setBought, setLinePrice, setQuantity } from '../redux/builds/lineThunks';
+import { selectBuildLines } from '../redux/builds/selectors';
+import { createBuild, retrySaving, setCustomPart, toggleCompare } from '../redux/builds/thunks';
 import { createStore } from '../redux/createStore';
 import { launchApp } from '../redux/launchApp';
 
 const UNRESPONSIVE_CATALOG_CLIENT = { fetchCatalogChanges: () => new Promise(() => {}) };
 
+/** `contents` are those of `createBuild`. The first `boughtLineCount` lines are marked as bought. */
 function addBuild(
-  { dispatch },
-  { name, parts = [], customParts = [], memoryQuantity, priceOverrides = {}, inCompare },
+  { dispatch, getState },
+  { customParts = [], memoryQuantity, priceOverrides = {}, boughtLineCount = 0, inCompare, ...contents },
 ) {
-  const buildId = dispatch(createBuild({ name, baseName: 'Build', parts }));
+  const buildId = dispatch(createBuild({ ...contents, baseName: 'Build' }));
   for (const customPart of customParts) {
     dispatch(setCustomPart({ buildId, customPart, position: 0 }));
   }
-  for (const [slot, priceOverrideJpy] of Object.entries(priceOverrides)) {
-    dispatch(setPriceOverride({ buildId, slot, position: 0, priceOverrideJpy }));
+  for (const [slot, priceJpy] of Object.entries(priceOverrides)) {
+    dispatch(setLinePrice({ buildId, line: { slot, position: 0 }, priceJpy }));
   }
   if (memoryQuantity) {
-    dispatch(setMemoryQuantity({ buildId, quantity: memoryQuantity }));
+    dispatch(setQuantity({ buildId, line: { slot: 'memory', position: 0 }, quantity: memoryQuantity }));
+  }
+  for (const line of selectBuildLines(getState(), buildId).slice(0, boughtLineCount)) {
+    dispatch(setBought({ buildId, line, isBought: true }));
   }
   if (inCompare) {
     dispatch(toggleCompare(buildId));

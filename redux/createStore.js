@@ -3,7 +3,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { buildsAdded, buildsChanged, buildsLoaded, buildsReducer } from './builds/buildsSlice';
 import { saveBuildsListener } from './builds/persistence';
 import { catalogChanged, catalogLoaded, catalogReducer, createCatalogState } from './catalog/catalogSlice';
-import { settingsListener } from './settings/persistence';
+import { saveSettingsListener } from './settings/persistence';
 import { createSettingsState, settingsReducer } from './settings/settingsSlice';
 import { createWriteQueue } from './storage/createWriteQueue';
 import { saveFailureChanged, storageReducer } from './storage/storageSlice';
@@ -28,7 +28,7 @@ export function createStore(services) {
 
   const listeners = createListenerMiddleware({ extra });
   listeners.startListening(saveBuildsListener);
-  listeners.startListening(settingsListener);
+  listeners.startListening(saveSettingsListener);
 
   const store = configureStore({
     reducer: { builds: buildsReducer, catalog: catalogReducer, settings: settingsReducer, storage: storageReducer },

@@ -53,6 +53,11 @@ export function hasEnteredPrice(item) {
   return !item.isCustom && item.priceOverrideJpy > 0;
 }
 
+/** True when the units still to buy follow the catalog's reference price. */
+export function usesReferencePrice(item) {
+  return !item.isCustom && item.priceOverrideJpy === null && item.boughtQuantity === 0;
+}
+
 /** True when the line's cost is not the catalog's reference price: entered, owned, paid or of a custom part. */
 export function hasUserPrice(line) {
   if (!line.part || line.isCustom) {

@@ -2,6 +2,10 @@ import { getItemPriceJpy } from './itemPrice';
 
 // A line is a resolved item or a resolved other item.
 
+export function getLineName(line) {
+  return line.part ? line.part.name : line.name;
+}
+
 /** Unique within a build, and unchanged by an edit of the line's price, quantity, marks or note. */
 export function getLineAddress(line) {
   return line.part ? `${line.slot}/${line.position}` : `other/${line.id}`;

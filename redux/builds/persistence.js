@@ -46,9 +46,7 @@ export const saveBuildsListener = {
   effect(action, { extra, getState }) {
     const buildsById = selectSavedBuildsById(getState());
     const buildIds = buildDeleted.match(action) ? [action.payload] : action.payload.map((build) => build.id);
-    for (const buildId of buildIds) {
-      const build = buildsById.get(buildId);
-      extra.writeQueue.enqueueWrite(getBuildKey(buildId), build ? serializeBuild(build) : null);
-    }
+    const getValue = (buildId) => (buildsById.has(buildId) ? serializeBuild(buildsById.get(buildId)) : null);
+    extra.writeQueue.enqueueWrites(buildIds.map((buildId) => [getBuildKey(buildId), getValue(buildId)]));
   },
 };

@@ -149,12 +149,12 @@ describe('with 500 builds, an edit', () => {
 
   test('writes one key', async () => {
     const store = await launchTestStore({ storage: createStorageWithBuilds(builds) });
-    const setItem = jest.spyOn(store.storage, 'setItem');
+    const multiSet = jest.spyOn(store.storage, 'multiSet');
 
     store.dispatch(setPart({ buildId, part: createCpu() }));
     await flushPromises();
 
-    expect(setItem.mock.calls.map(([key]) => key)).toEqual([getBuildKey(buildId)]);
+    expect(multiSet.mock.calls).toEqual([[[[getBuildKey(buildId), expect.any(String)]]]]);
   });
 
   test('re-evaluates no other build', async () => {

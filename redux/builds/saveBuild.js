@@ -5,6 +5,6 @@ import { getBuildKey, serializeBuild } from './storedBuild';
 export function saveBuild(buildId) {
   return (dispatch, getState, { writeQueue }) => {
     const build = selectSavedBuildsById(getState()).get(buildId);
-    writeQueue.enqueueWrite(getBuildKey(buildId), build ? serializeBuild(build) : null);
+    writeQueue.enqueueWrites([[getBuildKey(buildId), build ? serializeBuild(build) : null]]);
   };
 }

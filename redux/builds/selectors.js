@@ -48,9 +48,13 @@ export function selectOtherItems(state, buildId) {
   return resolveOtherItems(selectBuildById(state, buildId)?.otherItems ?? NO_ITEMS);
 }
 
-export const selectShoppingFigures = createSelector([selectBuildItems, selectOtherItems], (items, otherItems) =>
-  getShoppingFigures([...items, ...otherItems]),
-);
+/** The items, then the other items. */
+export const selectBuildLines = createSelector([selectBuildItems, selectOtherItems], (items, otherItems) => [
+  ...items,
+  ...otherItems,
+]);
+
+export const selectShoppingFigures = createSelector([selectBuildLines], getShoppingFigures);
 
 /** Oldest build first, so that an edit moves no column of Compare. */
 export const selectComparedBuildIds = createSelector(

@@ -1,13 +1,17 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
-import { languageChanged, LANGUAGES, settingsLoaded } from './settingsSlice';
+import { BUILD_SORT_ORDERS, buildSortOrderChanged, languageChanged, LANGUAGES, settingsLoaded } from './settingsSlice';
 import { parseJson } from '../storage/parseJson';
 
 const SETTINGS_KEY = 'settings';
 
-const zSettings = z.object({ language: z.enum(LANGUAGES) });
+const zSettings = z.object({
+  language: z.enum(LANGUAGES).nullable().catch(null),
+  buildSortOrder: z.enum(BUILD_SORT_ORDERS).nullable().catch(null),
+});
 
-/** Missing or unreadable settings leave the device language in effect. */
+/** A missing or unreadable setting leaves its default in effect. */
 export function loadSettings() {
   return async (dispatch, getState, { storage }) => {
     const text = await storage.getItem(SETTINGS_KEY).catch(() => null);
@@ -18,8 +22,11 @@ export function loadSettings() {
   };
 }
 
-export const settingsListener = {
-  actionCreator: languageChanged,
-  effect: ({ payload: language }, { extra }) =>
-    extra.writeQueue.enqueueWrite(SETTINGS_KEY, JSON.stringify({ language })),
+export const saveSettingsListener = {
+  matcher: isAnyOf(languageChanged, buildSortOrderChanged),
+  effect(action, { extra, getState }) {
+    const { chosenLanguage, chosenBuildSortOrder } = getState().settings;
+    const text = JSON.stringify({ language: chosenLanguage, buildSortOrder: chosenBuildSortOrder });
+    extra.writeQueue.enqueueWrites([[SETTINGS_KEY, text]]);
+  },
 };

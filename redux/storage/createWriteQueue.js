@@ -1,4 +1,26 @@
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
+
 const RETRY_DELAYS_MS = [1000, 3000, 10_000];
+
+// Each storage call is one transaction.
+const MAX_BATCH_SIZE = 50;
+
+/** Resolves to whether every `[key, value]` pair was stored. */
+async function storeEntries(storage, entries) {
+  const [removals, updates] = partition(entries, ([, value]) => value === null);
+  try {
+    if (updates.length > 0) {
+      await storage.multiSet(updates);
+    }
+    if (removals.length > 0) {
+      await storage.multiRemove(removals.map(([key]) => key));
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /**
  * Writes values to `storage` with at most one operation in flight per key, so an older value never replaces a newer
@@ -35,41 +57,31 @@ export function createWriteQueue(storage, { onFailureChange }) {
     }
   }
 
-  async function storeValue(key, value) {
-    try {
-      await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
-      return true;
-    } catch {
-      return false;
-    }
+  /** Resolves once each of `keys` has had an attempt with its latest value. */
+  async function storeBatch(keys) {
+    const entries = keys.map((key) => [key, pendingValues.get(key)]);
+    const isStored = await storeEntries(storage, entries);
+
+    keys.forEach((key) => activeWrites.delete(key));
+    const [latestEntries, outdatedEntries] = partition(entries, ([key, value]) => pendingValues.get(key) === value);
+    latestEntries.forEach(([key]) => (isStored ? recordSuccess(key) : recordFailure(key)));
+    await Promise.all(startBatches(outdatedEntries.map(([key]) => key)));
   }
 
-  async function storeLatestValue(key) {
-    let value;
-    let isStored;
-    do {
-      value = pendingValues.get(key);
-      isStored = await storeValue(key, value);
-    } while (value !== pendingValues.get(key));
-
-    activeWrites.delete(key);
-    if (isStored) {
-      recordSuccess(key);
-    } else {
-      recordFailure(key);
-    }
+  /** Returns the promises of the batches. A key with an operation in flight is left to that operation. */
+  function startBatches(keys) {
+    const idleKeys = keys.filter((key) => isStarted && !activeWrites.has(key));
+    return chunk(idleKeys, MAX_BATCH_SIZE).map((batchKeys) => {
+      const batch = storeBatch(batchKeys);
+      batchKeys.forEach((key) => activeWrites.set(key, batch));
+      return batch;
+    });
   }
 
-  function startWrite(key) {
-    if (isStarted && !activeWrites.has(key)) {
-      activeWrites.set(key, storeLatestValue(key));
-    }
-  }
-
-  /** A `value` of null removes the key. */
-  function enqueueWrite(key, value) {
-    pendingValues.set(key, value);
-    startWrite(key);
+  /** `entries` are `[key, value]` pairs. A `value` of null removes the key. */
+  function enqueueWrites(entries) {
+    entries.forEach(([key, value]) => pendingValues.set(key, value));
+    startBatches(entries.map(([key]) => key));
     retryCount = 0;
     scheduleRetry();
   }
@@ -78,9 +90,7 @@ export function createWriteQueue(storage, { onFailureChange }) {
   async function flushWrites() {
     clearTimeout(retryTimer);
     retryTimer = null;
-    for (const key of pendingValues.keys()) {
-      startWrite(key);
-    }
+    startBatches([...pendingValues.keys()]);
     await Promise.all(activeWrites.values());
     return failedKeys.size === 0;
   }
@@ -90,5 +100,5 @@ export function createWriteQueue(storage, { onFailureChange }) {
     flushWrites();
   }
 
-  return { enqueueWrite, flushWrites, startWriting, start: startWriting };
+  return { enqueueWrites, flushWrites, startWriting, start: startWriting };
 }

@@ -1,3 +1,5 @@
+import times from 'lodash/times';
+
 import { createWriteQueue } from './createWriteQueue';
 import { createMemoryStorage } from '../../test/createMemoryStorage';
 
@@ -19,7 +21,7 @@ function delayWritesBy(delaysMs) {
 }
 
 test('holds a write until startWriting', async () => {
-  queue.enqueueWrite('key', 'value');
+  queue.enqueueWrites([['key', 'value']]);
   await jest.runAllTimersAsync();
   expect(storage.values.size).toBe(0);
 
@@ -31,19 +33,37 @@ test('holds a write until startWriting', async () => {
 describe('after startWriting', () => {
   beforeEach(() => queue.startWriting());
 
-  test('calls setItem synchronously', () => {
-    const setItem = jest.spyOn(storage, 'setItem');
+  test('calls multiSet synchronously', () => {
+    const multiSet = jest.spyOn(storage, 'multiSet');
 
-    queue.enqueueWrite('key', 'value');
+    queue.enqueueWrites([['key', 'value']]);
 
-    expect(setItem).toHaveBeenCalledWith('key', 'value');
+    expect(multiSet).toHaveBeenCalledWith([['key', 'value']]);
+  });
+
+  test('stores 120 values in three transactions', async () => {
+    const multiSet = jest.spyOn(storage, 'multiSet');
+
+    queue.enqueueWrites(times(120, (index) => [`key-${index}`, 'value']));
+    await queue.flushWrites();
+
+    expect(multiSet.mock.calls.map(([entries]) => entries.length)).toEqual([50, 50, 20]);
+  });
+
+  test('resolves flushWrites only when a value that arrived during a write is stored', async () => {
+    queue.enqueueWrites([['key', 'first']]);
+    queue.enqueueWrites([['key', 'second']]);
+
+    await queue.flushWrites();
+
+    expect(storage.values.get('key')).toBe('second');
   });
 
   test('stores the last value when an earlier write is slower', async () => {
     delayWritesBy([500, 1]);
 
-    queue.enqueueWrite('key', 'first');
-    queue.enqueueWrite('key', 'second');
+    queue.enqueueWrites([['key', 'first']]);
+    queue.enqueueWrites([['key', 'second']]);
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('second');
@@ -52,8 +72,8 @@ describe('after startWriting', () => {
   test('removes a key whose slower write is still in flight', async () => {
     delayWritesBy([500, 1]);
 
-    queue.enqueueWrite('key', 'value');
-    queue.enqueueWrite('key', null);
+    queue.enqueueWrites([['key', 'value']]);
+    queue.enqueueWrites([['key', null]]);
     await jest.runAllTimersAsync();
 
     expect(storage.values.has('key')).toBe(false);
@@ -62,8 +82,8 @@ describe('after startWriting', () => {
   test('does not delay one key behind another', async () => {
     delayWritesBy([500, 1]);
 
-    queue.enqueueWrite('slow', 'value');
-    queue.enqueueWrite('fast', 'value');
+    queue.enqueueWrites([['slow', 'value']]);
+    queue.enqueueWrites([['fast', 'value']]);
     await jest.advanceTimersByTimeAsync(1);
 
     expect([...storage.values.keys()]).toEqual(['fast']);
@@ -74,7 +94,7 @@ describe('after a failed write', () => {
   beforeEach(async () => {
     queue.startWriting();
     storage.failWrites((key) => key === 'key');
-    queue.enqueueWrite('key', 'value');
+    queue.enqueueWrites([['key', 'value']]);
     await jest.advanceTimersByTimeAsync(0);
   });
 
@@ -83,7 +103,7 @@ describe('after a failed write', () => {
   });
 
   test('keeps reporting the failure when another key is stored', async () => {
-    queue.enqueueWrite('other', 'value');
+    queue.enqueueWrites([['other', 'value']]);
     await jest.runAllTimersAsync();
 
     expect(onFailureChange).toHaveBeenLastCalledWith(true);
@@ -112,7 +132,7 @@ describe('after a failed write', () => {
   test('never retries a value that a newer one replaced', async () => {
     storage.failWrites(false);
 
-    queue.enqueueWrite('key', 'newer');
+    queue.enqueueWrites([['key', 'newer']]);
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('newer');
@@ -122,7 +142,7 @@ describe('after a failed write', () => {
     await jest.runAllTimersAsync();
     storage.failWrites(false);
 
-    queue.enqueueWrite('other', 'value');
+    queue.enqueueWrites([['other', 'value']]);
     await jest.runAllTimersAsync();
 
     expect(storage.values.get('key')).toBe('value');

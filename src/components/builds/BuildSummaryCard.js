@@ -6,10 +6,12 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { CheckStrip } from './CheckStrip';
 import { BuildDiagram } from './diagram/BuildDiagram';
 import { StatusBadge } from './StatusBadge';
+import { UnpricedNote } from './UnpricedNote';
 import { hasUserPrice } from '../../../redux/builds/itemPrice';
 import { formatYen } from '../../infrastructure/formatters';
 import { colors, spacing, textVariants } from '../../infrastructure/theme';
 import { Card } from '../ui/Card';
+import { fitFontSize } from '../ui/fitFontSize';
 import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
 
@@ -17,7 +19,6 @@ import { Text } from '../ui/Text';
 const HORIZONTAL_INSET = 2 * spacing.lg + 2 + 3 * 14;
 const MIN_FIGURES_WIDTH = 140;
 const MAX_DIAGRAM_WIDTH = 190;
-const DIGIT_WIDTH_EM = 0.56;
 
 function SummaryGradient() {
   const gradientId = useId();
@@ -45,14 +46,17 @@ function describeDiagram(t, items, slotResults) {
 }
 
 /** Without `onPressCheck` the five check icons are not buttons. */
-export const BuildSummaryCard = memo(function BuildSummaryCard({ items, evaluation, onPressCheck }) {
+export const BuildSummaryCard = memo(function BuildSummaryCard({ items, otherItems = [], evaluation, onPressCheck }) {
   const { t } = useTranslation();
   const contentWidth = useWindowDimensions().width - HORIZONTAL_INSET;
   const diagramWidth = Math.min(contentWidth * 0.52, contentWidth - MIN_FIGURES_WIDTH, MAX_DIAGRAM_WIDTH);
 
   const { slotResults } = evaluation;
   const totalText = formatYen(evaluation.totalPriceJpy);
-  const fittingFontSize = Math.floor((contentWidth - diagramWidth) / (totalText.length * DIGIT_WIDTH_EM));
+  const fontSize = fitFontSize(totalText, {
+    maxWidth: contentWidth - diagramWidth,
+    maxFontSize: textVariants.total.fontSize,
+  });
 
   return (
     <Card>
@@ -69,15 +73,16 @@ export const BuildSummaryCard = memo(function BuildSummaryCard({ items, evaluati
           <StatusBadge evaluation={evaluation} style={styles.status} />
           <View accessible>
             <Text variant="caption" color={colors.textMuted}>
-              {t(items.some(hasUserPrice) ? 'builds.summary.yourTotal' : 'builds.summary.referenceTotal')}
+              {t(
+                [...items, ...otherItems].some(hasUserPrice)
+                  ? 'builds.summary.yourTotal'
+                  : 'builds.summary.referenceTotal',
+              )}
             </Text>
-            <Text
-              variant="total"
-              maxFontSizeMultiplier={1}
-              style={{ fontSize: Math.min(textVariants.total.fontSize, fittingFontSize) }}
-            >
+            <Text variant="total" maxFontSizeMultiplier={1} style={{ fontSize }}>
               {totalText}
             </Text>
+            <UnpricedNote totals={evaluation} />
           </View>
           <View style={styles.stats}>
             <Stat

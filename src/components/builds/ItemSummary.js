@@ -1,37 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OtherItemThumbnail } from './OtherItemThumbnail';
+import { getPriceText } from './priceTexts';
 import { getItemPriceJpy } from '../../../redux/builds/itemPrice';
-import { formatYen } from '../../infrastructure/formatters';
+import { getLineName } from '../../../redux/builds/lineIdentity';
 import { colors, spacing } from '../../infrastructure/theme';
 import { PartThumbnail } from '../parts/PartThumbnail';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useIsNarrowLayout } from '../ui/useIsNarrowLayout';
 
-/** A button with an item's thumbnail, slot, name and price. `children` follow the name; `spokenNotes` describe them. */
-export function ItemSummary({ item, spokenNotes = [], onPress, style, children }) {
+function PriceLabel({ priceJpy }) {
+  const { t } = useTranslation();
+  const textProps = priceJpy === null ? { variant: 'detail', color: colors.textMuted } : { weight: 'bold' };
+  return <Text {...textProps}>{getPriceText(t, priceJpy)}</Text>;
+}
+
+/**
+ * A button with the thumbnail, category, name and price of an item or an other item. `children` follow the name, and
+ * `spokenNotes` describe them.
+ */
+export function ItemSummary({ item, spokenNotes = [], style, children, ...touchableProps }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const slotTitle = t(`common.categories.${item.slot}`);
-  const priceText = formatYen(getItemPriceJpy(item));
-  const label = [`${slotTitle}: ${item.part.name}`, priceText, ...spokenNotes].join(t('common.listSeparator'));
-  const price = <Text weight="bold">{priceText}</Text>;
+  const category = item.slot ?? item.uncheckedCategory;
+  const categoryTitle = category && t(`common.categories.${category}`);
+  const name = getLineName(item);
+  const priceJpy = getItemPriceJpy(item);
+  const spokenTexts = [category ? `${categoryTitle}: ${name}` : name, getPriceText(t, priceJpy), ...spokenNotes];
 
   return (
-    <Touchable label={label} onPress={onPress} style={[styles.summary, style]}>
-      <PartThumbnail part={item.part} size="small" />
+    <Touchable label={spokenTexts.join(t('common.listSeparator'))} style={[styles.summary, style]} {...touchableProps}>
+      {item.part ? <PartThumbnail part={item.part} size="small" /> : <OtherItemThumbnail otherItem={item} />}
       <View style={styles.texts}>
-        <Text variant="caption" color={colors.textMuted}>
-          {[slotTitle, item.part.maker].filter(Boolean).join(' · ')}
-        </Text>
+        {category && (
+          <Text variant="caption" color={colors.textMuted}>
+            {[categoryTitle, item.part?.maker].filter(Boolean).join(' · ')}
+          </Text>
+        )}
         <Text weight="semibold" numberOfLines={3}>
-          {item.part.name}
+          {name}
         </Text>
-        {isNarrow && price}
+        {isNarrow && <PriceLabel priceJpy={priceJpy} />}
         {children}
       </View>
-      {!isNarrow && price}
+      {!isNarrow && <PriceLabel priceJpy={priceJpy} />}
     </Touchable>
   );
 }

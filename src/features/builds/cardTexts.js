@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { shortenGpuChipset } from '../../../redux/catalog/derivedSpecs';
 import { getBuildParts } from '../../../redux/compatibility/buildParts';
 import { formatDate } from '../../infrastructure/formatters';
+import { colors } from '../../infrastructure/theme';
 
 /** Returns "Ryzen 7 9800X3D · RTX 5070 Ti". */
 export function getMainPartsText(t, items) {
@@ -12,14 +13,30 @@ export function getMainPartsText(t, items) {
   return [cpu?.name, gpuName].filter(Boolean).join(' · ') || t('builds.card.noMainParts');
 }
 
-export function getUpdatedText(t, { updatedAt, now, language }) {
+/** Returns the lines below a card's total as `[{ text, icon, color }]`. */
+export function getCardNotes(t, items, { boughtLineCount, purchaseLineCount }) {
+  return [
+    boughtLineCount > 0 && {
+      text: t('builds.shopping.progress', { boughtLineCount, purchaseLineCount }),
+      icon: 'cart-check',
+      color: boughtLineCount === purchaseLineCount ? colors.pass : colors.textSecondary,
+    },
+    items.some((item) => item.isDiscontinued) && {
+      text: t('builds.card.discontinued'),
+      icon: 'archive-alert-outline',
+      color: colors.warn,
+    },
+  ].filter(Boolean);
+}
+
+export function getUpdatedText(t, { updatedAt, today, language }) {
   const updateDate = dayjs(updatedAt);
-  if (updateDate.isSame(now, 'day')) {
+  if (updateDate.isSame(today, 'day')) {
     return t('builds.card.updatedToday');
   }
-  if (updateDate.add(1, 'day').isSame(now, 'day')) {
+  if (updateDate.add(1, 'day').isSame(today, 'day')) {
     return t('builds.card.updatedYesterday');
   }
-  const style = updateDate.isSame(now, 'year') ? 'monthDay' : 'date';
+  const style = updateDate.isSame(today, 'year') ? 'monthDay' : 'date';
   return t('builds.card.updatedOn', { date: formatDate(updatedAt, language, style) });
 }

@@ -10,7 +10,7 @@ test.each([
   ['2027-01-08T23:59', 'Jan 8'],
   ['2026-12-31T12:00', 'Dec 31, 2026'],
 ])('on 2027-01-10, an update at %s reads "%s"', (updatedAt, expectedText) => {
-  expect(getUpdatedText(t, { updatedAt, now: new Date('2027-01-10T00:30'), language: 'en' })).toBe(expectedText);
+  expect(getUpdatedText(t, { updatedAt, today: '2027-01-10', language: 'en' })).toBe(expectedText);
 });
 
 test('a GPU without a chipset is shown by its name', () => {

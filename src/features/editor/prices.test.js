@@ -53,7 +53,7 @@ test('an owned part costs ¥0', async () => {
 });
 
 test('an item can go back to the reference price', async () => {
-  await renderEditor({ parts, priceOverrides: { cpu: 0 } });
+  await renderEditor({ parts, priceOverrides: { cpu: 39800 } });
 
   await pressMenuAction(cpu.name, 'Use the reference price');
 

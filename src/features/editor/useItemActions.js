@@ -1,29 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
 
-import { removeItem, setMemoryQuantity, setPart, setPriceOverride } from '../../../redux/builds/thunks';
+import * as lineThunks from '../../../redux/builds/lineThunks';
+import { removeItem, setPart } from '../../../redux/builds/thunks';
+import { useEditBuild } from '../../components/builds/useEditBuild';
 import { ROUTES } from '../../infrastructure/routes';
 
-/** What the editor can do with an item of the build, given the item or only its `{ slot, position }`. */
+/** What the editor can do with the lines of the build. Where an action takes an item, its address is enough. */
 export function useItemActions(buildId) {
-  const dispatch = useDispatch();
+  const editBuild = useEditBuild();
   const navigation = useNavigation();
 
-  return useMemo(
-    () => ({
-      openPicker: ({ slot, position }, { isCompatibleOnly = false } = {}) =>
-        navigation.navigate(ROUTES.partPicker, { buildId, slot, position, isCompatibleOnly }),
-      openDetail: ({ part, position }) =>
-        navigation.navigate(ROUTES.partDetail, { buildId, partId: part.id, itemPosition: position }),
-      openCustomPartForm: ({ slot, position }) =>
-        navigation.navigate(ROUTES.customPart, { buildId, slot, position, isEditing: true }),
-      replacePart: ({ position }, part) => dispatch(setPart({ buildId, part, position })),
-      removeItem: ({ slot, position }) => dispatch(removeItem({ buildId, slot, position })),
-      setMemoryQuantity: (quantity) => dispatch(setMemoryQuantity({ buildId, quantity })),
-      setPriceOverride: ({ slot, position }, priceOverrideJpy) =>
-        dispatch(setPriceOverride({ buildId, slot, position, priceOverrideJpy })),
-    }),
-    [buildId, dispatch, navigation],
-  );
+  return useMemo(() => {
+    const applyEdit = (createThunk, params) => editBuild(buildId, createThunk({ buildId, ...params }));
+    const openScreen = (routeName, params) => navigation.navigate(routeName, { buildId, ...params });
+
+    return {
+      openPicker: ({ slot, position }, params) => openScreen(ROUTES.partPicker, { slot, position, ...params }),
+      openDetail: ({ part, position }) => openScreen(ROUTES.partDetail, { partId: part.id, itemPosition: position }),
+      openCustomPartForm: ({ slot, position }) => openScreen(ROUTES.customPart, { slot, position, isEditing: true }),
+      openFillBuild: () => openScreen(ROUTES.fillBuild),
+      openUpgrade: () => openScreen(ROUTES.upgrade),
+
+      replacePart: ({ position }, part) => applyEdit(setPart, { part, position }),
+      removeItem: ({ slot, position }) => applyEdit(removeItem, { slot, position }),
+      setQuantity: (line, quantity) => applyEdit(lineThunks.setQuantity, { line, quantity }),
+      setMemoryQuantity: (quantity) =>
+        applyEdit(lineThunks.setQuantity, { line: { slot: 'memory', position: 0 }, quantity }),
+      setPrice: (line, priceJpy) => applyEdit(lineThunks.setLinePrice, { line, priceJpy }),
+      setOwned: (line, isOwned) => applyEdit(lineThunks.setOwned, { line, isOwned }),
+
+      addOtherItem: (fields) => applyEdit(lineThunks.addOtherItem, fields),
+      updateOtherItem: (line, fields) => applyEdit(lineThunks.updateOtherItem, { line, ...fields }),
+      removeOtherItem: (line) => applyEdit(lineThunks.removeOtherItem, { line }),
+    };
+  }, [buildId, editBuild, navigation]);
 }

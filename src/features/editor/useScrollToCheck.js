@@ -1,8 +1,8 @@
 import { useCallback, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-// Leaves the heading or the end of the previous row visible above the check.
-const SCROLL_MARGIN = 52;
+// Leaves room for the pinned summary and, below it, the heading or the end of the previous row.
+const SCROLL_MARGIN = 96;
 
 /** Attach `scrollViewRef` to the scroll view and `contentRef` to its only child, and register each check's row. */
 export function useScrollToCheck() {

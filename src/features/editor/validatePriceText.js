@@ -1,11 +1,1 @@
-import { MAX_PRICE_JPY } from '../../../redux/builds/limits';
-import { parseYen } from '../../infrastructure/parseNumber';
-
-/** Returns the error message for a typed price, or null. */
-export function validatePriceText(t, text) {
-  const priceJpy = parseYen(text);
-  if (priceJpy === null) {
-    return t('editor.price.errors.invalid');
-  }
-  return priceJpy > MAX_PRICE_JPY ? t('editor.price.errors.tooHigh', { limit: MAX_PRICE_JPY }) : null;
-}
+export { validatePriceText } from '../../components/builds/validatePriceText';

@@ -6,11 +6,12 @@ import { ROUTES } from '../../../infrastructure/routes';
 import { ActionRow } from '../../ui/ActionRow';
 import { ListCard } from '../../ui/Card';
 import { Sheet } from '../../ui/Sheet';
-import { showToast } from '../../ui/showToast';
 import { useCreateBuild } from '../useCreateBuild';
+import { useSavedToast } from '../useSavedToast';
 
 export function BuildMenuSheet({ build, onRename, onDelete, onClose }) {
   const { t } = useTranslation();
+  const showSavedToast = useSavedToast();
   const navigation = useNavigation();
   const { saveDuplicate } = useCreateBuild();
   const toggleCompare = useCompareAction();
@@ -19,7 +20,7 @@ export function BuildMenuSheet({ build, onRename, onDelete, onClose }) {
     const buildId = saveDuplicate(build.id);
     if (buildId !== null) {
       const openDuplicate = () => navigation.navigate(ROUTES.editor, { buildId });
-      showToast(t('builds.actions.duplicated'), {
+      showSavedToast(t('builds.actions.duplicated'), {
         action: { title: t('builds.actions.openDuplicate'), onPress: openDuplicate },
       });
     }
@@ -31,9 +32,17 @@ export function BuildMenuSheet({ build, onRename, onDelete, onClose }) {
     onClose();
   }
 
+  function closeAndOpenShoppingList() {
+    onClose();
+    navigation.navigate(ROUTES.shoppingList, { buildId: build.id });
+  }
+
   return (
     <Sheet title={build.name} onClose={onClose}>
       <ListCard>
+        {build.items.length + build.otherItems.length > 0 && (
+          <ActionRow icon="cart-outline" title={t('builds.shopping.open')} onPress={closeAndOpenShoppingList} />
+        )}
         <ActionRow icon="pencil-outline" title={t('builds.actions.rename')} onPress={onRename} />
         <ActionRow icon="content-copy" title={t('builds.actions.duplicate')} onPress={duplicateAndClose} />
         <ActionRow

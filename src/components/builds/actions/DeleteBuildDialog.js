@@ -3,17 +3,18 @@ import { useDispatch } from 'react-redux';
 
 import { deleteBuild } from '../../../../redux/builds/thunks';
 import { Dialog } from '../../ui/Dialog';
-import { showToast } from '../../ui/showToast';
+import { useSavedToast } from '../useSavedToast';
 
 export function DeleteBuildDialog({ build, onBeforeDelete, onClose }) {
   const { t } = useTranslation();
+  const showSavedToast = useSavedToast();
   const dispatch = useDispatch();
 
   function deleteAndClose() {
     onClose();
-    onBeforeDelete();
+    onBeforeDelete?.();
     dispatch(deleteBuild(build.id));
-    showToast(t('builds.actions.deleted'));
+    showSavedToast(t('builds.actions.deleted'));
   }
 
   return (

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ROUTES } from '../../../infrastructure/routes';
-import { showToast } from '../../ui/showToast';
+import { useSavedToast } from '../useSavedToast';
 import { useToggleCompare } from '../useToggleCompare';
 
 /** Toggles a build in Compare from another screen, with a toast that leads to Compare. */
 export function useCompareAction() {
   const { t } = useTranslation();
+  const showSavedToast = useSavedToast();
   const navigation = useNavigation();
   const toggleCompare = useToggleCompare();
 
@@ -19,9 +20,9 @@ export function useCompareAction() {
   return (buildId) => {
     const outcome = toggleCompare(buildId, action);
     if (outcome === 'added') {
-      showToast(t('builds.actions.addedToCompare'), { action });
+      showSavedToast(t('builds.actions.addedToCompare'), { action });
     } else if (outcome === 'removed') {
-      showToast(t('builds.actions.removedFromCompare'));
+      showSavedToast(t('builds.actions.removedFromCompare'));
     }
   };
 }

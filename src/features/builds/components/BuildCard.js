@@ -3,37 +3,44 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
-import { selectBuildItems } from '../../../../redux/builds/selectors';
+import { selectBuildItems, selectShoppingFigures } from '../../../../redux/builds/selectors';
 import { selectBuildEvaluation } from '../../../../redux/compatibility/selectors';
 import { BuildDiagram } from '../../../components/builds/diagram/BuildDiagram';
+import { NoteLine } from '../../../components/builds/NoteLine';
+import { getTotalText } from '../../../components/builds/priceTexts';
 import { StatusBadge } from '../../../components/builds/StatusBadge';
 import { getStatusText } from '../../../components/builds/statusText';
+import { UnpricedNote } from '../../../components/builds/UnpricedNote';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useIsNarrowLayout } from '../../../components/ui/useIsNarrowLayout';
-import { useServices } from '../../../contexts/ServicesContext';
 import { formatYen } from '../../../infrastructure/formatters';
 import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../../infrastructure/theme';
-import { getMainPartsText, getUpdatedText } from '../cardTexts';
+import { getCardNotes, getMainPartsText, getUpdatedText } from '../cardTexts';
 
 // Inside a Swipeable only gesture-handler's Pressable is cancelled by the swipe.
-export function BuildCard({ build, onOpen, onOpenMenu }) {
+export function BuildCard({ build, today, onOpen, onOpenMenu }) {
   const { t, i18n } = useTranslation();
-  const { clock } = useServices();
   const isNarrow = useIsNarrowLayout();
   const items = useSelector((state) => selectBuildItems(state, build.id));
   const evaluation = useSelector((state) => selectBuildEvaluation(state, build.id));
+  const shoppingFigures = useSelector((state) => selectShoppingFigures(state, build.id));
 
   const mainPartsText = getMainPartsText(t, items);
-  const totalText = formatYen(evaluation.totalPriceJpy);
-  const updatedText = getUpdatedText(t, { updatedAt: build.updatedAt, now: clock.getNow(), language: i18n.language });
-  const spokenTexts = [build.name, mainPartsText, totalText, getStatusText(t, evaluation), updatedText];
-  if (build.inCompare) {
-    spokenTexts.push(t('builds.card.inCompare'));
-  }
+  const notes = getCardNotes(t, items, shoppingFigures);
+  const updatedText = getUpdatedText(t, { updatedAt: build.updatedAt, today, language: i18n.language });
+  const spokenTexts = [
+    build.name,
+    mainPartsText,
+    getTotalText(t, evaluation),
+    getStatusText(t, evaluation),
+    ...notes.map(({ text }) => text),
+    updatedText,
+    ...(build.inCompare ? [t('builds.card.inCompare')] : []),
+  ];
 
   return (
     <Card>
@@ -52,11 +59,17 @@ export function BuildCard({ build, onOpen, onOpenMenu }) {
             {mainPartsText}
           </Text>
           <View style={styles.totalRow}>
-            <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {totalText}
-            </Text>
+            <View style={styles.total}>
+              <Text variant="sheetTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {formatYen(evaluation.totalPriceJpy)}
+              </Text>
+              <UnpricedNote totals={evaluation} />
+            </View>
             {build.inCompare && <Icon name="chart-bar" size={18} color={colors.accent} />}
           </View>
+          {notes.map((note) => (
+            <NoteLine key={note.text} {...note} style={styles.note} />
+          ))}
           <View style={styles.statusRow}>
             <StatusBadge evaluation={evaluation} />
             <Text variant="caption" color={colors.textMuted}>
@@ -83,7 +96,9 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
   texts: { flex: 1 },
   name: { marginRight: spacing.xl },
-  totalRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', marginVertical: 6 },
+  totalRow: { flexDirection: 'row', alignItems: 'center', marginVertical: 6 },
+  total: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  note: { marginBottom: 6 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

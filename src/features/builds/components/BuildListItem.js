@@ -28,7 +28,7 @@ function SwipeDeleteButton({ onPress }) {
   );
 }
 
-export const BuildListItem = memo(function BuildListItem({ buildId, onOpen, onStartAction }) {
+export const BuildListItem = memo(function BuildListItem({ buildId, today, onOpen, onStartAction }) {
   const build = useSelector((state) => selectBuildById(state, buildId));
   const swipeableRef = useRef(null);
 
@@ -55,6 +55,7 @@ export const BuildListItem = memo(function BuildListItem({ buildId, onOpen, onSt
     >
       <BuildCard
         build={build}
+        today={today}
         onOpen={() => onOpen(buildId)}
         onOpenMenu={() => onStartAction({ type: 'menu', buildId })}
       />

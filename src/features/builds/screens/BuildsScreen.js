@@ -1,9 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { selectBuildCount } from '../../../../redux/builds/selectors';
+import { selectBuildSortOrder } from '../../../../redux/settings/selectors';
+import { buildSortOrderChanged } from '../../../../redux/settings/settingsSlice';
 import { EmptyCaseDiagram } from '../../../components/builds/diagram/BuildDiagram';
 import { useCreateBuild } from '../../../components/builds/useCreateBuild';
 import { Button } from '../../../components/ui/Button';
@@ -18,12 +19,14 @@ import { BuildListToolbar } from '../components/BuildListToolbar';
 
 export function BuildsScreen({ navigation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const isNarrow = useIsNarrowLayout();
   const { openNewBuild } = useCreateBuild();
   const hasBuilds = useSelector((state) => selectBuildCount(state) > 0);
-  const [sortOrder, setSortOrder] = useState('date');
+  const sortOrder = useSelector(selectBuildSortOrder);
 
   const openSuggestion = () => navigation.navigate(ROUTES.suggestion);
+  const openPasteList = () => navigation.navigate(ROUTES.pasteList);
 
   const header = (
     <TabHeader title={t('common.tabs.Builds')}>
@@ -38,12 +41,13 @@ export function BuildsScreen({ navigation }) {
       <Screen header={header}>
         <ScreenScrollView>
           <EmptyState
-            illustration={<EmptyCaseDiagram width={isNarrow ? 160 : 210} />}
+            illustration={<EmptyCaseDiagram width={isNarrow ? 120 : 210} />}
             title={t('builds.empty.title')}
             message={t('builds.empty.message')}
           >
             <Button icon="plus" title={t('builds.newBuild')} onPress={openNewBuild} />
             <Button variant="secondary" icon="auto-fix" title={t('builds.suggest')} onPress={openSuggestion} />
+            <Button variant="secondary" icon="content-paste" title={t('builds.paste')} onPress={openPasteList} />
           </EmptyState>
         </ScreenScrollView>
       </Screen>
@@ -51,8 +55,13 @@ export function BuildsScreen({ navigation }) {
   }
   return (
     <Screen header={header}>
-      <BuildListToolbar sortOrder={sortOrder} onChangeSortOrder={setSortOrder} onSuggest={openSuggestion} />
-      <BuildList key={sortOrder} sortOrder={sortOrder} />
+      <BuildListToolbar
+        sortOrder={sortOrder}
+        onChangeSortOrder={(value) => dispatch(buildSortOrderChanged(value))}
+        onSuggest={openSuggestion}
+        onPaste={openPasteList}
+      />
+      <BuildList key={sortOrder} />
     </Screen>
   );
 }

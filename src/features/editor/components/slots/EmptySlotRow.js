@@ -2,22 +2,12 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SLOT_ICONS } from '../../../../components/builds/itemIcons';
 import { Icon } from '../../../../components/ui/Icon';
 import { Text } from '../../../../components/ui/Text';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { colors, radii, spacing } from '../../../../infrastructure/theme';
 import { HelpText, HelpToggle } from '../HelpToggle';
-
-const SLOT_ICONS = {
-  cpu: 'cpu-64-bit',
-  motherboard: 'developer-board',
-  memory: 'memory',
-  gpu: 'expansion-card',
-  storage: 'harddisk',
-  psu: 'power-plug',
-  case: 'desktop-tower',
-  cooler: 'fan',
-};
 
 export const EmptySlotRow = memo(function EmptySlotRow({ slot, hint, onChoosePart }) {
   const { t } = useTranslation();

@@ -1,14 +1,15 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmptySlotRow } from './EmptySlotRow';
-import { ItemMenu } from './ItemMenu';
 import { ItemRow } from './ItemRow';
+import { NextStepButton } from './NextStepButton';
 import { MAX_DRIVE_COUNT } from '../../../../../redux/builds/limits';
+import { getLineAddress } from '../../../../../redux/builds/lineIdentity';
 import { CATEGORIES } from '../../../../../redux/catalog/categories';
 import { getBuildParts } from '../../../../../redux/compatibility/buildParts';
 import { getItemProblems } from '../../../../../redux/compatibility/itemProblems';
+import { useToday } from '../../../../components/builds/useToday';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { TextButton } from '../../../../components/ui/TextButton';
@@ -22,9 +23,9 @@ function getEmptySlotHint(t, slot, { items, evaluation }) {
   return hasHint[slot] ? t(`editor.slots.hints.${slot}`, { recommendedPsuW }) : null;
 }
 
-export function SlotSection({ items, evaluation, itemActions }) {
+export function SlotSection({ items, evaluation, itemActions, onOpenOverlay }) {
   const { t } = useTranslation();
-  const [menuItem, setMenuItem] = useState(null);
+  const today = useToday();
   const filledSlotCount = new Set(items.map((item) => item.slot)).size;
 
   function renderSlotRows(slot) {
@@ -42,11 +43,12 @@ export function SlotSection({ items, evaluation, itemActions }) {
 
     const rows = slotItems.map((item) => (
       <ItemRow
-        key={`${slot}-${item.position}`}
+        key={getLineAddress(item)}
         item={item}
         problems={getItemProblems(evaluation.problems, item)}
         itemActions={itemActions}
-        onOpenMenu={setMenuItem}
+        today={today}
+        onOpenOverlay={onOpenOverlay}
       />
     ));
     if (slot === 'storage' && slotItems.length < MAX_DRIVE_COUNT) {
@@ -65,9 +67,12 @@ export function SlotSection({ items, evaluation, itemActions }) {
 
   return (
     <>
-      <SectionHeader title={t('editor.slots.title')} caption={`${filledSlotCount} / ${CATEGORIES.length}`} />
+      <SectionHeader
+        title={t('editor.slots.title')}
+        caption={`${filledSlotCount} / ${CATEGORIES.length}`}
+        action={items.length > 0 && <NextStepButton items={items} evaluation={evaluation} itemActions={itemActions} />}
+      />
       <ListCard>{CATEGORIES.flatMap(renderSlotRows)}</ListCard>
-      {menuItem && <ItemMenu item={menuItem} itemActions={itemActions} onClose={() => setMenuItem(null)} />}
     </>
   );
 }

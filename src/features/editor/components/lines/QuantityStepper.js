@@ -1,38 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_MEMORY_QUANTITY } from '../../../../../redux/builds/limits';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Text } from '../../../../components/ui/Text';
+import { useAnnouncement } from '../../../../components/ui/useAnnouncement';
 import { colors, radii } from '../../../../infrastructure/theme';
 
-export function QuantityStepper({ quantity, onChange, style }) {
+/** @param {'memory' | 'gpu' | 'other'} props.unit selects the spoken texts under `editor.quantity` */
+export function QuantityStepper({ unit, quantity, maxQuantity, onChange }) {
   const { t } = useTranslation();
+  const spokenQuantity = t(`editor.quantity.${unit}.value`, { count: quantity });
+  useAnnouncement(spokenQuantity);
 
   return (
-    <View style={[styles.stepper, style]}>
+    <View style={styles.stepper}>
       <IconButton
+        isRepeatable
         icon="minus"
-        label={t('editor.quantity.decrease')}
+        label={t(`editor.quantity.${unit}.decrease`)}
         size={18}
         color={colors.accent}
         disabled={quantity === 1}
         onPress={() => onChange(quantity - 1)}
       />
-      <Text
-        variant="name"
-        aria-label={t('editor.quantity.value', { count: quantity })}
-        aria-live="polite"
-        style={styles.quantity}
-      >
+      <Text variant="name" aria-label={spokenQuantity} style={styles.quantity}>
         {quantity}
       </Text>
       <IconButton
+        isRepeatable
         icon="plus"
-        label={t('editor.quantity.increase')}
+        label={t(`editor.quantity.${unit}.increase`)}
         size={18}
         color={colors.accent}
-        disabled={quantity === MAX_MEMORY_QUANTITY}
+        disabled={quantity === maxQuantity}
         onPress={() => onChange(quantity + 1)}
       />
     </View>
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.control,
   },
-  quantity: { minWidth: 16, textAlign: 'center' },
+  quantity: { minWidth: 20, textAlign: 'center' },
 });

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { validatePriceText } from './validatePriceText';
+import { getUnitPriceJpy, hasReferencePrice } from '../../../redux/builds/itemPrice';
+import { getLineName } from '../../../redux/builds/lineIdentity';
+import { parseYen } from '../../infrastructure/parseNumber';
+import { PromptDialog } from '../ui/PromptDialog';
+
+function getFieldLabel(t, line) {
+  if (line.slot === 'memory') {
+    return t('editor.price.labelPerKit');
+  }
+  return t(line.quantity > 1 ? 'editor.price.labelPerUnit' : 'editor.price.label');
+}
+
+/** Asks for the unit price of an item or an other item. */
+export function LinePriceDialog({ line, title, onSubmit, onClose }) {
+  const { t } = useTranslation();
+  const isReferencePriceKnown = line.part && !line.isCustom && hasReferencePrice(line.part);
+
+  return (
+    <PromptDialog
+      title={title ?? t('editor.menu.enterPrice')}
+      message={getLineName(line)}
+      label={getFieldLabel(t, line)}
+      hint={isReferencePriceKnown ? t('editor.price.hint', { priceJpy: line.part.priceJpy }) : null}
+      prefix="¥"
+      inputMode="numeric"
+      defaultValue={String(getUnitPriceJpy(line) || '')}
+      validateText={(text) => validatePriceText(t, text)}
+      onSubmit={(text) => onSubmit(parseYen(text))}
+      onClose={onClose}
+    />
+  );
+}
