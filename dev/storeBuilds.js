@@ -4,8 +4,6 @@ import { createBuild, retrySaving, setCustomPart, toggleCompare } from '../redux
 import { createStore } from '../redux/createStore';
 import { launchApp } from '../redux/launchApp';
 
-const UNRESPONSIVE_CATALOG_CLIENT = { fetchCatalogChanges: () => new Promise(() => {}) };
-
 /** `contents` are those of `createBuild`. The first `boughtLineCount` lines are marked as bought. */
 function addBuild(
   { dispatch, getState },
@@ -31,7 +29,7 @@ function addBuild(
 
 /** Saves builds to `services.storage` through the app's own store, as an earlier run of the app would have. */
 export async function storeBuilds(services, buildDescriptions) {
-  const store = createStore({ ...services, catalogClient: UNRESPONSIVE_CATALOG_CLIENT });
+  const store = createStore(services);
   await store.dispatch(launchApp());
   buildDescriptions.forEach((buildDescription) => addBuild(store, buildDescription));
   await store.dispatch(retrySaving());

@@ -100,5 +100,5 @@ export function createWriteQueue(storage, { onFailureChange }) {
     flushWrites();
   }
 
-  return { enqueueWrites, flushWrites, startWriting, start: startWriting };
+  return { enqueueWrites, flushWrites, startWriting };
 }
