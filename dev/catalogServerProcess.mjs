@@ -3,7 +3,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { ALL_INTERFACES, assertPortIsFree } from './network.mjs';
 import { MISSING_PACKAGES_MESSAGE, PYTHON_PATH, SERVER_DIRECTORY } from '../scripts/serverPython.mjs';
 
-/** Creates, migrates and seeds the development database as needed, and returns its URL. */
+/** Creates, migrates and updates the development database as needed, and returns its URL. */
 function prepareDatabase() {
   const { error, status, stdout, stderr } = spawnSync(PYTHON_PATH, ['-m', 'dev.prepare_database'], {
     cwd: SERVER_DIRECTORY,

@@ -1,25 +1,32 @@
-from collections import Counter
-from collections.abc import Iterator
-from contextlib import contextmanager
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated
 
 import typer
-from psycopg.errors import UndefinedColumn, UndefinedTable
-from sqlalchemy import Engine
-from sqlalchemy.exc import DBAPIError
-from sqlalchemy.orm import Session
 
 from app.catalog import part_import, price_import, service, snapshot_export
-from app.catalog.errors import CatalogError
 from app.catalog.files.part_file import read_part_file
 from app.catalog.files.price_file import read_price_file
 from app.catalog.files.snapshot_file import read_snapshot_file
 from app.catalog.files.text import MAX_FILE_SIZE_MB
 from app.catalog.part_import import ImportMode
-from app.catalog.revision import Revision
-from app.config import SNAPSHOT_PATH, ConfigurationError, load_settings
-from app.database import create_snapshot_sessionmaker, open_engine
+from app.catalog.queries import read_catalog
+from app.cli_support import (
+    open_read_only_session,
+    open_transaction,
+    print_fetch_result,
+    print_progress,
+    print_revision,
+    print_summary,
+    report_errors,
+)
+from app.config import (
+    JAN_TABLE_PATH,
+    SNAPSHOT_PATH,
+    load_yahoo_settings,
+)
+from app.price_feed import fetch
+from app.price_feed.jan_table import read_jan_table
+from app.price_feed.yahoo_client import open_yahoo_client
 
 InputPath = Annotated[
     Path, typer.Argument(exists=True, dir_okay=False, help=f"At most {MAX_FILE_SIZE_MB} MB.")
@@ -92,57 +99,31 @@ def export_snapshot(
     force: Annotated[bool, typer.Option("--force", help="Overwrite a newer snapshot.")] = False,
 ) -> None:
     """Write the whole catalog to a file, by default the snapshot that ships in the app."""
-    with open_database() as engine, create_snapshot_sessionmaker(engine)() as session:
+    with open_read_only_session() as session:
         catalog = snapshot_export.export_snapshot(session, path, force=force)
     typer.echo(f"Wrote version {catalog.version} ({len(catalog.parts)} parts) to {path}.")
 
 
-@contextmanager
-def open_database() -> Iterator[Engine]:
-    """Yield an engine, and turn each failure that the operator can correct into a message."""
-    try:
-        with open_engine(load_settings().database_url) as engine:
-            yield engine
-    except (CatalogError, ConfigurationError, OSError) as error:
-        exit_with_error(str(error))
-    except DBAPIError as error:
-        if isinstance(error.orig, UndefinedTable | UndefinedColumn):
-            exit_with_error(
-                "The database's tables are missing or outdated. Run `alembic upgrade head` first."
-            )
-        exit_with_error(f"The database at DATABASE_URL reported an error: {error.orig}")
+@cli.command()
+def fetch_prices(
+    path: Annotated[
+        Path, typer.Argument(dir_okay=False, help="The price file to write or resume.")
+    ],
+    part_ids: Annotated[
+        list[str] | None, typer.Argument(help="By default, all with a JAN.")
+    ] = None,
+    jan_table: Annotated[Path, typer.Option(help="A CSV file of id and jan.")] = JAN_TABLE_PATH,
+) -> None:
+    """Write a price file from Yahoo! Shopping's listings. Needs YAHOO_CLIENT_ID."""
+    with open_read_only_session() as session:
+        settings = load_yahoo_settings()
+        jan_codes_by_id = read_jan_table(jan_table)
+        catalog = read_catalog(session)
+    known_ids = {*(part.id for part in catalog.parts), *catalog.removed_ids}
+    for part_id in sorted(jan_codes_by_id.keys() - known_ids):
+        print_progress(f"Skipping {part_id} of the JAN table: it is not in the catalog.")
 
-
-@contextmanager
-def open_transaction(dry_run: bool) -> Iterator[Session]:
-    with open_database() as engine, Session(engine) as session:
-        yield session
-        if not dry_run:
-            session.commit()
-
-
-def exit_with_error(message: str) -> NoReturn:
-    typer.echo(f"Error: {message}", err=True)
-    raise typer.Exit(code=1)
-
-
-def print_revision(revision: Revision, dry_run: bool) -> None:
-    for change in revision.changes:
-        typer.echo(f"{change.action} {change.part_id}: {change.detail}")
-    for part_id, reason in revision.skip_reasons.items():
-        typer.echo(f"left alone {part_id}: {reason}")
-    if revision.skip_reasons:
-        typer.echo(f"{len(revision.skip_reasons)} left alone; `--keep nothing` overwrites them.")
-    print_summary(summarize_revision(revision), dry_run)
-
-
-def summarize_revision(revision: Revision) -> str:
-    if not revision.changes:
-        return f"No changes; version {revision.version}."
-    action_counts = Counter(change.action for change in revision.changes)
-    totals = ", ".join(f"{count} {action}" for action, count in sorted(action_counts.items()))
-    return f"{totals}; version {revision.previous_version} -> {revision.version}."
-
-
-def print_summary(summary: str, dry_run: bool) -> None:
-    typer.echo(f"Dry run, nothing saved: {summary}" if dry_run else summary)
+    with report_errors(), open_yahoo_client(settings) as client:
+        feed_parts = fetch.select_feed_parts(catalog.parts, jan_codes_by_id, part_ids or [])
+        result = fetch.fetch_prices(client, feed_parts, path, print_progress)
+    print_fetch_result(result)

@@ -1,34 +1,35 @@
-"""Creates, migrates and seeds the development database as needed, then prints its URL."""
+"""Creates, migrates and updates the development database as needed, then prints its URL."""
 
 import sys
-from contextlib import suppress
 
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm import Session
 
-from app.catalog.errors import CatalogAlreadySeededError
-from app.config import ConfigurationError
+from app.catalog.errors import CatalogError
+from app.config import SNAPSHOT_PATH, ConfigurationError
+from app.database import open_engine
 from dev.databases import (
     create_database_if_missing,
     get_development_database_url,
     migrate_database,
-    seed_from_snapshot,
 )
+from dev.snapshot_update import load_snapshot
 
 
 def prepare_database() -> str:
     database_url = get_development_database_url()
     create_database_if_missing(database_url)
     migrate_database(database_url)
-    with suppress(CatalogAlreadySeededError):
-        seed_from_snapshot(database_url)
+    with open_engine(database_url) as engine, Session(engine) as session, session.begin():
+        load_snapshot(session, SNAPSHOT_PATH)
     return database_url
 
 
 if __name__ == "__main__":
     try:
         print(prepare_database())
-    except ConfigurationError as error:
-        sys.exit(str(error))
+    except (CatalogError, ConfigurationError) as error:
+        sys.exit(" ".join(str(error).split()))
     except DBAPIError as error:
         cause = str(error.orig).splitlines()[0]
         sys.exit(

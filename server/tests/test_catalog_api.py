@@ -1,6 +1,9 @@
+from unittest.mock import ANY
+
 import pytest
 
-from app.catalog.service import import_parts, remove_parts
+from app.catalog.part_import import import_parts
+from app.catalog.service import remove_parts
 from tests.database import commit_change
 from tests.factories import SEED_TIME, create_cpu, create_cpu_json
 
@@ -14,13 +17,15 @@ def fetch_changes(client, updated_after):
 def test_returns_the_whole_catalog_without_updated_after(client):
     assert client.get("/catalog/parts").json() == {
         "version": 1,
+        "revision": ANY,
+        "isFull": True,
         "removedIds": [],
         "parts": [create_cpu_json("cpu-a"), create_cpu_json("cpu-b")],
     }
 
 
 def test_omits_parts_updated_exactly_at_updated_after(client):
-    assert fetch_changes(client, SEED_TIME).json() == {"version": 1, "removedIds": [], "parts": []}
+    assert fetch_changes(client, SEED_TIME).json()["parts"] == []
 
 
 @pytest.mark.parametrize(

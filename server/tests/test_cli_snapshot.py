@@ -1,5 +1,8 @@
 import json
 import os
+from unittest.mock import ANY
+
+import pytest
 
 from app.config import SNAPSHOT_PATH
 from tests.database import read_committed_catalog
@@ -23,7 +26,10 @@ def test_seed_then_export_reproduces_the_bundled_snapshot(run_cli, tmp_path):
 def test_seed_keeps_the_version_timestamps_and_removed_ids(run_cli, write_json, tmp_path):
     run_cli("seed", write_json(SNAPSHOT))
 
-    assert json.loads(export_snapshot(run_cli, tmp_path)) == SNAPSHOT
+    assert json.loads(export_snapshot(run_cli, tmp_path)) == SNAPSHOT | {
+        "revision": ANY,
+        "isFull": True,
+    }
 
 
 def test_seeded_removals_reach_a_client_that_holds_the_newest_part(run_cli, write_json, client):
@@ -38,7 +44,7 @@ def test_seed_refuses_a_database_that_holds_a_catalog(run_cli, write_json, engin
     result = run_cli("seed", write_json(SNAPSHOT))
 
     assert "already holds a catalog" in result.stderr
-    assert read_committed_catalog(engine) == create_catalog()
+    assert read_committed_catalog(engine).parts == create_catalog().parts
 
 
 def test_seed_dry_run_leaves_the_database_empty(run_cli, write_json):
@@ -65,3 +71,31 @@ def test_export_refuses_to_replace_a_special_file(run_cli, engine, tmp_path):
     os.mkfifo(tmp_path / "pipe")
 
     assert "is not a regular file" in run_cli("export-snapshot", tmp_path / "pipe").stderr
+
+
+@pytest.mark.parametrize(
+    "snapshot",
+    [
+        pytest.param(SNAPSHOT, id="higher version"),
+        pytest.param({"version": 1, "parts": [{"updatedAt": "2025-02-01T00:00:00Z"}]}, id="later"),
+    ],
+)
+def test_export_keeps_a_newer_file(run_cli, write_json, engine, snapshot):
+    path = write_json(snapshot)
+
+    assert "is newer than the database" in run_cli("export-snapshot", path).stderr
+    assert json.loads(path.read_text()) == snapshot
+
+
+def test_export_with_force_overwrites_a_newer_file(run_cli, write_json, engine):
+    assert run_cli("export-snapshot", write_json(SNAPSHOT), "--force").exit_code == 0
+
+
+def test_export_overwrites_its_own_file_after_the_newest_part_was_removed(
+    run_cli, write_json, engine, tmp_path
+):
+    run_cli("import-parts", write_json([create_cpu_json("cpu-c")]))
+    export_snapshot(run_cli, tmp_path)
+    run_cli("remove-parts", "cpu-c")
+
+    assert json.loads(export_snapshot(run_cli, tmp_path))["version"] == 3

@@ -1,12 +1,15 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from itertools import pairwise
 
 import pytest
 from sqlalchemy import event
 from sqlalchemy.exc import InternalError
+from sqlalchemy.orm import Session
 
 from app.catalog.models import PartRecord
-from app.catalog.service import import_parts, remove_parts, seed_catalog
+from app.catalog.part_import import import_parts
+from app.catalog.service import remove_parts, seed_catalog
 from app.database import create_snapshot_sessionmaker
 from tests.database import commit_change
 from tests.factories import create_catalog, create_cpu
@@ -31,6 +34,19 @@ def test_concurrent_imports_are_stamped_in_version_order(engine):
     revisions = import_concurrently(engine, import_count=8)
 
     assert all(earlier.change_time < later.change_time for earlier, later in pairwise(revisions))
+
+
+def test_a_change_that_waits_for_the_lock_says_so(engine, caplog):
+    with ThreadPoolExecutor(1) as executor, Session(engine) as first_session:
+        remove_parts(first_session, ["cpu-a"])
+        assert caplog.messages == []
+
+        executor.submit(commit_change, engine, remove_parts, ["cpu-b"])
+        deadline = time.monotonic() + 10
+        while not caplog.messages and time.monotonic() < deadline:
+            time.sleep(0.01)
+
+    assert caplog.messages == ["Waiting for another command to finish changing the catalog..."]
 
 
 def test_a_change_is_stamped_after_a_timestamp_that_is_ahead_of_the_clock(empty_engine):

@@ -28,6 +28,12 @@ def get_values(price_file):
         pytest.param("id,price,date\n\n,,\ncpu-a,39800,2027-01-05\n ,,\n", id="empty rows"),
         pytest.param("Prices,,\n\nid,price,date\ncpu-a,39800,2027-01-05", id="title"),
         pytest.param('id,price,date\n CPU-A , "39,800", 2027-01-05', id="padded cells"),
+        pytest.param("id\tprice\tdate\ncpu-a\t39,800\t2027-01-05", id="tabs"),
+        pytest.param('"id";"price";"date"\ncpu-a;39,800;2027-01-05', id="semicolons"),
+        pytest.param("商品ID,税込価格,更新日\ncpu-a,39800,2027-01-05", id="shop header"),
+        pytest.param("id,Price (yen),date\ncpu-a,39800,2027-01-05", id="unit in the header"),
+        pytest.param("id,価格,価格(税込),日付\ncpu-a,36182,39800,2027-01-05", id="tax included"),
+        pytest.param("id,price,date\n# cpu-b,,\ncpu-a,39800,2027-01-05", id="comment"),
     ],
 )
 def test_reads_a_spreadsheet_layout(write_file, text):
@@ -35,7 +41,19 @@ def test_reads_a_spreadsheet_layout(write_file, text):
 
 
 @pytest.mark.parametrize(
-    "price", ["39,800", "¥39800", "￥39,800", "\\39,800", "３９，８００", "39800円", "39800.00"]
+    "price",
+    [
+        "39,800",
+        "¥39800",
+        "￥39,800",
+        "\\39,800",
+        "３９，８００",
+        "39800円",
+        "39800.00",
+        "39,800円(税込)",
+        "税込39,800円",
+        "¥39,800-",
+    ],
 )
 def test_reads_a_price_notation(price):
     assert get_values(parse_price_csv(f'{HEADER}cpu-a,"{price}",2027-01-05')) == EXPECTED_VALUES
@@ -49,10 +67,11 @@ def test_reads_a_date_notation(text):
     assert get_values(parse_price_csv(f"{HEADER}cpu-a,39800,{text}")) == EXPECTED_VALUES
 
 
-def test_reads_cp932_when_named(write_file):
-    path = write_file(f"価格表\n{HEADER}cpu-a,￥39800,2027/1/5", "cp932")
+@pytest.mark.parametrize("encoding", ["cp932", "utf-16"])
+def test_reads_a_named_encoding(write_file, encoding):
+    path = write_file(f"価格表\n{HEADER}cpu-a,￥39800,2027/1/5", encoding)
 
-    assert get_values(read_price_file(path, "cp932")) == EXPECTED_VALUES
+    assert get_values(read_price_file(path, encoding)) == EXPECTED_VALUES
 
 
 @pytest.mark.parametrize(
@@ -63,6 +82,7 @@ def test_reads_cp932_when_named(write_file):
         ("cpu-a,39.800,2027/1/5", "price '39.800' is not a whole number"),
         ("cpu-a,39.000,2027/1/5", "price '39.000' is not a whole number"),
         ('cpu-a,"39,80",2027/1/5', "price '39,80' is not a whole number"),
+        ("cpu-a,39800円(税抜),2027/1/5", "price '39800円(税抜)' is not a whole number"),
         ("cpu-a,-100,2027/1/5", "price '-100' is not a whole number"),
         ("cpu-a,0,2027/1/5", "price '0' is not between 1 and 99,999,999"),
         ("cpu-a,100000000,2027/1/5", "price '100000000' is not between"),
@@ -76,10 +96,17 @@ def test_names_the_cause_of_a_bad_row(row, expected_cause):
     assert problem.cause.startswith(expected_cause)
 
 
-def test_rejects_a_price_that_an_unquoted_comma_splits():
-    [problem] = parse_price_csv("id,date,price\ncpu-a,2027/1/5,39,800").problems
+@pytest.mark.parametrize("price", ["39,800", "26,632円(税込)"])
+def test_rejects_a_price_that_an_unquoted_comma_splits(price):
+    [problem] = parse_price_csv(f"id,date,price\ncpu-a,2027/1/5,{price}").problems
 
-    assert problem.cause == "price 39,800 is split over two cells; put it in quotes"
+    assert problem.cause.startswith("it has 4 cells, and the header has 3")
+
+
+def test_reads_a_small_price_beside_a_stock_column():
+    [row] = parse_price_csv("id,date,price,stock\ncpu-a,2027/1/5,980,120").rows
+
+    assert row.price_jpy == 980
 
 
 def test_numbers_rows_as_a_spreadsheet_does():
@@ -92,9 +119,8 @@ def test_numbers_rows_as_a_spreadsheet_does():
     ("text", "expected_message"),
     [
         ("", "No header row"),
-        ("id,price\ncpu-a,39800", "No header row names the columns id, price and date"),
-        ("id;price;date\ncpu-a;39800;2027/1/5", "save it as comma-separated CSV"),
-        ("id\tprice\tdate\ncpu-a\t39800\t2027/1/5", "save it as comma-separated CSV"),
+        ("id,price\ncpu-a,39800", "The header in row 1 has no date column"),
+        ("id;税抜価格;date\ncpu-a;39800;2027/1/5", "has no price column"),
         ("id,price,Price,date\ncpu-a,1,2,2027/1/5", "more than one price column"),
         (HEADER, "no rows below its header"),
         (f'{HEADER}cpu-a,"39800,2027/1/5\ncpu-b,1,2027/1/5', "Row 2 is not valid CSV"),
@@ -116,5 +142,5 @@ def test_rejects_an_unknown_encoding(write_file):
 
 
 def test_rejects_a_file_over_the_size_limit(write_file):
-    with pytest.raises(CatalogError, match="limit of 20 MB"):
+    with pytest.raises(CatalogError, match="limit of 64 MB"):
         read_price_file(write_file(" " * (MAX_FILE_SIZE_BYTES + 1)), "utf-8")

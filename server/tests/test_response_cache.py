@@ -1,37 +1,38 @@
-from datetime import UTC, datetime
+import gzip
+from concurrent.futures import ThreadPoolExecutor
 
-import pytest
-from sqlalchemy.orm import Session
+from hypothesis import given
+from hypothesis import strategies as st
 
+from app.catalog.gzip_prefixes import GzipPrefixes
 from app.catalog.response_cache import ResponseCache
+from app.catalog.service import remove_parts
+from app.database import create_snapshot_sessionmaker
+from tests.database import commit_change
 
 
-@pytest.fixture
-def session(engine):
-    with Session(engine) as open_session:
-        yield open_session
+def test_concurrent_requests_share_one_encoding(engine):
+    cache = ResponseCache(create_snapshot_sessionmaker(engine))
+
+    with ThreadPoolExecutor(20) as executor:
+        catalogs = set(executor.map(lambda _: cache.get_catalog(), range(20)))
+
+    assert len(catalogs) == 1
 
 
-def test_values_between_two_changes_share_one_response(session):
-    cache = ResponseCache()
+def test_encodes_a_new_revision(engine):
+    cache = ResponseCache(create_snapshot_sessionmaker(engine))
+    cache.get_catalog()
 
-    first_response = cache.get_response(session, datetime(2025, 2, 1, tzinfo=UTC))
+    commit_change(engine, remove_parts, ["cpu-a"])
 
-    assert cache.get_response(session, datetime(2025, 3, 1, tzinfo=UTC)) is first_response
-
-
-def test_a_value_before_every_change_shares_the_full_response(session):
-    cache = ResponseCache()
-
-    full_response = cache.get_response(session, None)
-
-    assert cache.get_response(session, datetime(2000, 1, 1, tzinfo=UTC)) is full_response
+    assert cache.get_catalog().version == 2
 
 
-def test_evicts_a_response_beyond_max_response_count(session):
-    cache = ResponseCache(max_response_count=1)
-    full_response = cache.get_response(session, None)
+@given(chunks=st.lists(st.binary() | st.just(b"repeated" * 50)), suffix=st.binary())
+def test_every_prefix_is_a_valid_gzip_file(chunks, suffix):
+    prefixes = GzipPrefixes(chunks)
 
-    cache.get_response(session, datetime(2025, 2, 1, tzinfo=UTC))
-
-    assert cache.get_response(session, None) is not full_response
+    for chunk_count in range(len(chunks) + 1):
+        expected = b"".join(chunks[:chunk_count]) + suffix
+        assert gzip.decompress(prefixes.create_gzip(chunk_count, suffix)) == expected

@@ -6,20 +6,17 @@ from typing import Any
 from app.catalog.schemas import Part, part_adapter
 
 
-def fill_omitted_fields(entry: Part, stored_part: Part) -> dict[str, Any]:
-    """Return the fields of `entry`, with the stored value for each that its file left out."""
+def merge_parts(entry: Part, stored_part: Part, *, keep_stored_price: bool = False) -> Part:
+    """Return `entry` with the stored value of each field that its file left out."""
     stored_fields = stored_part.model_dump()
     entry_fields = entry.model_dump(exclude_unset=True)
-    specs = stored_fields["specs"] | entry_fields["specs"]
-    return stored_fields | entry_fields | {"specs": specs}
-
-
-def merge_parts(entry: Part, stored_part: Part, *, keep_stored_price: bool = False) -> Part:
-    """Raise a ValidationError if the entry's specs do not allow the stored price."""
-    fields = fill_omitted_fields(entry, stored_part)
     if keep_stored_price:
-        fields |= stored_part.model_dump(include={"price_jpy", "price_date"})
-    return part_adapter.validate_python(fields)
+        del entry_fields["priceJpy"], entry_fields["priceDate"]
+        # A priced motherboard needs m2Slots, which an unpriced entry may lack.
+        if entry_fields["specs"].get("m2Slots") is None:
+            entry_fields["specs"].pop("m2Slots", None)
+    specs = stored_fields["specs"] | entry_fields["specs"]
+    return part_adapter.validate_python(stored_fields | entry_fields | {"specs": specs})
 
 
 def describe_differences(old_part: Part, new_part: Part) -> str:

@@ -1,7 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from pydantic import ValidationError
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -13,8 +12,6 @@ from app.catalog.part_checks import iterate_spelling_problems, iterate_value_pro
 from app.catalog.prices import describe_price
 from app.catalog.revision import PartChange, Revision
 from app.catalog.schemas import Part
-
-REJECTION_SUMMARY = "Nothing was imported. Correct these parts:"
 
 
 class ImportMode(StrEnum):
@@ -61,7 +58,9 @@ def should_keep_removal(entry: Part, tombstone: Tombstone, mode: ImportMode) -> 
 
 def should_keep_price(entry: Part, stored_part: Part, mode: ImportMode) -> bool:
     if mode is ImportMode.KEEP_NEWER:
-        return (entry.price_date or date.min) < (stored_part.price_date or date.min)
+        # An edit of the current part may move its price date back, or clear its price.
+        is_price_older = (entry.price_date or date.min) < (stored_part.price_date or date.min)
+        return is_price_older and entry.updated_at != stored_part.updated_at
     return mode is ImportMode.KEEP_PRICES_AND_REMOVALS and stored_part.price_jpy is not None
 
 
@@ -76,19 +75,11 @@ def resolve_update(revision: Revision, entry: Part, stored_part: Part, mode: Imp
             revision.skip_reasons[entry.id] = "the stored part is newer than the entry's updatedAt"
         return stored_part
 
-    if describe_price(entry) == describe_price(stored_part) or not should_keep_price(
-        entry, stored_part, mode
-    ):
-        return merge_parts(entry, stored_part)
-
-    revision.skip_reasons[entry.id] = (
-        f"it keeps {describe_price(stored_part)}; the file has {describe_price(entry)}"
-    )
-    try:
-        return merge_parts(entry, stored_part, keep_stored_price=True)
-    except ValidationError as error:
-        problems = (f"{entry.id}: {detail['msg']}" for detail in error.errors())
-        raise CatalogError(REJECTION_SUMMARY, problems) from error
+    entry_price, stored_price = describe_price(entry), describe_price(stored_part)
+    keep_stored_price = entry_price != stored_price and should_keep_price(entry, stored_part, mode)
+    if keep_stored_price:
+        revision.skip_reasons[entry.id] = f"it keeps {stored_price}; the file has {entry_price}"
+    return merge_parts(entry, stored_part, keep_stored_price=keep_stored_price)
 
 
 def check_changes(
@@ -102,7 +93,7 @@ def check_changes(
         *iterate_value_problems(changed_parts.values(), today),
         *iterate_spelling_problems(stored_parts, changed_parts),
     ]:
-        raise CatalogError(REJECTION_SUMMARY, problems)
+        raise CatalogError("Nothing was imported. Correct these parts:", problems)
 
 
 def save_part(

@@ -1,26 +1,26 @@
-from datetime import date
-
-from pydantic import ValidationError
 from sqlalchemy.orm import Session
 
 from app.catalog.errors import CatalogError
 from app.catalog.files.price_file import PriceFile, PriceRow, RowProblem
-from app.catalog.prices import describe_date_problem, describe_price
+from app.catalog.prices import (
+    describe_date_problem,
+    describe_price,
+    describe_price_problem,
+    replace_price,
+)
 from app.catalog.revision import PartChange, Revision
-from app.catalog.schemas import Part, part_adapter
-
-MAX_PRICE_RATIO = 2
 
 
 def import_prices(
     session: Session, price_file: PriceFile, *, allow_jumps: bool = False
 ) -> Revision:
-    """Apply every row, or raise a CatalogError that lists the bad rows."""
+    """Apply every row, or raise a CatalogError that lists every bad row."""
     revision = Revision(session)
     if problems := price_file.problems + find_row_problems(price_file.rows, revision, allow_jumps):
         raise CatalogError(
             "No price was imported. Correct these rows:",
-            (f"row {row_number}: {cause}" for row_number, cause in sorted(problems)),
+            map(str, sorted(problems)),
+            max_problem_count=len(problems),
         )
 
     for row in price_file.rows:
@@ -33,12 +33,6 @@ def import_prices(
             revision.changes.append(PartChange("updated", row.part_id, detail))
     revision.finish()
     return revision
-
-
-def replace_price(part: Part, price_jpy: int, price_date: date) -> Part:
-    """Raise a ValidationError if `part` lacks a spec that a priced part needs."""
-    fields = part.model_dump() | {"priceJpy": price_jpy, "priceDate": price_date}
-    return part_adapter.validate_python(fields)
 
 
 def find_row_problems(
@@ -62,28 +56,7 @@ def describe_row_problem(
         return f"no part in the catalog has the id {row.part_id!r:.120}"
     if (row.price_jpy, row.price_date) != (first_row.price_jpy, first_row.price_date):
         return f"row {first_row.row_number} gives {row.part_id} another price or date"
-    return describe_date_problem(row.price_date, revision.date_in_japan) or describe_price_problem(
+    cause = describe_date_problem(row.price_date, revision.date_in_japan) or describe_price_problem(
         record.to_part(), row.price_jpy, row.price_date, allow_jumps=allow_jumps
     )
-
-
-def describe_price_problem(
-    part: Part, price_jpy: int, price_date: date, *, allow_jumps: bool = False
-) -> str | None:
-    """Return why `part` cannot take this price, or None if it can."""
-    if part.price_date and price_date < part.price_date:
-        return f"date {price_date} is older than the catalog's price of {part.price_date}"
-    if part.price_jpy and not allow_jumps and is_price_jump(part.price_jpy, price_jpy):
-        return (
-            f"¥{part.price_jpy:,} -> ¥{price_jpy:,} takes {part.id} below half or above twice "
-            "its price; --allow-jumps accepts that"
-        )
-    try:
-        replace_price(part, price_jpy, price_date)
-    except ValidationError as error:
-        return f"{part.id}: {error.errors()[0]['msg'].removeprefix('Value error, ')}"
-    return None
-
-
-def is_price_jump(old_price_jpy: int, new_price_jpy: int) -> bool:
-    return max(old_price_jpy, new_price_jpy) > MAX_PRICE_RATIO * min(old_price_jpy, new_price_jpy)
+    return cause and f"{row.part_id}: {cause}"

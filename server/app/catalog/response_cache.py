@@ -1,7 +1,6 @@
 from threading import Lock
-from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Request
 from sqlalchemy.orm import Session, sessionmaker
 
 from app.catalog.encoded_catalog import EncodedCatalog
@@ -34,6 +33,3 @@ class ResponseCache:
 def get_current_catalog(request: Request) -> EncodedCatalog:
     response_cache: ResponseCache = request.state.response_cache
     return response_cache.get_catalog()
-
-
-CurrentCatalog = Annotated[EncodedCatalog, Depends(get_current_catalog)]

@@ -9,7 +9,7 @@ from fastapi.responses import StreamingResponse
 from pydantic import AwareDatetime, BeforeValidator
 
 from app.catalog.encoded_catalog import EncodedResponse
-from app.catalog.response_cache import CurrentCatalog
+from app.catalog.response_cache import get_current_catalog
 from app.catalog.schemas import CatalogResponse
 
 # A CDN may reuse a response for a minute. A device always revalidates, so that a manual update
@@ -31,7 +31,6 @@ router = APIRouter(prefix="/catalog")
 )
 def list_parts(
     request: Request,
-    catalog: CurrentCatalog,
     updated_after: Annotated[
         IsoDatetime | None,
         Query(alias="updatedAfter", description="The newest updatedAt that the client holds."),
@@ -48,6 +47,7 @@ def list_parts(
 
     Without either, or with a revision that this server never had, return the whole catalog.
     """
+    catalog = get_current_catalog(request)
     cursor = updated_after if revision is None else catalog.change_times_by_revision.get(revision)
     return create_http_response(request, catalog.get_response(cursor, include_unpriced))
 

@@ -1,7 +1,6 @@
-"""Parsers for the cells of a price file. Each takes text that `normalize_cell` returned."""
+"""Parsers for the cells of a price file. Each takes trimmed, half-width text."""
 
 import re
-import unicodedata
 from datetime import date
 
 from app.catalog.fields import MAX_PRICE_JPY
@@ -9,7 +8,9 @@ from app.catalog.fields import MAX_PRICE_JPY
 # cp932 stores the yen sign as the byte that decodes to a backslash. Three decimal places are
 # refused, because 39.000 may mean 39,000.
 PRICE_PATTERN = re.compile(
-    r"(?:¥|\\|JPY)? ?(?P<amount>[1-9]\d{0,2}(?:,\d{3}){1,4}|\d{1,15})(?:\.00?)? ?(?:円|JPY|yen)?",
+    r"(?:\(?税込み?\)?)? ?(?:¥|\\|JPY)? ?"
+    r"(?P<amount>[1-9]\d{0,2}(?:,\d{3}){1,4}|\d{1,15})(?:\.00?|\.?[-−ー])?"
+    r" ?(?:円|JPY|yen)? ?(?:\(税込み?\)|税込み?)?",
     re.ASCII | re.IGNORECASE,
 )
 SEPARATED_DATE_PATTERN = re.compile(
@@ -18,23 +19,16 @@ SEPARATED_DATE_PATTERN = re.compile(
 COMPACT_DATE_PATTERN = re.compile(r"(\d{4})(\d{2})(\d{2})", re.ASCII)
 
 
-def normalize_cell(text: str) -> str:
-    """Convert full-width characters and remove surrounding whitespace."""
-    return unicodedata.normalize("NFKC", text).strip()
-
-
 def parse_part_id(text: str) -> str:
     if not text:
         raise ValueError("id is empty")
     return text.lower()
 
 
-def parse_price(text: str, next_cell: str = "") -> int:
+def parse_price(text: str) -> int:
     match = PRICE_PATTERN.fullmatch(text)
     if match is None:
         raise ValueError(f"price {text!r} is not a whole number of yen, such as 39800 or ¥39,800")
-    if PRICE_PATTERN.fullmatch(f"{text},{next_cell}"):
-        raise ValueError(f"price {text},{next_cell} is split over two cells; put it in quotes")
 
     price_jpy = int(match["amount"].replace(",", ""))
     if not 1 <= price_jpy <= MAX_PRICE_JPY:

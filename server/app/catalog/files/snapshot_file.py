@@ -11,6 +11,7 @@ from app.catalog.errors import CatalogError
 from app.catalog.fields import ApiModel, PartId, Version
 from app.catalog.files.json_file import read_json
 from app.catalog.files.part_file import validate_parts
+from app.catalog.files.text import replace_file
 from app.catalog.schemas import CatalogResponse, Part
 
 
@@ -63,18 +64,10 @@ def read_snapshot_stamps(path: Path) -> SnapshotStamps | None:
 
 
 def write_snapshot_file(catalog: CatalogResponse, path: Path) -> None:
-    """Write one part a line. A failed write leaves the existing file intact."""
-    # The rename below would replace a device or a symbolic link itself.
-    if path.exists() and not path.is_file():
-        raise CatalogError(f"{path} is not a regular file.")
-    path = path.resolve()
-
+    """Write one part a line."""
     field_lines = "".join(
         f'"{name}": {json.dumps(value)},\n'
         for name, value in catalog.model_dump(exclude={"parts"}).items()
     )
     part_lines = ",\n".join(part.model_dump_json() for part in catalog.parts)
-    text = f'{{\n{field_lines}"parts": [\n{part_lines}\n]\n}}\n'
-    temporary_path = path.with_name(f"{path.name}.tmp")
-    temporary_path.write_text(text, encoding="utf-8", newline="\n")
-    temporary_path.replace(path)
+    replace_file(path, f'{{\n{field_lines}"parts": [\n{part_lines}\n]\n}}\n')
