@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+
 import catalogSnapshot from '../assets/catalog.json';
 
 /** Set once the samples are stored, so that deleted samples do not return. */
@@ -44,6 +46,25 @@ const SAMPLES = {
       'cooler-deepcool-le360-v2-black',
     ],
   },
+  shopping: {
+    names: { en: 'Buying this month', ja: '今月組むPC' },
+    partIds: [
+      'cpu-9700x',
+      'motherboard-msi-mag-b850-tomahawk-max-wifi',
+      'memory-gskill-flare-x5-ddr5-6000-2x16gb',
+      'gpu-asus-rtx-5070-dual-oc-12gb',
+      'storage-kioxia-exceria-g3-2tb',
+      'psu-corsair-rm850x-2024',
+      'case-nzxt-h5-flow-2024-black',
+      'cooler-deepcool-ak620',
+    ],
+    otherItems: [
+      { names: { en: 'Windows 11 Home', ja: 'Windows 11 Home' }, priceJpy: 18000 },
+      { names: { en: 'Case fan', ja: 'ケースファン' }, priceJpy: 1500, quantity: 2 },
+      { names: { en: 'Monitor', ja: 'モニター' } },
+    ],
+    boughtLineCount: 3,
+  },
   error: {
     names: { en: 'My first PC', ja: 'はじめての自作' },
     partIds: [
@@ -69,12 +90,12 @@ export function getCatalogPart(partId) {
   return part;
 }
 
-/** Returns `{ gaming, white, warning, error }`, build descriptions without any part that left the catalog. */
+/** Returns a build description for each key of SAMPLES, without any part that left the catalog. */
 export function getSampleBuilds(language) {
-  return Object.fromEntries(
-    Object.entries(SAMPLES).map(([key, { names, partIds }]) => [
-      key,
-      { name: names[language] ?? names.en, parts: partIds.map(findCatalogPart).filter(Boolean) },
-    ]),
-  );
+  const localize = ({ names, ...fields }) => ({ ...fields, name: names[language] ?? names.en });
+  return mapValues(SAMPLES, ({ partIds, otherItems = [], ...fields }) => ({
+    ...localize(fields),
+    parts: partIds.map(findCatalogPart).filter(Boolean),
+    otherItems: otherItems.map(localize),
+  }));
 }

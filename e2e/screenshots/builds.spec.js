@@ -16,8 +16,10 @@ test('empty list and new build', async ({ app, page }) => {
 });
 
 test('list and actions', async ({ app, page }) => {
-  const { gaming, white, warning, error } = getSampleBuilds(app.language);
-  await app.launch({ builds: [error, warning, { ...white, inCompare: true }, { ...gaming, inCompare: true }] });
+  const { gaming, white, warning, error, shopping } = getSampleBuilds(app.language);
+  await app.launch({
+    builds: [error, warning, { ...white, inCompare: true }, shopping, { ...gaming, inCompare: true }],
+  });
   await app.openTab('Builds');
   await app.capture('builds-list');
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import * as lineThunks from '../../../redux/builds/lineThunks';
+import { resolveAddress } from '../../../redux/builds/storedItems';
 import { removeItem, setPart } from '../../../redux/builds/thunks';
 import { useEditBuild } from '../../components/builds/useEditBuild';
 import { ROUTES } from '../../infrastructure/routes';
@@ -19,6 +20,13 @@ export function useItemActions(buildId) {
       openPicker: ({ slot, position }, params) => openScreen(ROUTES.partPicker, { slot, position, ...params }),
       openDetail: ({ part, position }) => openScreen(ROUTES.partDetail, { partId: part.id, itemPosition: position }),
       openCustomPartForm: ({ slot, position }) => openScreen(ROUTES.customPart, { slot, position, isEditing: true }),
+      choosePartForOtherItem: ({ id, name, priceJpy, uncheckedCategory }, items) =>
+        openScreen(ROUTES.partPicker, {
+          ...resolveAddress(items, uncheckedCategory),
+          otherItemId: id,
+          initialQuery: name,
+          initialPriceJpy: priceJpy,
+        }),
       openFillBuild: () => openScreen(ROUTES.fillBuild),
       openUpgrade: () => openScreen(ROUTES.upgrade),
 

@@ -1,6 +1,6 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { resolveAddress } from '../../../../../redux/builds/storedItems';
 import { Button } from '../../../../components/ui/Button';
 import { formatYen } from '../../../../infrastructure/formatters';
 import { LineRow } from '../lines/LineRow';
@@ -9,31 +9,24 @@ function getQuantityText({ priceJpy, quantity }) {
   return priceJpy ? `${formatYen(priceJpy)} × ${quantity}` : `× ${quantity}`;
 }
 
-/** `partPosition` is where the part of an unchecked line would go, or null when it cannot take one. */
-export const OtherItemRow = memo(function OtherItemRow({ otherItem, partPosition, itemActions, onOpenOverlay }) {
+export function OtherItemRow({ otherItem, items, itemActions, onOpenOverlay }) {
   const { t } = useTranslation();
-
-  function openPicker() {
-    const { id, name, priceJpy, uncheckedCategory } = otherItem;
-    itemActions.openPicker(
-      { slot: uncheckedCategory, position: partPosition },
-      { otherItemId: id, initialQuery: name, initialPriceJpy: priceJpy },
-    );
-  }
+  const canBecomePart =
+    otherItem.uncheckedCategory !== null && resolveAddress(items, otherItem.uncheckedCategory) !== null;
 
   return (
     <LineRow
       line={otherItem}
       detail={otherItem.quantity > 1 ? getQuantityText(otherItem) : undefined}
       control={
-        partPosition !== null && (
+        canBecomePart && (
           <Button
             isCompact
             variant="tinted"
             icon="magnify"
             title={t('editor.otherItems.choosePart')}
             label={`${t('editor.otherItems.choosePart')}: ${otherItem.name}`}
-            onPress={openPicker}
+            onPress={() => itemActions.choosePartForOtherItem(otherItem, items)}
           />
         )
       }
@@ -42,4 +35,4 @@ export const OtherItemRow = memo(function OtherItemRow({ otherItem, partPosition
       onOpenOverlay={onOpenOverlay}
     />
   );
-});
+}

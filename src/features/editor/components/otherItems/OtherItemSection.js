@@ -4,15 +4,10 @@ import { StyleSheet } from 'react-native';
 import { OtherItemRow } from './OtherItemRow';
 import { PresetChips } from './PresetChips';
 import { MAX_OTHER_ITEM_COUNT } from '../../../../../redux/builds/limits';
-import { resolveAddress } from '../../../../../redux/builds/storedItems';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { TextButton } from '../../../../components/ui/TextButton';
 import { spacing } from '../../../../infrastructure/theme';
-
-function getPartPosition(items, { uncheckedCategory }) {
-  return uncheckedCategory && (resolveAddress(items, uncheckedCategory)?.position ?? null);
-}
 
 export function OtherItemSection({ items, otherItems, itemActions, onOpenOverlay }) {
   const { t } = useTranslation();
@@ -40,7 +35,7 @@ export function OtherItemSection({ items, otherItems, itemActions, onOpenOverlay
             <OtherItemRow
               key={otherItem.id}
               otherItem={otherItem}
-              partPosition={getPartPosition(items, otherItem)}
+              items={items}
               itemActions={itemActions}
               onOpenOverlay={onOpenOverlay}
             />
