@@ -1,6 +1,13 @@
-import { selectIsLaunched } from './launchApp';
+import { selectBuildItems } from './builds/selectors';
+import { selectAllParts, selectIsCatalogComplete, selectIsSyncPending } from './catalog/selectors';
+import { createStore } from './createStore';
+import { completeLaunch, launchApp, selectIsLaunched } from './launchApp';
+import { updateCatalog } from './updateCatalog';
 import { createMemoryStorage } from '../test/createMemoryStorage';
+import { createTestServices } from '../test/createTestServices';
 import { launchTestStore } from '../test/launchTestStore';
+import { createCpu, createGpu } from '../test/partFactories';
+import { createCatalog, createSavedBuild, createStorageWithBuilds } from '../test/storedDataFactories';
 import { selectLanguage } from './settings/selectors';
 import { languageChanged } from './settings/settingsSlice';
 
@@ -31,6 +38,46 @@ describe('sync at launch', () => {
     const store = await launchTestStore({ catalogClient: { fetchCatalogChanges: () => new Promise(() => {}) } });
 
     expect(store.select(selectIsLaunched)).toBe(true);
+  });
+});
+
+describe('before the unpriced parts are loaded', () => {
+  const pricedPart = createCpu();
+  const unpricedPart = createGpu({ priceJpy: null, priceDate: null });
+  const build = createSavedBuild({ parts: [unpricedPart] });
+  let services;
+  let store;
+
+  beforeEach(async () => {
+    const catalogSnapshot = createCatalog({ parts: [pricedPart], deferredChunks: [() => [unpricedPart]] });
+    const { storage } = await launchTestStore({ catalogSnapshot, storage: createStorageWithBuilds([build]) });
+    services = createTestServices({ catalogSnapshot, storage });
+    store = createStore(services);
+    await store.dispatch(launchApp());
+  });
+
+  test('the catalog holds the priced parts and is marked incomplete', () => {
+    expect(selectAllParts(store.getState())).toEqual([pricedPart]);
+    expect(selectIsCatalogComplete(store.getState())).toBe(false);
+  });
+
+  test('a build shows its unpriced part, not as discontinued', () => {
+    expect(selectBuildItems(store.getState(), build.id)).toMatchObject([{ part: unpricedPart, isDiscontinued: false }]);
+  });
+
+  test('a requested sync waits', async () => {
+    await store.dispatch(updateCatalog());
+
+    expect(selectIsSyncPending(store.getState())).toBe(true);
+    expect(services.catalogClient.fetchCatalogChanges).not.toHaveBeenCalled();
+  });
+
+  test('a requested sync starts once they are loaded, although none is due', async () => {
+    await store.dispatch(updateCatalog());
+
+    await store.dispatch(completeLaunch());
+
+    expect(services.catalogClient.fetchCatalogChanges).toHaveBeenCalledTimes(1);
   });
 });
 

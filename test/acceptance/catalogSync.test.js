@@ -43,6 +43,20 @@ describe('with the server unreachable and the last sync two days old', () => {
     expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
   });
 
+  test('Retry removes the banner once the server answers', async () => {
+    services.catalogClient.fetchCatalogChanges.mockResolvedValue(createCatalog());
+
+    await pressControl('Retry');
+
+    expect(screen.queryByText(BANNER_TEXT)).not.toBeOnTheScreen();
+  });
+
+  test('a Retry that fails names the cause', async () => {
+    await pressControl('Retry');
+
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+  });
+
   test('the next launch syncs again', async () => {
     services.catalogClient.fetchCatalogChanges.mockClear();
 

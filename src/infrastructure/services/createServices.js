@@ -20,6 +20,7 @@ export function createServices() {
     storage: AsyncStorage,
     catalogClient: createCatalogClient({ baseUrl: process.env.EXPO_PUBLIC_API_URL }),
     catalogSnapshot,
+    priceFeed: process.env.EXPO_PUBLIC_PRICE_FEED,
     browser,
     clipboard,
     sharing,

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { colors } from '../../../infrastructure/theme';
 import { useBackupExport } from '../useBackupExport';
 import { useBackupRestore } from '../useBackupRestore';
+import { PartialExportDialog } from './PartialExportDialog';
 import { RestorePlanDialog } from './RestorePlanDialog';
 
 function BackupRow({ isBusy, onPress, ...rowProps }) {
@@ -21,7 +22,7 @@ function BackupRow({ isBusy, onPress, ...rowProps }) {
 
 export function BackupCard() {
   const { t } = useTranslation();
-  const { isExporting, shareBackup } = useBackupExport();
+  const { exportStatus, requestExport, shareBackup, cancelExport } = useBackupExport();
   const { restore, pickBackup, confirmRestore, closeDialog } = useBackupRestore();
 
   return (
@@ -30,8 +31,8 @@ export function BackupCard() {
         <BackupRow
           icon="tray-arrow-up"
           title={t('settings.backup.export')}
-          isBusy={isExporting}
-          onPress={shareBackup}
+          isBusy={exportStatus === 'busy'}
+          onPress={requestExport}
         />
         <BackupRow
           icon="tray-arrow-down"
@@ -40,6 +41,7 @@ export function BackupCard() {
           onPress={pickBackup}
         />
       </ListCard>
+      {exportStatus === 'confirming' && <PartialExportDialog onConfirm={shareBackup} onClose={cancelExport} />}
       {restore.status === 'planned' && (
         <RestorePlanDialog plan={restore.plan} onConfirm={confirmRestore} onClose={closeDialog} />
       )}

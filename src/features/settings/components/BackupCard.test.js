@@ -51,6 +51,38 @@ describe('Export a backup', () => {
     expect(files.shareFile).not.toHaveBeenCalled();
   });
 
+  describe('with a build that cannot be opened', () => {
+    async function requestExport(builds) {
+      const storage = createStorageWithBuilds(builds);
+      storage.values.set('builds/damaged', '{');
+      const { files } = await renderApp({ parts: [], storage });
+      await openTab('Settings');
+      await pressControl('Export a backup');
+      return files;
+    }
+
+    test('says first that it will be left out', async () => {
+      const files = await requestExport([savedBuild]);
+
+      expect(screen.getByRole('heading', { name: '1 build will be left out' })).toBeOnTheScreen();
+      expect(files.shareFile).not.toHaveBeenCalled();
+    });
+
+    test('exports the others once confirmed', async () => {
+      const files = await requestExport([savedBuild]);
+
+      await pressControl('Export');
+
+      expect(files.shareFile.mock.lastCall[0].content).toBe(createBackupText([savedBuild]));
+    });
+
+    test('does not claim that there are no builds when it is the only one', async () => {
+      await requestExport([]);
+
+      expect(screen.getByText(/None of the builds on this phone can be opened/)).toBeOnTheScreen();
+    });
+  });
+
   test('reports a failure', async () => {
     const { files } = await openSettings();
     files.shareFile.mockRejectedValue(new Error('No space left on device'));

@@ -18,6 +18,7 @@ import { Text } from '../../../components/ui/Text';
 import { useServices } from '../../../contexts/ServicesContext';
 import { colors, spacing } from '../../../infrastructure/theme';
 import { AboutEntry } from '../components/AboutEntry';
+import { PriceFeedCredit } from '../components/PriceFeedCredit';
 
 const ENTRIES_BY_SECTION = {
   data: [
@@ -77,6 +78,7 @@ export function AboutScreen() {
             </ListCard>
           </Fragment>
         ))}
+        <PriceFeedCredit />
       </ScreenScrollView>
     </Screen>
   );

@@ -105,3 +105,25 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
+
+describe('the price feed’s credit', () => {
+  const CREDIT_TEXT = 'Webサービス by Yahoo! JAPAN';
+
+  test('links to Yahoo! JAPAN in an app that is built for the feed', async () => {
+    const { browser } = await renderApp({ priceFeed: 'yahoo' });
+    await openTab('Settings');
+    await pressControl('About Kumiki');
+
+    await pressControl(CREDIT_TEXT, 'link');
+
+    expect(browser.openUrl).toHaveBeenCalledWith('https://developer.yahoo.co.jp/sitemap/');
+  });
+
+  test('is absent otherwise', async () => {
+    await openSettings();
+
+    await pressControl('About Kumiki');
+
+    expect(screen.queryByText(CREDIT_TEXT)).not.toBeOnTheScreen();
+  });
+});
