@@ -10,11 +10,13 @@ import { getLabel, getNameWithMaker, getOwnedSuffix, getQuantitySuffix, getUnche
 
 // More other items than this get two columns, which keeps the image short enough for a timeline.
 const MAX_OTHER_ITEM_ROW_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
 
 function getDescription(t, line) {
   // An owned line says so in place of its price.
   const ownedSuffix = isOwned(line) ? '' : getOwnedSuffix(t, line);
-  return getNameWithMaker(line) + getUncheckedSuffix(t, line) + getQuantitySuffix(line) + ownedSuffix;
+  const quantitySuffix = getQuantitySuffix(line).replace(' ', NO_BREAK_SPACE);
+  return getNameWithMaker(line) + getUncheckedSuffix(t, line) + quantitySuffix + ownedSuffix;
 }
 
 function LinePrice({ line, variant }) {
