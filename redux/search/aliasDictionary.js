@@ -1,6 +1,6 @@
 import once from 'lodash/once';
 
-import { ALIASES, STOP_WORDS, UNIT_ALIASES } from './aliases';
+import { ALIASES, BASE_MODEL_WORD, STOP_WORDS, UNIT_ALIASES } from './aliases';
 import { isAscii, normalizeText } from './normalizeText';
 
 function createTargetsByAlias() {
@@ -22,11 +22,11 @@ function createUnitsByAlias() {
   return new Map(entries);
 }
 
-/** Returns the alias tables, normalized and inverted. `words` lists every key of the three. */
+/** Returns the alias tables, normalized and inverted. `words` lists every word that they know. */
 export const getAliasDictionary = once(() => {
   const targetsByAlias = createTargetsByAlias();
   const unitsByAlias = createUnitsByAlias();
   const stopWords = new Set(STOP_WORDS.map(normalizeText));
-  const words = [...targetsByAlias.keys(), ...unitsByAlias.keys(), ...stopWords];
+  const words = [...targetsByAlias.keys(), ...unitsByAlias.keys(), ...stopWords, BASE_MODEL_WORD];
   return { targetsByAlias, unitsByAlias, stopWords, words };
 });

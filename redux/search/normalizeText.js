@@ -23,10 +23,21 @@ export function isAscii(text) {
   return !NON_ASCII_PATTERN.test(text);
 }
 
-/** Returns the words of `text` without differences of case, width, kana script or long vowels. */
+export function hasDigit(text) {
+  return /\d/.test(text);
+}
+
+export function isNumber(text) {
+  return /^\d+$/.test(text);
+}
+
+/** Returns `text` without differences of case, width, kana script or long vowels. */
+export function foldText(text) {
+  return (isAscii(text) ? text : foldSpellingVariants(text)).toLowerCase();
+}
+
 export function getNormalizedWords(text) {
-  const foldedText = isAscii(text) ? text : foldSpellingVariants(text);
-  return foldedText.toLowerCase().replace(DECIMAL_POINT_PATTERN, '$1').match(WORD_PATTERN) ?? [];
+  return foldText(text).replace(DECIMAL_POINT_PATTERN, '$1').match(WORD_PATTERN) ?? [];
 }
 
 /** Returns the normalized words of `text`, concatenated: "G.SKILL" and "ｇ skill" both give "gskill". */

@@ -3,26 +3,11 @@ import uniq from 'lodash/uniq';
 import uniqWith from 'lodash/uniqWith';
 
 import { getAliasDictionary } from './aliasDictionary';
-import { isAscii } from './normalizeText';
+import { BASE_MODEL_WORD } from './aliases';
+import { isAscii, isNumber } from './normalizeText';
+import { splitCompound } from './spelling';
 
-// A term is `{ alternatives, isWholeWord }`. It matches a part that has every text of any one alternative.
-
-const MIN_COMPOUND_WORD_LENGTH = 2;
-const NUMBER_PATTERN = /^\d+$/;
-
-/** Returns words of `vocabulary` that concatenate to `text` ("850wgold" gives 850w, gold), or undefined. */
-function splitCompound(text, vocabulary) {
-  const splitsByOffset = new Map([[0, []]]);
-  for (let end = MIN_COMPOUND_WORD_LENGTH; end <= text.length; end += 1) {
-    const start = [...splitsByOffset.keys()].find(
-      (offset) => end - offset >= MIN_COMPOUND_WORD_LENGTH && vocabulary.has(text.slice(offset, end)),
-    );
-    if (start !== undefined) {
-      splitsByOffset.set(end, [...splitsByOffset.get(start), text.slice(start, end)]);
-    }
-  }
-  return splitsByOffset.get(text.length);
-}
+// A term is `{ alternatives, isWholeWord, isExact? }`. It matches a part that has every text of any one alternative.
 
 function getAliasTargets(word) {
   const { targetsByAlias, words } = getAliasDictionary();
@@ -40,12 +25,12 @@ function createTerm(word, vocabulary) {
     const texts = isAscii(word) ? [...targets, word] : targets;
     return { alternatives: texts.map((text) => [text]), isWholeWord: true };
   }
-  const compoundWords = NUMBER_PATTERN.test(word) ? undefined : splitCompound(word, vocabulary);
+  const compoundWords = isNumber(word) ? undefined : splitCompound(word, vocabulary);
   return { alternatives: compoundWords?.length > 1 ? [[word], uniq(compoundWords)] : [[word]], isWholeWord: false };
 }
 
 function getUnit(words, index) {
-  return NUMBER_PATTERN.test(words[index - 1]) ? getAliasDictionary().unitsByAlias.get(words[index]) : undefined;
+  return isNumber(words[index - 1]) ? getAliasDictionary().unitsByAlias.get(words[index]) : undefined;
 }
 
 function appendSuffix({ alternatives }, suffix) {
@@ -64,7 +49,9 @@ function createJoinedTerms(words, vocabulary) {
   words.forEach((word, index) => {
     const isSeriesDigit = /^\d$/.test(word) && words.length > 1 && !getUnit(words, index + 1);
     const suffix = isSeriesDigit ? word : getUnit(words, index);
-    if (suffix) {
+    if (word === BASE_MODEL_WORD && terms.length > 0) {
+      terms.push({ ...terms.pop(), isExact: true });
+    } else if (suffix) {
       terms.push({ alternatives: index > 0 ? appendSuffix(terms.pop(), suffix) : [[word]], isWholeWord: true });
     } else if (/^[a-z]$/.test(word) && words[index - 1]?.length > 1) {
       terms.push(appendLetter(terms.pop(), word));

@@ -1,4 +1,4 @@
-import { FIELD_SEPARATOR, getFieldAt, WORD_BOUNDARY } from './searchIndex';
+import { hasDigit, isNumber } from './normalizeText';
 
 const NO_MATCH = 0;
 const INFIX_SCORE = 1; // "force" in WINDFORCE
@@ -12,82 +12,85 @@ const EXACT_SCORE = 7; // "5070" in RTX 5070
 const MIN_INFIX_LENGTH = 4;
 // Shorter texts, such as "m2" and "wd", occur in part numbers by chance.
 const MIN_MODEL_MATCH_LENGTH = 3;
+const NAME_END = '( \\d+[gt]b| black| white)* $';
 
-function isDigit(character) {
-  return character >= '0' && character <= '9';
+/**
+ * Returns the `{ score, pattern }` rules for the `spacedText` of each kind of field, best score first.
+ * `text` is normalized, so it has no character that a regular expression interprets.
+ */
+function createRules(text, { isWholeWord, isExact }) {
+  const startsWithDigit = hasDigit(text[0]);
+  const isPartial = !isWholeWord && !isExact;
+  const isInner = isPartial && text.length > 1;
+
+  const words = ` ${[...text].join(' ?')}`;
+  // "798" must not find the Ryzen 7 9800X3D.
+  const prefix = isPartial && (isNumber(text) ? ` ${text}` : words);
+  const segment = isInner && (startsWithDigit ? `[a-z]${text}` : `\\d${text}`);
+  const infix = isInner && !startsWithDigit && text.length >= MIN_INFIX_LENGTH && text;
+  // "ryzen9" must not find the generation Ryzen 9000.
+  const secondaryPrefix = isPartial && (hasDigit(text.at(-1)) ? `${words}(?!\\d)` : words);
+
+  const compileRules = (rules) =>
+    rules.filter(([, source]) => source).map(([score, source]) => ({ score, pattern: new RegExp(source) }));
+  return {
+    primary: compileRules([
+      [EXACT_SCORE, words + NAME_END],
+      [WORD_SCORE, !isExact && `${words} `],
+      [PREFIX_SCORE, prefix],
+      [SEGMENT_SCORE, segment],
+      [INFIX_SCORE, infix],
+    ]),
+    model: compileRules(
+      text.length < MIN_MODEL_MATCH_LENGTH
+        ? []
+        : [
+            [EXACT_SCORE, `^${words} $`],
+            [MODEL_SCORE, !isExact && `${words} `],
+            [MODEL_SCORE, prefix],
+            [INFIX_SCORE, segment],
+            [INFIX_SCORE, infix],
+          ],
+    ),
+    secondary: compileRules([
+      [SECONDARY_SCORE, secondaryPrefix || `${words} `],
+      [SECONDARY_SCORE, startsWithDigit && segment && `${segment} `],
+    ]),
+  };
 }
 
-function isInsideNumber(text, offset) {
-  return isDigit(text[offset - 1]) && isDigit(text[offset]);
-}
-
-function spansWords(boundaries, start, end) {
-  return boundaries.indexOf(WORD_BOUNDARY, start + 1) < end;
-}
-
-function scoreMatchInsideWord({ text, boundaries }, fieldKind, start, end) {
-  if (isInsideNumber(text, start) || spansWords(boundaries, start, end)) {
-    return NO_MATCH;
-  }
-  if (fieldKind === 'secondary') {
-    return isDigit(text[start]) && boundaries[end] === WORD_BOUNDARY ? SECONDARY_SCORE : NO_MATCH;
-  }
-  if (isDigit(text[start]) || isDigit(text[start - 1])) {
-    return fieldKind === 'primary' ? SEGMENT_SCORE : INFIX_SCORE;
-  }
-  return end - start >= MIN_INFIX_LENGTH ? INFIX_SCORE : NO_MATCH;
-}
-
-function scoreMatchAtWordStart({ text, boundaries }, fieldKind, start, end) {
-  const isWholeWord = boundaries[end] === WORD_BOUNDARY;
-  if (!isWholeWord && isInsideNumber(text, end)) {
-    // "ryzen9" must not find the generation Ryzen 9000, nor "79" the Ryzen 7 9700X.
-    if (fieldKind === 'secondary' || (spansWords(boundaries, start, end) && /^\d+$/.test(text.slice(start, end)))) {
-      return NO_MATCH;
+function scoreField({ kind, spacedText }, rulesByKind) {
+  for (const { score, pattern } of rulesByKind[kind]) {
+    if (pattern.test(spacedText)) {
+      return score;
     }
   }
-  if (fieldKind === 'secondary') {
-    return SECONDARY_SCORE;
-  }
-  if (fieldKind === 'model') {
-    return text[start - 1] === FIELD_SEPARATOR && text[end] === FIELD_SEPARATOR ? EXACT_SCORE : MODEL_SCORE;
-  }
-  if (!isWholeWord) {
-    return PREFIX_SCORE;
-  }
-  return text[end] === FIELD_SEPARATOR ? EXACT_SCORE : WORD_SCORE;
+  return NO_MATCH;
 }
 
 /**
- * Returns a Map from the index of each part that matches `searchText` to the score of its best match.
- * With `isWholeWord`, a match must start and end at word boundaries.
+ * Returns a Map from each entry that matches `text` to the score of its best match. With `isWholeWord`, a match
+ * starts and ends at word boundaries, and with `isExact` it also ends a name. `entries` limits the search.
  */
-export function scoreText(searchIndex, searchText, isWholeWord) {
-  const { text, boundaries } = searchIndex;
-  const { length } = searchText;
+export function scoreText(searchIndex, text, { isWholeWord, isExact, entries }) {
+  const rulesByKind = createRules(text, { isWholeWord, isExact });
   const scores = new Map();
 
-  function recordMatch(scoreMatch, start) {
-    const { kind, partIndices } = getFieldAt(searchIndex, start);
-    if (kind === 'model' && length < MIN_MODEL_MATCH_LENGTH) {
-      return;
-    }
-    const score = scoreMatch(searchIndex, kind, start, start + length);
-    partIndices.forEach((partIndex) => {
-      if (score > (scores.get(partIndex) ?? NO_MATCH)) {
-        scores.set(partIndex, score);
+  function recordMatches(fields, matchedEntries) {
+    for (const field of fields) {
+      const score = field.compactText.includes(text) ? scoreField(field, rulesByKind) : NO_MATCH;
+      if (score !== NO_MATCH) {
+        (matchedEntries ?? field.entries).forEach((entry) =>
+          scores.set(entry, Math.max(score, scores.get(entry) ?? score)),
+        );
       }
-    });
+    }
   }
 
-  for (let start = text.indexOf(searchText); start !== -1; start = text.indexOf(searchText, start + 1)) {
-    if (boundaries[start] === WORD_BOUNDARY) {
-      if (!isWholeWord || boundaries[start + length] === WORD_BOUNDARY) {
-        recordMatch(scoreMatchAtWordStart, start);
-      }
-    } else if (!isWholeWord && length > 1) {
-      recordMatch(scoreMatchInsideWord, start);
-    }
+  if (entries) {
+    entries.forEach((entry) => recordMatches(entry.fields, [entry]));
+  } else {
+    recordMatches(searchIndex.fields);
   }
   return scores;
 }

@@ -12,6 +12,9 @@ const MODULARITY_KEYWORDS = { full: 'fully modular', semi: 'semi modular' };
 const COOLER_TYPE_KEYWORDS = { air: '空冷 air', AIO: 'liquid AIO' };
 const VENDORS_BY_PREFIX = { AM: 'AMD', LGA: 'Intel', GeForce: 'NVIDIA', Radeon: 'AMD', Arc: 'Intel' };
 
+/** Words that a maker prints on every card's box, and that the catalog's names leave out. */
+export const CARD_BRANDINGS = { ZOTAC: 'GAMING', SAPPHIRE: 'GAMING OC' };
+
 function getVendor(socketOrChipset) {
   return VENDORS_BY_PREFIX[socketOrChipset.match(/^[a-z]*/i)[0]];
 }
@@ -23,7 +26,7 @@ function getModuleStandard(memoryType, speedMts) {
 
 /** `keywords` say what a part is. `secondaryKeywords` say what it belongs to or supports, and rank last. */
 const KEYWORD_TABLE = {
-  cpu: ({ socket, generation, cores, memoryTypes, hasIgpu }, name) => ({
+  cpu: ({ socket, generation, cores, memoryTypes, hasIgpu }, { name }) => ({
     keywords: [socket, name.includes('X3D') && 'X3D'],
     secondaryKeywords: [generation, `${cores}cores`, `${cores}core`, hasIgpu && 'iGPU', ...memoryTypes],
   }),
@@ -40,9 +43,9 @@ const KEYWORD_TABLE = {
       getModuleStandard(type, speedMts),
     ],
   }),
-  gpu: ({ chipset, vramGb, fanCount }) => ({
+  gpu: ({ chipset, vramGb, fanCount }, { maker }) => ({
     keywords: ['graphics card', chipset, `${vramGb}GB`],
-    secondaryKeywords: [getVendor(chipset), 'VRAM', fanCount === 0 && 'fanless'],
+    secondaryKeywords: [getVendor(chipset), 'VRAM', fanCount === 0 && 'fanless', CARD_BRANDINGS[maker]],
   }),
   storage: ({ kind, capacityGb, interface: busInterface }) => ({
     keywords: [DRIVE_KEYWORDS[kind], capacityGb >= 1000 ? `${capacityGb / 1000}TB` : `${capacityGb}GB`],
@@ -70,11 +73,13 @@ const KEYWORD_TABLE = {
  *
  * @param {import('../../src/infrastructure/api/generated/types').components['schemas']['Part']} part
  */
-export function getSearchFields({ category, maker, name, model, color, specs }) {
-  const { keywords, secondaryKeywords } = KEYWORD_TABLE[category](specs, name);
+export function getSearchFields(part) {
+  const { category, model, color, specs } = part;
+  const { keywords, secondaryKeywords } = KEYWORD_TABLE[category](specs, part);
   return {
-    primary: [`${maker} ${name}`, category, color !== 'other' && color, ...keywords].filter(Boolean),
-    model: model ? [model] : [],
+    name: `${part.maker} ${part.name}`,
+    primary: [category, color !== 'other' && color, ...keywords].filter(Boolean),
+    model,
     secondary: secondaryKeywords.filter(Boolean),
   };
 }

@@ -1,70 +1,97 @@
-import { getNormalizedWords } from './normalizeText';
+import range from 'lodash/range';
+
+import { getNormalizedWords, normalizeText } from './normalizeText';
 import { getSearchFields } from './searchFields';
 
-export const FIELD_SEPARATOR = '|';
-export const WORD_BOUNDARY = '^';
+// An entry is `{ part, rank, nameField, fields }`, where `rank` is the part's index in the order that breaks ties.
+// A field is a distinct text that parts are found by, with the entries of those parts:
+//   { kind: 'primary', compactText: 'amdryzen79800x3d', spacedText: ' amd ryzen 7 9800x3d ', entries }
+
+// Shops add or drop the suffix of a part number that names its sales region or packaging.
+const MODEL_SUFFIX_PATTERN = /(?: (?:am|eu|it|kr|na|uk|us|ww)|jp|box|wof) $/;
+
+function createEmptyIndex(parts) {
+  return {
+    parts,
+    fields: [],
+    keywordFields: { primary: new Map(), secondary: new Map() },
+    entriesByNameWord: new Map(),
+    entriesByModel: new Map(),
+    vocabulary: new Set(),
+    makers: new Map(),
+  };
+}
+
+function appendValue(listsByKey, key, value) {
+  const values = listsByKey.get(key);
+  if (values) {
+    values.push(value);
+  } else {
+    listsByKey.set(key, [value]);
+  }
+}
+
+function addField(searchIndex, kind, words) {
+  const field = { kind, compactText: words.join(''), spacedText: ` ${words.join(' ')} `, entries: [] };
+  searchIndex.fields.push(field);
+  return field;
+}
+
+function getKeywordField(searchIndex, kind, keyword) {
+  let field = searchIndex.keywordFields[kind].get(keyword);
+  if (!field) {
+    const words = getNormalizedWords(keyword);
+    field = addField(searchIndex, kind, words);
+    searchIndex.keywordFields[kind].set(keyword, field);
+    words.forEach((word) => searchIndex.vocabulary.add(word));
+  }
+  return field;
+}
+
+function addPart(searchIndex, part, rank) {
+  const { name, model, primary, secondary } = getSearchFields(part);
+  const nameWords = getNormalizedWords(name);
+  const nameField = addField(searchIndex, 'primary', nameWords);
+  const fields = [
+    nameField,
+    ...primary.map((keyword) => getKeywordField(searchIndex, 'primary', keyword)),
+    ...secondary.map((keyword) => getKeywordField(searchIndex, 'secondary', keyword)),
+  ];
+  const entry = { part, rank, nameField, fields };
+
+  if (model) {
+    const modelField = addField(searchIndex, 'model', getNormalizedWords(model));
+    fields.push(modelField);
+    appendValue(
+      searchIndex.entriesByModel,
+      modelField.spacedText.replace(MODEL_SUFFIX_PATTERN, '').replaceAll(' ', ''),
+      entry,
+    );
+  }
+  fields.forEach((field) => field.entries.push(entry));
+  nameWords.forEach((word) => {
+    appendValue(searchIndex.entriesByNameWord, word, entry);
+    searchIndex.vocabulary.add(word);
+  });
+  if (!searchIndex.makers.has(part.maker)) {
+    searchIndex.makers.set(part.maker, normalizeText(part.maker));
+  }
+}
 
 /**
- * Returns an empty index for `parts`, which `indexNextParts` fills. The order of `parts` breaks ties between matches.
- *
- * `text` holds each distinct field once, without spaces, so that one `indexOf` finds a word however it was spaced.
- * `boundaries` marks where the words start:
- *
- *     text        |amdryzen79800x3d|cpu|am5|
- *     boundaries  ^^  ^    ^^      ^^  ^^  ^
+ * Returns the index of `parts`, whose order breaks ties between matches.
  *
  * @param {import('../../src/infrastructure/api/generated/types').components['schemas']['Part'][]} parts
  */
 export function createSearchIndex(parts) {
-  return {
-    parts,
-    indexedPartCount: 0,
-    text: FIELD_SEPARATOR,
-    boundaries: WORD_BOUNDARY,
-    vocabulary: new Set(),
-    fieldsByKind: { primary: new Map(), model: new Map(), secondary: new Map() },
-    fieldsByEndOffset: new Map(),
-  };
+  const searchIndex = createEmptyIndex(parts);
+  parts.forEach((part, rank) => addPart(searchIndex, part, rank));
+  return searchIndex;
 }
 
-function addField(searchIndex, kind, fieldText) {
-  const words = getNormalizedWords(fieldText);
-  let boundaries = '';
-  for (let index = 0; index < words.length; index += 1) {
-    searchIndex.vocabulary.add(words[index]);
-    boundaries += WORD_BOUNDARY.padEnd(words[index].length);
-  }
-  searchIndex.text += words.join('') + FIELD_SEPARATOR;
-  searchIndex.boundaries += boundaries + WORD_BOUNDARY;
-
-  const field = { kind, partIndices: [] };
-  searchIndex.fieldsByKind[kind].set(fieldText, field);
-  searchIndex.fieldsByEndOffset.set(searchIndex.text.length - 1, field);
-  return field;
-}
-
-function indexFields(searchIndex, partIndex, kind, fieldTexts) {
-  const fieldsByText = searchIndex.fieldsByKind[kind];
-  fieldTexts.forEach((fieldText) => {
-    const field = fieldsByText.get(fieldText) ?? addField(searchIndex, kind, fieldText);
-    field.partIndices.push(partIndex);
-  });
-}
-
-/** Indexes up to `partCount` more parts. */
-export function indexNextParts(searchIndex, partCount) {
-  const { parts, indexedPartCount } = searchIndex;
-  const endIndex = Math.min(indexedPartCount + partCount, parts.length);
-  for (let partIndex = indexedPartCount; partIndex < endIndex; partIndex += 1) {
-    const { primary, model, secondary } = getSearchFields(parts[partIndex]);
-    indexFields(searchIndex, partIndex, 'primary', primary);
-    indexFields(searchIndex, partIndex, 'model', model);
-    indexFields(searchIndex, partIndex, 'secondary', secondary);
-  }
-  searchIndex.indexedPartCount = endIndex;
-}
-
-/** Returns the `{ kind, partIndices }` of the field that contains `offset` of `text`. */
-export function getFieldAt({ text, fieldsByEndOffset }, offset) {
-  return fieldsByEndOffset.get(text.indexOf(FIELD_SEPARATOR, offset));
+/** Resolves to `createSearchIndex(parts)`, and yields to the event loop between frames. */
+export async function createSearchIndexInTimeSlices(parts, scheduler) {
+  const searchIndex = createEmptyIndex(parts);
+  await scheduler.mapInTimeSlices(range(parts.length), (rank) => addPart(searchIndex, parts[rank], rank));
+  return searchIndex;
 }

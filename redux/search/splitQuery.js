@@ -1,19 +1,19 @@
 import maxBy from 'lodash/maxBy';
 
 import { getAliasDictionary } from './aliasDictionary';
+import { expandNotations } from './expandNotations';
 import { isAscii, normalizeText } from './normalizeText';
 
 // While a kana is being typed in romaji, the field ends with its consonants: "らいｚ".
 const PENDING_ROMAJI_PATTERN = /([ぁ-ゖ]ー?)([b-df-hj-np-tv-z])\2?[hsy]?$/;
-// "16GB*2" is two modules of 16 GB.
-const MULTIPLICATION_PATTERN = /(\d)gb?\*(?=\d)/i;
 const SCRIPT_RUN_PATTERN = /[ -~]+|[^ -~]+/g;
 
 function isAliasPrefix(text) {
   return getAliasDictionary().words.some((word) => word.startsWith(text));
 }
 
-function splitJapaneseText(text) {
+/** Splits known words off the start of the normalized, unspaced `text`. */
+export function splitJapaneseText(text) {
   if (isAliasPrefix(text)) {
     return [text];
   }
@@ -38,10 +38,8 @@ function joinAliasWords(words) {
 
 /** Returns the normalized words of `query`. "白ケース" is two words, and the alias "CPU クーラー" is one. */
 export function splitQuery(query) {
-  const words = query
-    .normalize('NFKC')
+  const words = expandNotations(query)
     .replace(PENDING_ROMAJI_PATTERN, '$1')
-    .replace(MULTIPLICATION_PATTERN, '$1GBx')
     .split(/\s+/)
     .flatMap((chunk) => normalizeText(chunk).match(SCRIPT_RUN_PATTERN) ?? [])
     .flatMap((run) => (isAscii(run) ? run : splitJapaneseText(run)));

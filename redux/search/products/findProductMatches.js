@@ -1,0 +1,111 @@
+import orderBy from 'lodash/orderBy';
+
+import { alignPart } from './alignPart';
+import { findConflictingTokens, hasOtherMakerOrColor } from './findConflicts';
+import { isColorWord } from './productWords';
+import { matchesStatedSpecs } from './statedSpecs';
+import { hasReferencePrice } from '../../builds/itemPrice';
+import { hasDigit } from '../normalizeText';
+
+const MAX_COMPARED_PART_COUNT = 30;
+// Parts that share less than this fraction of the best part's words with the text are not compared.
+const MIN_RELATIVE_WEIGHT = 0.6;
+const MIN_MODEL_LENGTH = 5;
+const NOISE_WEIGHT_FACTOR = 0.2;
+// Of parts with the same words in the text, the one with the shortest name is compared first.
+const NAME_LENGTH_WEIGHT = 0.002;
+
+/** Returns a Map from each entry whose part number is in the text to the span that spells it. */
+function findModelSpans(searchIndex, { spansByText }) {
+  const spansByEntry = new Map();
+  spansByText.forEach((spans, text) => {
+    const entries = text.length >= MIN_MODEL_LENGTH && hasDigit(text) && searchIndex.entriesByModel.get(text);
+    const span = entries && spans.find(({ tokens }) => tokens[0].wordIndex === tokens[0].index);
+    if (span) {
+      entries.forEach((entry) => spansByEntry.set(entry, span));
+    }
+  });
+  return spansByEntry;
+}
+
+/** Returns the entries whose names share the most and the rarest words with the text. */
+function findSimilarEntries(searchIndex, { spansByText }, isEligible) {
+  const weights = new Map();
+  spansByText.forEach(([{ tokens, isWhole }], word) => {
+    const entries = searchIndex.entriesByNameWord.get(word);
+    const repeatsSpec = tokens[0].specs && tokens[0].text === word;
+    if (entries && !repeatsSpec) {
+      const isWeak = tokens.every((token) => token.isNoise) || (!isWhole && word.length < 3);
+      const weight = Math.log(1 + searchIndex.parts.length / entries.length) * (isWeak ? NOISE_WEIGHT_FACTOR : 1);
+      let previousEntry;
+      for (const entry of entries) {
+        if (entry !== previousEntry) {
+          weights.set(entry, (weights.get(entry) ?? 0) + weight);
+        }
+        previousEntry = entry;
+      }
+    }
+  });
+
+  let minWeight = 0;
+  const weightedEntries = [];
+  weights.forEach((weight, entry) => {
+    if (weight >= minWeight && isEligible(entry.part)) {
+      minWeight = Math.max(minWeight, weight * MIN_RELATIVE_WEIGHT);
+      const penalty = hasReferencePrice(entry.part) ? 0 : entry.part.name.length * NAME_LENGTH_WEIGHT;
+      weightedEntries.push({ entry, weight: weight - penalty });
+    }
+  });
+  return weightedEntries
+    .filter(({ weight }) => weight >= minWeight)
+    .sort((first, second) => second.weight - first.weight || first.entry.rank - second.entry.rank)
+    .slice(0, MAX_COMPARED_PART_COUNT)
+    .map(({ entry }) => entry);
+}
+
+function compareEntry(productText, { part, rank }, modelSpan) {
+  const alignment = alignPart(productText, part, modelSpan);
+  const conflictingTokens = findConflictingTokens(productText, alignment);
+  // "5600" does not count towards a match of "5600X".
+  const matchedTokens = [...new Set([...alignment.nameTokens, ...alignment.makerTokens])].filter(
+    (token) => !conflictingTokens.some(({ wordIndex }) => wordIndex === token.wordIndex),
+  );
+  const significantTokens = matchedTokens.filter(({ isNoise, text }) => !isNoise && !isColorWord(text, part.category));
+  return {
+    ...alignment,
+    rank,
+    conflictingTokens,
+    significantTokens,
+    matchedTokenCount: matchedTokens.length,
+    hasConflict: conflictingTokens.length > 0 || hasOtherMakerOrColor(productText, alignment),
+  };
+}
+
+/** Compares `productText` with the parts that resemble it and have the specs that it states. Best match first. */
+export function findProductMatches(searchIndex, productText, category) {
+  const isInCategory = (part) => !category || part.category === category;
+  const isEligible = (part) => isInCategory(part) && matchesStatedSpecs(productText.specs, part);
+  const modelSpans = findModelSpans(searchIndex, productText);
+  // A memory's part number states a module's size, and not the kit's.
+  const modelEntries = [...modelSpans.keys()].filter(({ part }) =>
+    part.category === 'memory' ? isInCategory(part) : isEligible(part),
+  );
+  const entries = new Set([...modelEntries, ...findSimilarEntries(searchIndex, productText, isEligible)]);
+
+  return orderBy(
+    [...entries].map((entry) => compareEntry(productText, entry, modelSpans.get(entry))),
+    [
+      (match) => -match.significantTokens.length,
+      (match) => match.hasConflict,
+      (match) => -match.matchedTokenCount,
+      (match) => match.missingWords.length > 0,
+      (match) => !match.modelSpan,
+      (match) => match.part.name.includes('+') !== productText.text.includes('+'),
+      (match) => match.part.specs.casLatency !== productText.specs.casLatency && Boolean(productText.specs.casLatency),
+      (match) => match.omittedWords.some((word) => word !== 'black' && isColorWord(word, match.part.category)),
+      (match) => !hasReferencePrice(match.part),
+      (match) => match.missingWords.length + match.omittedWords.length,
+      (match) => match.rank,
+    ],
+  );
+}

@@ -1,0 +1,91 @@
+// The kinds of normalized words that a product's text holds beside the words of its name.
+
+function createWordSet(text) {
+  return new Set(text.trim().split(/\s+/));
+}
+
+/** Descriptions that are read as one token, so that their pieces cannot be taken for words of a name. */
+export const DESCRIPTION_PATTERNS = [
+  /\d+(?:\.\d+)? ?(?:ghz|cfm|rpm|dba?|mb\/s|gb\/s|gbps|mb|mm|cm|bit|nm|v|inch)\b/,
+  /[23]\.5(?:"|型)?(?![\d.])/,
+  /(?:\d+|dual|quad|six|hexa|eight|octa)[ -]?(?:cores?|threads?)\b|\d+c ?\/? ?\d+t\b/,
+  /\d+(?:st|nd|rd|th)[ -]gen(?:eration)?\b/,
+  /\d+(?=コア|スレツト|世代|年|インチ|枚|本|台|個)/,
+  /(?:socket ?)?(?:lga ?\d{4}|am[45])\b/,
+  /m\.2(?:[ -]?(?:type ?)?22\d\d)?\b|22(?:30|42|80)\b/,
+  /pci[ -]?(?:express|exp|e)(?:[ -]?(?:gen ?)?[345](?:\.\d)?)?(?: ?x ?\d\d?)?\b|gen ?[345](?:\.0)?(?: ?x ?4)?\b/,
+  /sata ?(?:iii|3(?:\.0)?|6 ?gb?(?:\/s|ps)?|600)\b|(?:3d |v-)nand\b|solid state\b/,
+  /80 ?(?:plus\b|\+)|atx ?(?:12v|3(?:\.\d)?)\b|12v(?:hpwr|-2x6)\b/,
+  /(?:micro|mini|m|e)[ -]?[ai]tx\b|(?:mid|middle|mini|full)[ -]tower\b|power supply\b/,
+  /\d{3}[ -]?pin\b/,
+  /with (?:wraith \w+|radeon(?: vega)? graphics)\b|radeon graphics\b/,
+  // The stock numbers that end Amazon Japan's titles
+  /(?:mb|vd|cs|ps|fn|mm|hd|sp)\d{4}$/,
+];
+
+/** Words that describe a kind of product, its packaging or its sale, and so rule no product out. */
+export const NOISE_WORDS = createWordSet(`
+  amd intel nvidia geforce radeon cpu gpu apu processor motherboard mainboard mobo board chipset memory ram dram sdram
+  dimm udimm module modules kit channel desktop graphics graphic video vga card vram gddr5 gddr6 gddr6x gddr7 lhr ssd
+  hdd nvme sata drive disk hard internal nas tlc qlc cmr smr psu unit modular full fully semi non certified cybenetics
+  bronze gold platinum titanium atx itx sfx case chassis tower computer pc cooler cooling liquid water air aio fan
+  bearing sleeve rifle ball fluid dynamic gaming series edition version model type xmp expo ecc unbuffered unlocked
+  box boxed bulk tray oem retail mpk wof jp new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
+  micron the with for and from at in on of by to or is my it was
+`);
+
+const COLOR_WORDS = createWordSet(`
+  black white gray silver red blue green purple pink yellow orange brown beige gold snow charcoal chalk
+`);
+
+const OPTIONAL_WORDS = createWordSet('edition with series matte geforce radeon');
+const OPTIONAL_WORDS_BY_CATEGORY = {
+  case: createWordSet('tg solid light dark tint window'),
+  storage: createWordSet('ssd hdd sata nvme 5400rpm 7200rpm'),
+};
+
+/** Words that make another product of a name wherever they stand. */
+export const VARIANT_WORDS = createWordSet(`
+  ti super xt xtx gre oc pro plus max evo se ii iii wifi rgb argb elite mini nano ultra lite slim xl digital heatsink
+`);
+const SHORT_BRAND_WORDS = createWordSet('rog tuf rtx gtx rx xpg wd fan');
+const MAX_SHORT_WORD_LENGTH = 3;
+const YEAR_PATTERN = /^20[12]\d$/;
+
+/** The words that follow the number of a graphics chip. */
+export const CHIP_SUFFIXES = createWordSet('ti super xt xtx gre');
+
+/** WD Blue is a series of drives, and Gold and Silver are grades of power supplies. */
+export function isColorWord(word, category) {
+  const isGrade = category === 'psu' && (word === 'gold' || word === 'silver');
+  return COLOR_WORDS.has(word) && category !== 'storage' && !isGrade;
+}
+
+/** Tells whether a name without `word` still names the same product, apart from its color or finish. */
+export function isOptionalWord(word, category) {
+  return (
+    isColorWord(word, category) || OPTIONAL_WORDS.has(word) || Boolean(OPTIONAL_WORDS_BY_CATEGORY[category]?.has(word))
+  );
+}
+
+/** Tells whether a name with `word` may be another product than the name without it. */
+export function isVariantWord(word) {
+  const isShort = word.length <= MAX_SHORT_WORD_LENGTH && !SHORT_BRAND_WORDS.has(word);
+  return isShort || VARIANT_WORDS.has(word) || (/\d/.test(word) && !YEAR_PATTERN.test(word));
+}
+
+/** Spellings that are equivalent within a product's name, and too ambiguous to be aliases of the search. */
+export const EQUIVALENT_WORDS = new Map([
+  ['2', 'ii'],
+  ['ii', '2'],
+  ['3', 'iii'],
+  ['iii', '3'],
+  ['4', 'iv'],
+  ['iv', '4'],
+  ['d4', 'ddr4'],
+  ['ddr4', 'd4'],
+  ['wh', 'white'],
+  ['bk', 'black'],
+  ['wd', 'westerndigital'],
+  ['westerndigital', 'wd'],
+]);
