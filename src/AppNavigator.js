@@ -11,6 +11,7 @@ import { PartDetailScreen } from './features/parts/screens/PartDetailScreen';
 import { PartPickerScreen } from './features/parts/screens/PartPickerScreen';
 import { AboutScreen } from './features/settings/screens/AboutScreen';
 import { ShareSheet } from './features/share/ShareSheet';
+import { ShoppingListScreen } from './features/shopping/screens/ShoppingListScreen';
 import { SuggestionScreen } from './features/suggestions/screens/SuggestionScreen';
 import { ROUTES } from './infrastructure/routes';
 import { navigationTheme, paperTheme } from './infrastructure/theme/libraryThemes';
@@ -43,6 +44,7 @@ function StackNavigator() {
         <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.editor} component={EditorRoute} />
         <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} options={SUGGESTION_OPTIONS} />
+        <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
         <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       </Stack.Navigator>
     </View>

@@ -6,8 +6,10 @@ import compatibility from './compatibility.json';
 import customPart from './customPart.json';
 import editor from './editor.json';
 import parts from './parts.json';
+import pasteList from './pasteList.json';
 import settings from './settings.json';
 import share from './share.json';
+import shopping from './shopping.json';
 import specs from './specs.json';
 import suggestions from './suggestions.json';
 
@@ -20,8 +22,10 @@ export const en = {
   customPart,
   editor,
   parts,
+  pasteList,
   settings,
   share,
+  shopping,
   specs,
   suggestions,
 };
