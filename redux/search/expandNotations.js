@@ -1,8 +1,11 @@
+/** "16GB×2枚組", "16G*2" and "16GB 2枚組" */
+export const MEMORY_KIT_PATTERN = /\b(\d\d?) ?(?:gi?b|g|ギガ) ?(?:[x×*] ?([1248])(?![\d.])(?:枚組?)?|([1248])枚組?)/gi;
+
 /** Shorthand of shops and builders, each with its replacement in the catalog's words. */
 const NOTATIONS = [
   [/[®©]|\((?:tm|r)\)/gi, ' '],
-  // Memory kits: "16GB×2枚組", "16G*2", "16GB 2枚組", "2 x 16 GB", "2x16GB". "VENTUS 2X 12G" is none.
-  [/\b(\d\d?) ?(?:gi?b|g|ギガ) ?(?:[x×*] ?([1248])(?![\d.])(?:枚組?)?|([1248])枚組?)/gi, ' $1GBx$2$3 '],
+  // Memory kits: also "2 x 16 GB" and "2x16GB". "VENTUS 2X 12G" is none.
+  [MEMORY_KIT_PATTERN, ' $1GBx$2$3 '],
   [/\b([1248])(?:x|[×*] ?| [x×*] ?)(\d\d?) ?gi?b?\b/gi, ' $2GBx$1 '],
   // Graphics cards: "1660s", "4070TiS", "O12G", "16GO", "GV-N3060GAMING OC-12GD"
   [/((?:\b|[gr]tx)(?:16|20|40)[5-8]0(?: ?ti)?) ?s\b/gi, '$1 SUPER'],

@@ -110,6 +110,7 @@ function hasOtherModelNumber({ tokens }, match) {
  * Reads `text` as the name of one product among other words, as shops and builders write it, and returns:
  * - `variants`: the parts of the product that it identifies, the one to prefer first, or none if it leaves a doubt;
  * - `closestParts`: those, and then the parts that it may mean. None has another model number;
+ * - `statedSpecs`: the specs that it states;
  * - `coverage`: the fraction of its significant words that the closest name has.
  */
 export function identifyProduct(searchIndex, text, category = null) {
@@ -124,6 +125,7 @@ export function identifyProduct(searchIndex, text, category = null) {
   return {
     variants,
     closestParts: uniq([...variants, ...closeMatches.map(({ part }) => part)]),
+    statedSpecs: productText.specs,
     coverage: (matches[0]?.significantTokens.length ?? 0) / Math.max(significantTokenCount, 1),
   };
 }

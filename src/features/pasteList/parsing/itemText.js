@@ -1,0 +1,51 @@
+import { findPrice } from './prices';
+import { MEMORY_KIT_PATTERN } from '../../../../redux/search/expandNotations';
+
+const OWNED_PATTERN =
+  /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])品?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+// The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
+const QUANTITY_PATTERNS = [
+  /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)[×✕✖*] ?([1-9]\d?)(?![\d.a-z])[個台本枚]?/i,
+  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円)])[xX] ?|(?<=[GT]B) X)([1-9])(?= *(?:$|[(,、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
+  /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
+  /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
+  /^([1-9]) ?[x×] (?=\D)/,
+];
+const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
+const EMPTY_BRACKETS_PATTERN = /[([【] *[)\]】]/g;
+const EDGE_PATTERN = /^[\s:,、;/=)\]】–—-]+|[\s:,、;/=(【[…–—-]+$/g;
+
+export function isOwnedText(text) {
+  return OWNED_PATTERN.test(text);
+}
+
+function findQuantity(text, isMemory) {
+  // The 2 of "16GB×2" counts the modules of one kit.
+  const searchedText = isMemory ? text.replace(MEMORY_KIT_PATTERN, (kit) => '_'.repeat(kit.length)) : text;
+  return QUANTITY_PATTERNS.map((pattern) => searchedText.match(pattern)).find(Boolean);
+}
+
+function cleanName(text) {
+  return text
+    .replace(OWNED_PATTERN, '')
+    .replace(REMARK_PATTERN, '')
+    .replace(EMPTY_BRACKETS_PATTERN, '')
+    .replace(/\s+/g, ' ')
+    .replace(EDGE_PATTERN, '');
+}
+
+/** Takes the text of one item apart. `quantity` and `priceJpy` are null where it states none. */
+export function readItemText(text, isMemory) {
+  const quantityMatch = findQuantity(text, isMemory);
+  const remainingText = quantityMatch
+    ? `${text.slice(0, quantityMatch.index)} ${text.slice(quantityMatch.index + quantityMatch[0].length)}`
+    : text;
+  const { priceJpy, textBefore, textAfter } = findPrice(remainingText);
+  return {
+    // What follows a price is a shop or a remark, unless the line starts with the price.
+    name: cleanName(textBefore) || (/[a-z\d]|[ァ-ヶ]{3}/i.test(textAfter) ? cleanName(textAfter) : ''),
+    quantity: quantityMatch ? Number(quantityMatch[1]) : null,
+    priceJpy,
+    isOwned: isOwnedText(text),
+  };
+}
