@@ -1,39 +1,56 @@
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { expect, test } from '@playwright/test';
 
 import { assembleBuild, findCatalogPart, getItemRow, openFirstBuild, openTab } from './appActions';
+import { dumpDatabase, importPrice, restoreDatabase, runOperatorCommand } from './support/catalogOperator';
 
-const cpu = findCatalogPart('cpu', (specs) => specs.socket === 'AM4');
-const memory = findCatalogPart('memory', (specs) => specs.type === 'DDR4');
+// The tests share one database, so each changes parts of its own.
 
-function runOperatorCommand(...commandArguments) {
-  execFileSync('.venv/bin/python', ['-m', 'app', ...commandArguments], {
-    cwd: path.join(__dirname, '../server'),
-    env: { ...process.env, DATABASE_URL: process.env.E2E_DATABASE_URL },
-  });
-}
-
-test('a saved build shows the price change and the removal that the operator made', async ({ page }, testInfo) => {
+async function launchWithBuild(page, partsBySlotTitle) {
   const launchSync = page.waitForResponse('**/catalog/parts?*');
   await page.goto('/');
   await launchSync;
-  await assembleBuild(page, { CPU: cpu, Memory: memory });
+  await assembleBuild(page, partsBySlotTitle);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
-
-  const newPriceJpy = cpu.priceJpy + 1000;
-  const priceFilePath = testInfo.outputPath('prices.csv');
-  writeFileSync(priceFilePath, `id,price,date\n${cpu.id},${newPriceJpy},${cpu.priceDate}\n`);
-  runOperatorCommand('import-prices', priceFilePath);
-  runOperatorCommand('remove-parts', memory.id);
-
   await openTab(page, 'Settings');
+}
+
+async function updateCatalog(page, expectedResultText) {
   await page.getByRole('button', { name: 'Update catalog now' }).click();
-  await expect(page.getByText('2 parts updated')).toBeVisible();
+  await expect(page.getByText(expectedResultText)).toBeVisible();
+}
+
+function formatPrice(priceJpy) {
+  return `¥${priceJpy.toLocaleString('en')}`;
+}
+
+test('a saved build shows the price change and the removal that the operator made', async ({ page }) => {
+  const cpu = findCatalogPart('cpu', (specs) => specs.socket === 'AM4');
+  const memory = findCatalogPart('memory', (specs) => specs.type === 'DDR4');
+  await launchWithBuild(page, { CPU: cpu, Memory: memory });
+
+  importPrice(cpu, cpu.priceJpy + 1000);
+  runOperatorCommand(['remove-parts', memory.id]);
+  await updateCatalog(page, '2 parts updated');
 
   await openFirstBuild(page);
-  await expect(getItemRow(page, 'CPU', cpu)).toContainText(`¥${newPriceJpy.toLocaleString('en')}`);
+  await expect(getItemRow(page, 'CPU', cpu)).toContainText(formatPrice(cpu.priceJpy + 1000));
   await expect(getItemRow(page, 'Memory', memory)).toContainText('Discontinued');
+});
+
+test('one sync after a database restore gives a saved build the server’s prices', async ({ page }) => {
+  const cpu = findCatalogPart('cpu', (specs) => specs.socket === 'LGA1700');
+  const memory = findCatalogPart('memory', (specs) => specs.type === 'DDR5');
+  await launchWithBuild(page, { CPU: cpu, Memory: memory });
+  const dumpPath = dumpDatabase();
+  importPrice(cpu, cpu.priceJpy + 1000);
+  await updateCatalog(page, '1 part updated');
+
+  restoreDatabase(dumpPath);
+  importPrice(memory, memory.priceJpy + 1000);
+  await updateCatalog(page, '2 parts updated');
+
+  await page.reload();
+  await openFirstBuild(page);
+  await expect(getItemRow(page, 'CPU', cpu)).toContainText(formatPrice(cpu.priceJpy));
+  await expect(getItemRow(page, 'Memory', memory)).toContainText(formatPrice(memory.priceJpy + 1000));
 });

@@ -1,35 +1,35 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import maxBy from 'lodash/maxBy';
+import times from 'lodash/times';
 
-import { snapshotPartsByCategory } from './buildArbitraries';
-import { createTestServices } from './createTestServices';
+import { createCompleteParts, createStorage } from './partFactories';
+import { createSavedBuild } from './storedDataFactories';
 import { expo as appConfig } from '../app.json';
-import snapshot from '../assets/catalog.json';
 import { dependencies } from '../package.json';
-import { MAX_BUILD_COUNT, MAX_BUILD_NAME_LENGTH, MAX_DRIVE_COUNT } from '../redux/builds/limits';
-import { selectBuildById } from '../redux/builds/selectors';
+import * as limits from '../redux/builds/limits';
 import { serializeBuild } from '../redux/builds/storedBuild';
-import { createBuild } from '../redux/builds/thunks';
-import { createStore } from '../redux/createStore';
 import { colors } from '../src/infrastructure/theme';
+
+// The server enforces this limit.
+const MAX_CATALOG_PART_COUNT = 50_000;
 
 function getPluginOptions(pluginName) {
   return appConfig.plugins.find(([name]) => name === pluginName)[1];
 }
 
-function getJsonSizeBytes(value) {
-  return Buffer.byteLength(JSON.stringify(value));
+// The snapshot has one part a line.
+function getMeanPartSizeBytes() {
+  const snapshot = readFileSync(path.join(__dirname, '../assets/catalog.json'), 'latin1');
+  return snapshot.length / snapshot.split('\n').length;
 }
 
-function getLargestBuildSizeBytes() {
-  const parts = Object.entries(snapshotPartsByCategory).flatMap(([category, categoryParts]) =>
-    Array(category === 'storage' ? MAX_DRIVE_COUNT : 1).fill(maxBy(categoryParts, getJsonSizeBytes)),
-  );
-  const store = createStore(createTestServices());
-  const buildId = store.dispatch(createBuild({ name: '🎮'.repeat(MAX_BUILD_NAME_LENGTH), parts }));
-  return Buffer.byteLength(serializeBuild(selectBuildById(store.getState(), buildId)));
+/** Of a build with every line filled, by parts of twice the mean size. */
+function getLargeBuildSizeBytes() {
+  const parts = [...createCompleteParts(), ...times(limits.MAX_DRIVE_COUNT - 1, () => createStorage())];
+  const otherItem = { name: '組'.repeat(limits.MAX_OTHER_ITEM_NAME_LENGTH), priceJpy: 1000, quantity: 1 };
+  const build = createSavedBuild({ parts, otherItems: times(limits.MAX_OTHER_ITEM_COUNT, () => otherItem) });
+  return Buffer.byteLength(serializeBuild(build)) + parts.length * getMeanPartSizeBytes();
 }
 
 function readPrivacyReasons(packageName) {
@@ -39,8 +39,9 @@ function readPrivacyReasons(packageName) {
   );
 }
 
-test('the Android storage limit is twice the size of ten catalogs and the maximum number of builds', () => {
-  const dataSizeBytes = 10 * getJsonSizeBytes(snapshot) + MAX_BUILD_COUNT * getLargestBuildSizeBytes();
+test('the Android storage limit is twice the size of two catalog caches and the builds, all at their limits', () => {
+  const dataSizeBytes =
+    2 * MAX_CATALOG_PART_COUNT * getMeanPartSizeBytes() + limits.MAX_BUILD_COUNT * getLargeBuildSizeBytes();
 
   expect(getPluginOptions('./plugins/withAsyncStorageSize').sizeMb * 2 ** 20).toBeGreaterThan(2 * dataSizeBytes);
 });

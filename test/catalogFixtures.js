@@ -19,7 +19,10 @@ export function createLoadingCatalog({ parts = [], deferredParts }) {
   }
 
   return {
-    services: { catalogSnapshot: createCatalog({ parts, deferredChunks }), scheduler: { mapInTimeSlices } },
+    services: {
+      catalogSnapshot: createCatalog({ parts, deferredChunks }),
+      scheduler: { mapInTimeSlices, yieldToEventLoop: async () => {} },
+    },
     finishLoading: loading.resolve,
   };
 }

@@ -31,7 +31,10 @@ export function createTestServices(overrides = {}) {
     files: { shareFile: jest.fn(async () => {}), pickFile: jest.fn(async () => null) },
     images: { capturePng: jest.fn(async () => 'UE5H') },
     // Never yields, so that no test depends on the speed of the machine.
-    scheduler: { mapInTimeSlices: async (elements, mapElement) => elements.map((element) => mapElement(element)) },
+    scheduler: {
+      mapInTimeSlices: async (elements, mapElement) => elements.map((element) => mapElement(element)),
+      yieldToEventLoop: async () => {},
+    },
     clock: { getNow },
     idGenerator: { generateId: () => uniqueId('id-') },
     device: { languageCode: 'en', appVersion: '1.0.0' },

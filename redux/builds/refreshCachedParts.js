@@ -27,6 +27,8 @@ function replaceInBuilds(buildIds, selectPart) {
 /** Sets every `cachedPart` to `selectPart(state, item)`. This is not an edit: a build's `updatedAt` stays. */
 function replaceCachedParts(selectPart) {
   return async (dispatch, getState, { scheduler }) => {
+    // Screens are still reacting to the change of the catalog.
+    await scheduler.yieldToEventLoop();
     const batches = chunk([...selectSavedBuildsById(getState()).keys()], REFRESH_BATCH_SIZE);
     await scheduler.mapInTimeSlices(batches, (buildIds) => dispatch(replaceInBuilds(buildIds, selectPart)));
   };

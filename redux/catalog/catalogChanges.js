@@ -39,6 +39,7 @@ export async function applyResponse(catalog, response, context) {
   const listedIds = new Set(response.parts.map((part) => part.id).concat(response.skippedIds));
   const isUnlisted = (partId) => !listedIds.has(partId);
   const deletedIds = isFull ? catalog.parts.map((part) => part.id).filter(isUnlisted) : response.removedIds;
+  await context.scheduler.yieldToEventLoop();
   const parts = applyDifference(catalog.parts, receivedParts, deletedIds);
   const previous = isFull ? { cursor: null, removedIds: [], skippedIds: [] } : catalog;
 

@@ -29,6 +29,7 @@ export function loadCompleteCatalog() {
     await removeUnusedCacheKeys(services);
     const snapshotParts = await loadSnapshotParts(services);
     const catalog = await readCatalog(services, snapshotParts, [...INITIAL_LIST_NAMES, 'deferredParts']);
+    await services.scheduler.yieldToEventLoop();
     dispatch(catalogLoaded({ ...catalog, isComplete: true }));
   };
 }

@@ -8,10 +8,13 @@ import { getDifference, indexPartsById, loadSnapshotParts } from './snapshotDiff
 async function storeResponse(services, catalog, response) {
   const { clock, scheduler } = services;
   const snapshotPartsById = indexPartsById(await loadSnapshotParts(services));
+  // Each pass over all parts takes most of a frame.
+  await scheduler.yieldToEventLoop();
   const nextCatalog = {
     ...(await applyResponse(catalog, response, { snapshotPartsById, scheduler })),
     syncedAt: clock.getNow().toISOString(),
   };
+  await scheduler.yieldToEventLoop();
   const { parts, removedIds, skippedIds, ...metadata } = nextCatalog;
   const lists = { ...getDifference(snapshotPartsById, parts), removedIds, skippedIds };
   try {
@@ -57,6 +60,7 @@ export function syncCatalog() {
     }
 
     const changedPartCount = await countChangedParts(catalog.parts, nextCatalog.parts, services.scheduler);
+    await services.scheduler.yieldToEventLoop();
     dispatch(catalogChanged(nextCatalog));
     dispatch(syncSucceeded(changedPartCount));
     return true;
