@@ -1,12 +1,15 @@
+import xor from 'lodash/xor';
+
 import { getBuildParts, getFilledSlots, putPart } from './buildParts';
 import { evaluateBuild } from './evaluateBuild';
 import { isPartInvolved } from './itemProblems';
 import { isProblemRule, RULES_BY_CODE, RULES_BY_SLOT } from './rules/rules';
 import { findFindings, getOutcome, hasRuleSlots, isRuleActive } from './rules/runRules';
-import { findItem, putItem } from '../builds/buildItems';
+import { findItem, getReplacementQuantity, putItem, updateItem } from '../builds/buildItems';
 
-// A change puts a part at an `address`, which is `{ slot, position }`. The findings of a change are those of the build
-// afterwards that it did not have before, or that the part is involved in.
+// A change puts a part at an `address`, which is `{ slot, position, quantity? }`; the quantity defaults to that of the
+// replaced item. The findings of a change are those of the build afterwards that it did not have before, or that the
+// part is involved in.
 
 /** In the picker's order. 'unconfirmed' means a skipped fit. A missing part or a note does not affect the fit. */
 export const FITS = ['fits', 'unconfirmed', 'problem'];
@@ -59,30 +62,38 @@ export function createFitClassifier(items, address) {
   return createPartsFitClassifier(getBuildParts(items), address);
 }
 
-/**
- * Returns a function that assesses putting a part at `address`. An assessment has the change's `problems`, other
- * `advisories` and `skippedFits`, the `quantity` that is put in, and the `evaluation` of the build afterwards.
- */
-export function createChangeAssessor(items, address, otherItems = []) {
-  const { slot, position } = address;
+/** Returns a function that gives the `problems`, other `advisories` and `skippedFits` of putting a part at `address`. */
+export function createFindingsGetter(items, address) {
   const parts = getBuildParts(items);
-  const affectedRules = getAffectedRules(parts, slot);
-  const classifyFit = createPartsFitClassifier(parts, address);
+  const affectedRules = getAffectedRules(parts, address.slot);
 
-  return function assessChange(part) {
-    const nextItems = putItem(items, { slot, position, part });
-    const nextParts = getBuildParts(nextItems);
+  return function getFindings(part) {
+    const nextParts = putPart(parts, address, part);
     const rules = affectedRules
       .filter((affectedRule) => getChangeOutcome(affectedRule, nextParts, part))
       .map(({ rule }) => rule);
     const { problems, advisories, skippedFits } = findFindings(nextParts, rules);
+    return { problems, advisories: advisories.filter(({ severity }) => severity !== 'conflict'), skippedFits };
+  };
+}
+
+/**
+ * Returns a function that assesses putting a part at `address`. An assessment has the change's findings and `fit`, the
+ * `quantity` that is put in, and the `evaluation` of the build afterwards.
+ */
+export function createChangeAssessor(items, address, otherItems = []) {
+  const { slot, position } = address;
+  const quantity = address.quantity ?? getReplacementQuantity(findItem(items, address));
+  const getFindings = createFindingsGetter(items, address);
+  const classifyFit = createFitClassifier(items, address);
+
+  return function assessChange(part) {
+    const nextItems = updateItem(putItem(items, { slot, position, part }), address, (item) => ({ ...item, quantity }));
     return {
+      ...getFindings(part),
       slot,
       fit: classifyFit(part),
-      problems,
-      advisories: advisories.filter(({ severity }) => severity !== 'conflict'),
-      skippedFits,
-      quantity: findItem(nextItems, address).quantity,
+      quantity,
       evaluation: evaluateBuild(nextItems, otherItems),
     };
   };
@@ -92,10 +103,22 @@ export function hasFindings({ problems, advisories, skippedFits }) {
   return problems.length + advisories.length + skippedFits.length > 0;
 }
 
-/** Returns a function that tells whether a part at `address` removes the problem without leaving it unchecked. */
+/**
+ * Returns a function that tells whether a part at `address` solves a problem: its rule can be checked and passes, and
+ * no other problem between the same slots remains or takes its place.
+ */
 export function createSolutionPredicate(items, address, problemCode) {
   const parts = getBuildParts(items);
-  const rule = RULES_BY_CODE[problemCode];
-  const isActive = isRuleActive(rule, [...getFilledSlots(parts), address.slot]);
-  return (part) => !isActive || getOutcome(rule, putPart(parts, address, part)) === null;
+  const problemRule = RULES_BY_CODE[problemCode];
+  const rules = getAffectedRules(parts, address.slot)
+    .map(({ rule }) => rule)
+    .filter((rule) => isProblemRule(rule) && xor(rule.slots, problemRule.slots).length === 0);
+
+  return function solvesProblem(part) {
+    const nextParts = putPart(parts, address, part);
+    return rules.every((rule) => {
+      const outcome = getOutcome(rule, nextParts);
+      return outcome === null || (outcome === 'skipped' && rule !== problemRule);
+    });
+  };
 }

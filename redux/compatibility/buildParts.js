@@ -1,6 +1,7 @@
 import { CATEGORIES } from '../catalog/categories';
 
 const CORE_SLOTS = ['cpu', 'motherboard', 'memory', 'psu', 'case'];
+const QUANTITY_KEYS = { memory: 'memoryQuantity', gpu: 'gpuQuantity' };
 
 /** Returns the parts of `items` by slot, as every rule takes them. An empty slot is null. */
 export function getBuildParts(items) {
@@ -22,11 +23,8 @@ export function getBuildParts(items) {
     } else {
       parts[slot] = part;
     }
-    if (slot === 'memory') {
-      parts.memoryQuantity = quantity;
-    }
-    if (slot === 'gpu') {
-      parts.gpuQuantity = quantity;
+    if (slot in QUANTITY_KEYS) {
+      parts[QUANTITY_KEYS[slot]] = quantity;
     }
   }
   return parts;
@@ -60,14 +58,17 @@ export function isHdd(drive) {
   return drive.specs.kind === 'HDD';
 }
 
-/** Returns `parts` with `part` at the address. A replaced memory kit keeps its quantity. */
-export function putPart(parts, { slot, position }, part) {
+/** Returns `parts` with `part` at the address. Without a `quantity`, that of the replaced item carries over. */
+export function putPart(parts, { slot, position, quantity }, part) {
   const nextParts = { ...parts };
   if (slot === 'storage') {
     nextParts.drives = [...parts.drives];
     nextParts.drives[position] = part;
   } else {
     nextParts[slot] = part;
+  }
+  if (quantity !== undefined && slot in QUANTITY_KEYS) {
+    nextParts[QUANTITY_KEYS[slot]] = quantity;
   }
   return nextParts;
 }

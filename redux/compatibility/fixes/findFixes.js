@@ -1,33 +1,52 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
-import { getUnitPriceJpy } from '../../builds/itemPrice';
-import { getBuildParts } from '../buildParts';
-import { evaluateBuild } from '../evaluateBuild';
-import { isItemInvolved } from '../itemProblems';
 import { findReduction } from './findReduction';
 import { findSwaps } from './findSwaps';
 import { isCleanSwap } from './swapOrder';
+import { isOwned } from '../../builds/itemPrice';
+import { getLineKey } from '../../builds/lineIdentity';
+import { createSolutionPredicate } from '../assessChange';
+import { evaluateBuild } from '../evaluateBuild';
+import { isItemInvolved } from '../itemProblems';
 
 function getInvolvedItems(items, problem) {
   const slotOrder = [...problem.slots, ...(problem.contributingSlots ?? [])];
   const involvedItems = items.filter((item) => isItemInvolved(problem, item));
-  // Identical drives would repeat the same fixes.
-  const distinctItems = uniqBy(involvedItems, (item) => `${item.part.id} ${getUnitPriceJpy(item)}`);
-  return sortBy(distinctItems, (item) => slotOrder.indexOf(item.slot));
+  return sortBy(involvedItems, (item) => slotOrder.indexOf(item.slot));
 }
 
-/** Returns the reductions and swaps that solve the problem with `problemCode`; none if the build does not have it. */
-export function findFixes({ items, problemCode, partsByCategory }) {
-  const problem = evaluateBuild(items).problems.find(({ code }) => code === problemCode);
-  const involvedItems = problem ? getInvolvedItems(items, problem) : [];
-  const parts = getBuildParts(items);
-  const swapGroups = involvedItems
-    .map((item) => ({ item, swaps: findSwaps({ parts, item, problem, candidates: partsByCategory[item.slot] }) }))
-    .filter(({ swaps }) => swaps.length > 0);
+function findItemFixes(involvedItems, { items, otherItems, problem, partsByCategory }) {
+  // Identical drives would repeat the same fixes.
+  const distinctItems = uniqBy(involvedItems, getLineKey);
+  const groups = distinctItems.map((item) => ({
+    item,
+    swaps: findSwaps({ items, otherItems, item, problem, candidates: partsByCategory[item.slot] }),
+  }));
+  const hasSolvingPart = (item) => partsByCategory[item.slot].some(createSolutionPredicate(items, item, problem.code));
 
   return {
-    reductions: involvedItems.map((item) => findReduction({ items, item, problem })).filter(Boolean),
-    swapGroups: sortBy(swapGroups, ({ swaps }) => !swaps.every(isCleanSwap)),
+    reductions: distinctItems.map((item) => findReduction({ items, otherItems, item, problem })).filter(Boolean),
+    swapGroups: sortBy(
+      groups.filter(({ swaps }) => swaps.length > 0),
+      [({ swaps }) => !swaps.every(isCleanSwap), ({ item }) => Boolean(item.isBought), ({ item }) => isOwned(item)],
+    ),
+    pickerItems: groups.filter(({ item, swaps }) => swaps.length === 0 && hasSolvingPart(item)).map(({ item }) => item),
   };
+}
+
+/**
+ * Returns what solves the problem with `problemCode`; nothing if the build does not have it. `pickerItems` are the
+ * items for which the catalog has a solving part but none to offer as a swap. A bought item is left out while another
+ * has a reduction or a swap.
+ */
+export function findFixes({ items, otherItems = [], problemCode, partsByCategory }) {
+  const problem = evaluateBuild(items).problems.find(({ code }) => code === problemCode);
+  const involvedItems = problem ? getInvolvedItems(items, problem) : [];
+  const unboughtItems = involvedItems.filter((item) => !item.isBought);
+  const context = { items, otherItems, problem, partsByCategory };
+
+  const fixes = findItemFixes(unboughtItems, context);
+  const isSolved = fixes.reductions.length > 0 || fixes.swapGroups.length > 0;
+  return isSolved || unboughtItems.length === involvedItems.length ? fixes : findItemFixes(involvedItems, context);
 }

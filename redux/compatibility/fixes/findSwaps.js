@@ -1,52 +1,84 @@
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
-import uniqWith from 'lodash/uniqWith';
 
-import { createSwapAssessor } from './swapAssessor';
-import { compareDistances, compareSwaps, createDistanceMeasure, isCleanSwap } from './swapOrder';
-import { getReplacementDifferenceJpy } from '../../builds/itemPrice';
-import { memoizeByRuleSpecs } from '../memoizeByRuleSpecs';
+import { isComparableReplacement } from './comparableReplacement';
+import { compareSwaps, isCleanSwap, measureDistance } from './swapOrder';
+import { getReplacementDifferenceJpy, hasReferencePrice } from '../../builds/itemPrice';
+import { createChangeAssessor, createFindingsGetter, createSolutionPredicate } from '../assessChange';
+import { evaluateBuild } from '../evaluateBuild';
+import { RULES_BY_CODE } from '../rules/rules';
 
 const MAX_SWAP_COUNT = 3;
 
-function hasSameMakerAndSpecs({ part }, { part: otherPart }) {
-  return part.maker === otherPart.maker && isEqual(part.specs, otherPart.specs);
+function hasCode(findings, code) {
+  return findings.some((finding) => finding.code === code);
 }
 
-function findBestSwaps({ candidates, measureDistance, assessSwap }) {
-  let bestSwaps = [];
-  for (const part of candidates) {
-    const swapToBeat = bestSwaps[MAX_SWAP_COUNT - 1];
-    const distance = measureDistance(part);
-    // Running the rules is the costly step, and only a nearer part can beat a swap that leaves no problem.
-    if (swapToBeat?.remainingProblemCount === 0 && compareDistances(distance, swapToBeat.distance) >= 0) {
-      continue;
-    }
+/**
+ * Returns a function that describes replacing `item` with a part, or gives null if that must not be offered.
+ * `nextSlots` holds a slot to change for each problem or missing part that the swap adds.
+ */
+function createSwapDescriber(items, item) {
+  const before = evaluateBuild(items);
+  const getFindings = createFindingsGetter(items, item);
 
-    const assessment = assessSwap(part);
-    const swap = assessment && { ...assessment, part, distance };
-    if (swap && (!swapToBeat || compareSwaps(swap, swapToBeat) < 0)) {
-      bestSwaps = uniqWith([...bestSwaps, swap].sort(compareSwaps), hasSameMakerAndSpecs).slice(0, MAX_SWAP_COUNT);
+  return function describeSwap(part) {
+    const { problems, advisories, skippedFits } = getFindings(part);
+    const isWeakPsu =
+      item.slot === 'psu' &&
+      (problems.some(({ code }) => RULES_BY_CODE[code].checkName === 'psu') ||
+        hasCode(advisories, 'psuBelowGpuRecommendation'));
+    if (isWeakPsu || skippedFits.some(({ code }) => !hasCode(before.skippedFits, code))) {
+      return null;
+    }
+    const addedFindings = [
+      ...problems.filter(({ code }) => !hasCode(before.problems, code)),
+      ...advisories.filter(({ code, severity }) => severity === 'missing' && !hasCode(before.advisories, code)),
+    ];
+    return {
+      part,
+      nextSlots: uniq(addedFindings.map(({ slots }) => slots.find((slot) => slot !== item.slot))),
+      problemCount: problems.length,
+      caveatCount: advisories.length + skippedFits.length,
+      distance: measureDistance(item.part, part),
+    };
+  };
+}
+
+function takeDistinctSwaps(swaps) {
+  const distinctSwaps = [];
+  for (const swap of swaps) {
+    const isRepeat = distinctSwaps.some(
+      ({ part }) => part.maker === swap.part.maker && isEqual(part.specs, swap.part.specs),
+    );
+    if (!isRepeat) {
+      distinctSwaps.push(swap);
+    }
+    if (distinctSwaps.length === MAX_SWAP_COUNT) {
+      break;
     }
   }
-  return bestSwaps;
+  return distinctSwaps;
 }
 
 /**
  * Returns the best replacements for `item` that solve `problem`. Swaps that need a further change are offered only
  * if the item has no clean swap, and never for an item that merely contributes to the problem.
  */
-export function findSwaps({ parts, item, problem, candidates }) {
-  const swaps = findBestSwaps({
-    candidates,
-    measureDistance: createDistanceMeasure(item.part),
-    assessSwap: memoizeByRuleSpecs(item.slot, createSwapAssessor({ parts, item, problemCode: problem.code })),
-  });
+export function findSwaps({ items, otherItems, item, problem, candidates }) {
+  const swaps = candidates
+    .filter((part) => hasReferencePrice(part) && isComparableReplacement(item.part, part))
+    .filter(createSolutionPredicate(items, item, problem.code))
+    .map(createSwapDescriber(items, item))
+    .filter(Boolean);
   const allowsFurtherChange = problem.slots.includes(item.slot) && !swaps.some(isCleanSwap);
+  const offeredSwaps = allowsFurtherChange ? swaps : swaps.filter(isCleanSwap);
+  const assessChange = createChangeAssessor(items, item, otherItems);
 
-  return (allowsFurtherChange ? swaps : swaps.filter(isCleanSwap)).map(({ part, nextSlots }) => ({
+  return takeDistinctSwaps(offeredSwaps.sort(compareSwaps)).map(({ part, nextSlots }) => ({
     part,
+    nextSlots,
     priceDifferenceJpy: getReplacementDifferenceJpy(item, part),
-    nextSlots: uniq(nextSlots),
+    assessment: assessChange(part),
   }));
 }

@@ -1,3 +1,6 @@
+import { getLargestFormFactor, getPsuGrade, PSU_GRADES } from '../../catalog/derivedSpecs';
+import { ENTRY_CHIPSETS } from '../rules/chipsets';
+
 const CAPABILITY_GETTERS = {
   cpu: (part) => part.perfScore,
   gpu: (part) => part.perfScore,
@@ -7,6 +10,21 @@ const CAPABILITY_GETTERS = {
   cooler: (part) => part.specs.maxTdpW,
 };
 
+// Each takes the specs of the current part and of its replacement.
+const LOSS_PREDICATES = {
+  motherboard: [
+    (current, next) => current.hasWifi === true && next.hasWifi !== true,
+    (current, next) => current.formFactor !== next.formFactor,
+    (current, next) => !ENTRY_CHIPSETS.includes(current.chipset) && ENTRY_CHIPSETS.includes(next.chipset),
+  ],
+  psu: [(current, next) => PSU_GRADES.indexOf(getPsuGrade(next)) < PSU_GRADES.indexOf(getPsuGrade(current))],
+  cooler: [(current, next) => current.type !== next.type],
+  case: [(current, next) => getLargestFormFactor(current) !== getLargestFormFactor(next)],
+};
+
+// People match a build to black or white. Other colors have too few parts to keep.
+const THEME_COLORS = ['black', 'white'];
+
 // No single spec measures a motherboard or a case, so its price stands for its class.
 const NEAREST_PRICE_CATEGORIES = ['motherboard', 'case'];
 
@@ -15,38 +33,31 @@ function getCapability(part) {
 }
 
 function countLosses(currentPart, part) {
-  const losesWifi = currentPart.specs.hasWifi === true && part.specs.hasWifi !== true;
-  const losesColor = currentPart.color !== null && part.color !== currentPart.color;
-  return Number(losesWifi) + Number(losesColor);
+  const losses = (LOSS_PREDICATES[part.category] ?? []).filter((isLost) => isLost(currentPart.specs, part.specs));
+  const losesColor = THEME_COLORS.includes(currentPart.color) && part.color !== currentPart.color;
+  return losses.length + Number(losesColor);
 }
 
-/** Returns a function that measures how far a replacement is from `currentPart`. */
-export function createDistanceMeasure(currentPart) {
-  const currentCapability = getCapability(currentPart);
-  const targetPriceJpy = NEAREST_PRICE_CATEGORIES.includes(currentPart.category) ? currentPart.priceJpy : 0;
-
-  return function measureDistance(part) {
-    return {
-      shortfall: Math.max(0, currentCapability - getCapability(part)),
-      lossCount: countLosses(currentPart, part),
-      priceJpy: Math.abs(part.priceJpy - targetPriceJpy),
-    };
+/** Returns how far a priced replacement is from `currentPart`. */
+export function measureDistance(currentPart, part) {
+  const targetPriceJpy = NEAREST_PRICE_CATEGORIES.includes(part.category) ? (currentPart.priceJpy ?? 0) : 0;
+  return {
+    shortfall: Math.max(0, getCapability(currentPart) - getCapability(part)),
+    lossCount: countLosses(currentPart, part),
+    priceJpy: Math.abs(part.priceJpy - targetPriceJpy),
   };
-}
-
-export function compareDistances(a, b) {
-  return a.shortfall - b.shortfall || a.lossCount - b.lossCount || a.priceJpy - b.priceJpy;
 }
 
 export function isCleanSwap(swap) {
   return swap.nextSlots.length === 0;
 }
 
-/** Orders clean swaps first, then by fewest remaining problems, then by distance from the current part. */
 export function compareSwaps(a, b) {
   return (
-    Number(isCleanSwap(b)) - Number(isCleanSwap(a)) ||
-    a.remainingProblemCount - b.remainingProblemCount ||
-    compareDistances(a.distance, b.distance)
+    a.nextSlots.length - b.nextSlots.length ||
+    a.problemCount - b.problemCount ||
+    a.distance.shortfall - b.distance.shortfall ||
+    a.distance.lossCount + a.caveatCount - (b.distance.lossCount + b.caveatCount) ||
+    a.distance.priceJpy - b.distance.priceJpy
   );
 }

@@ -43,6 +43,13 @@ export function isRuleViolated(code, parts) {
   return isRuleActive(rule, getFilledSlots(parts)) && getOutcome(rule, parts) === 'violated';
 }
 
+/** Returns the specs that `skippedFits` lack of the part in `slot`. */
+export function getUnknownSpecNames(skippedFits, slot) {
+  return skippedFits
+    .filter(({ unknownSlots }) => unknownSlots.includes(slot))
+    .map(({ code }) => RULES_BY_CODE[code].requiredSpecs[slot]);
+}
+
 function createProblem(rule, parts) {
   return {
     code: rule.code,

@@ -1,13 +1,19 @@
-import { getAllSpecFields, getSpecFields, isTypedField } from './customPartFields';
+import { getSpecFields, isFieldApplicable, isTypedField } from './customPartFields';
+import { zStoredPart } from '../../../redux/builds/storedPart';
+import { validateName as findNameError } from '../../../redux/builds/userText';
 import { parseInteger, parseYen } from '../../infrastructure/parseNumber';
+import { validatePriceText } from './validatePriceText';
 
 // In the form, a typed field holds text, and a chosen field holds null until something is chosen.
 
-// Code points; the stored format allows twice as many UTF-16 code units.
-const MAX_NAME_LENGTH = 60;
+// The limit of a catalog part's name, in code points.
+const MAX_NAME_LENGTH = 120;
+
+// `setCustomPart` and `createBuild` replace it with a generated id.
+const UNSAVED_PART_ID = 'unsaved';
 
 function isBlank(value) {
-  return value === null || String(value).trim() === '';
+  return value === null || (typeof value === 'string' && value.trim() === '');
 }
 
 /** Accepts the number with or without its unit: "650", "650W", "６５０ ｗ". */
@@ -16,39 +22,54 @@ function parseSpecText(field, text) {
   return parseInteger(text.normalize('NFKC').replace(unitPattern, ''));
 }
 
-/** Returns the form's values for `part`, or blank ones with `initialName` when there is no part yet. */
-export function createFormValues(category, part, initialName = '') {
-  const specEntries = getAllSpecFields(category).map((field) => {
-    const value = part?.specs[field.name] ?? null;
+function parseSpecValue(field, specs) {
+  if (!isFieldApplicable(field, specs)) {
+    return null;
+  }
+  return isTypedField(field) ? parseSpecText(field, specs[field.name]) : specs[field.name];
+}
+
+/** Returns the form's values. What is left out is blank. */
+export function createFormValues(category, { name = '', priceJpy = null, specs = {} }) {
+  const specEntries = getSpecFields(category).map((field) => {
+    const value = specs[field.name] ?? null;
     return [field.name, isTypedField(field) ? String(value ?? '') : value];
   });
-  return {
-    name: part?.name ?? initialName,
-    price: String(part?.priceJpy ?? ''),
-    specs: Object.fromEntries(specEntries),
-  };
+  return { name, price: String(priceJpy ?? ''), specs: Object.fromEntries(specEntries) };
 }
 
-/** Returns the custom part that valid form values describe. */
-export function createCustomPart(category, { name, price, specs }) {
-  const specEntries = getSpecFields(category, specs).map((field) => {
-    const value = specs[field.name];
-    return [field.name, isTypedField(field) ? parseSpecText(field, value) : value];
-  });
-  return { category, name: name.trim(), priceJpy: parseYen(price), specs: Object.fromEntries(specEntries) };
-}
-
-/** Returns an error message, or null. */
-export function validateName(t, text) {
-  if (isBlank(text)) {
-    return t('builds.rename.errors.empty');
+/**
+ * Returns the whole part that valid form values describe. What the form does not show comes from `editedPart`, or is
+ * null. A blank price is unknown, and 0 means "Already own".
+ */
+export function createCustomPart(category, { name, price, specs: specValues }, editedPart) {
+  const specEntries = getSpecFields(category).map((field) => [field.name, parseSpecValue(field, specValues)]);
+  const specs = { ...editedPart?.specs, ...Object.fromEntries(specEntries) };
+  if (specs.isTdpEstimated && specs.maxTdpW !== editedPart.specs.maxTdpW) {
+    specs.isTdpEstimated = false;
   }
-  return [...text.trim()].length > MAX_NAME_LENGTH
-    ? t('builds.rename.errors.tooLong', { limit: MAX_NAME_LENGTH })
-    : null;
+  const part = zStoredPart.parse({
+    id: UNSAVED_PART_ID,
+    ...editedPart,
+    category,
+    name: name.trim(),
+    priceDate: null,
+    specs,
+  });
+  return { ...part, priceJpy: parseYen(price) };
 }
 
-/** Returns an error message, or null. */
+// Each validate function returns an error message, or null.
+
+export function validateName(t, text) {
+  const error = findNameError(text, MAX_NAME_LENGTH);
+  return error && t(`builds.rename.errors.${error}`, { limit: MAX_NAME_LENGTH });
+}
+
+export function validatePrice(t, text) {
+  return isBlank(text) ? null : validatePriceText(t, text);
+}
+
 export function validateSpec(t, field, value) {
   if (isBlank(value) && field.isOptional) {
     return null;

@@ -1,4 +1,4 @@
-import { getAllSpecFields, isTypedField } from './customPartFields';
+import { getSpecFields, isTypedField } from './customPartFields';
 import { createCustomPart, createFormValues, validateName, validateSpec } from './customPartValues';
 import { zStoredPart } from '../../../redux/builds/storedPart';
 import { CATEGORIES } from '../../../redux/catalog/categories';
@@ -16,7 +16,7 @@ function getLargestValue(field) {
 
 test.each(CATEGORIES)('the required fields of a custom %s make a part that can be stored', (category) => {
   const { specs } = createFormValues(category, null);
-  for (const field of getAllSpecFields(category).filter(({ isOptional }) => !isOptional)) {
+  for (const field of getSpecFields(category).filter(({ isOptional }) => !isOptional)) {
     specs[field.name] = getLargestValue(field);
   }
 

@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
-import { findItem } from '../../../../redux/builds/buildItems';
-import { selectBuildItems } from '../../../../redux/builds/selectors';
 import { setCustomPart } from '../../../../redux/builds/thunks';
+import { useEditBuild } from '../../../components/builds/useEditBuild';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { Button } from '../../../components/ui/Button';
 import { Screen, ScreenScrollView } from '../../../components/ui/Screen';
 import { StackHeader } from '../../../components/ui/ScreenHeader';
@@ -14,73 +14,84 @@ import { showToast } from '../../../components/ui/showToast';
 import { Text } from '../../../components/ui/Text';
 import { ROUTES } from '../../../infrastructure/routes';
 import { colors, spacing } from '../../../infrastructure/theme';
-import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../components/customPart/FormTextField';
+import { PriceField } from '../components/customPart/PriceField';
 import { SpecFields } from '../components/customPart/SpecFields';
+import { getCustomPartTarget } from '../customPartTarget';
 import { createCustomPart, createFormValues, validateName } from '../customPartValues';
-import { validatePriceText } from '../validatePriceText';
 
 export function CustomPartScreen({ navigation, route }) {
-  const { buildId, slot, position, isEditing = false, initialName } = route.params;
+  const { buildId, slot, position, otherItemId, pasteLineIndex } = route.params;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const items = useSelector((state) => selectBuildItems(state, buildId));
-  const editedPart = isEditing ? findItem(items, { slot, position })?.part : null;
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: createFormValues(slot, editedPart, initialName),
-  });
-  const { isDirty, isSubmitSuccessful } = formState;
+  const store = useStore();
+  const editBuild = useEditBuild();
+  // Read once, so that neither saving nor a catalog update rearranges the form.
+  const [{ mode, editedPart, initialValues, quantity, neededSpecNames }] = useState(() =>
+    getCustomPartTarget(store.getState(), route.params),
+  );
+  const form = useForm({ defaultValues: createFormValues(slot, initialValues) });
+  const { isDirty } = form.formState;
+  const [submittedPart, setSubmittedPart] = useState(null);
 
-  // Leaves one render after the save, when DiscardGuard no longer blocks it.
+  // Leaves one render after the submission, when DiscardGuard no longer blocks it.
   useEffect(() => {
-    if (isSubmitSuccessful && isEditing) {
+    if (!submittedPart) {
+      return;
+    }
+    if (mode === 'paste') {
+      navigation.popTo(
+        ROUTES.pasteList,
+        { customChoice: { lineIndex: pasteLineIndex, part: submittedPart } },
+        { merge: true },
+      );
+    } else if (mode === 'edit') {
       navigation.goBack();
-    } else if (isSubmitSuccessful) {
+    } else {
       navigation.popTo(ROUTES.editor, { buildId });
     }
-  }, [isSubmitSuccessful, isEditing, navigation, buildId]);
+  }, [submittedPart, mode, navigation, buildId, pasteLineIndex]);
 
-  function savePart(values) {
-    dispatch(
-      setCustomPart({ buildId, position, customPart: { ...createCustomPart(slot, values), id: editedPart?.id } }),
-    );
+  function submitPart(values) {
+    const customPart = createCustomPart(slot, values, editedPart);
+    // A catalog part that is saved unchanged stays a catalog part.
+    if (mode === 'add' || (editedPart && isDirty)) {
+      editBuild(buildId, setCustomPart({ buildId, position, customPart, otherItemId }));
+    }
+    setSubmittedPart(customPart);
   }
 
   const reportInvalidForm = () => showToast(t('customPart.errors.invalidForm'), { type: 'error' });
 
   return (
     <Screen
-      header={<StackHeader hasCloseIcon title={t(isEditing ? 'customPart.editTitle' : 'customPart.addTitle')} />}
+      header={<StackHeader hasCloseIcon title={t(`customPart.modes.${mode}.title`)} />}
       footer={
         <Button
-          title={t(isEditing ? 'common.save' : 'customPart.add')}
-          onPress={handleSubmit(savePart, reportInvalidForm)}
+          title={t(`customPart.modes.${mode}.submit`)}
+          onPress={form.handleSubmit(submitPart, reportInvalidForm)}
           style={styles.saveButton}
         />
       }
     >
-      <ScreenScrollView keyboardDismissMode="none" contentContainerStyle={styles.form}>
+      <ScreenScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="none"
+        contentContainerStyle={styles.form}
+      >
         <Text variant="explanation" color={colors.textSecondary}>
-          {t('customPart.introduction')}
+          {t(`customPart.modes.${mode}.introduction`)}
         </Text>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('customPart.nameLabel', { category: t(`common.categories.${slot}`) })}
-          validateValue={(text) => validateName(t, text)}
-        />
-        <FormTextField
-          control={control}
-          name="price"
-          label={t('editor.price.label')}
-          hint={t('customPart.priceHint')}
-          prefix="¥"
-          inputMode="numeric"
-          validateValue={(text) => validatePriceText(t, text)}
-        />
-        <SpecFields control={control} category={slot} />
+        <FormProvider {...form}>
+          <FormTextField
+            name="name"
+            label={t('customPart.nameLabel', { category: t(`common.categories.${slot}`) })}
+            validateValue={(text) => validateName(t, text)}
+          />
+          <PriceField category={slot} quantity={quantity} isEditing={Boolean(editedPart)} />
+          <SpecFields category={slot} neededSpecNames={neededSpecNames} />
+        </FormProvider>
       </ScreenScrollView>
-      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitSuccessful} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !submittedPart} />
     </Screen>
   );
 }

@@ -1,58 +1,38 @@
+import partition from 'lodash/partition';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FindingRow } from './FindingRow';
-import { SeeFixesButton } from './SeeFixesButton';
-import { getAdvisoryTitle, getExplanation, getUncheckedText } from '../../../../components/compatibility/findingTexts';
-import { RESULT_APPEARANCE } from '../../../../components/compatibility/resultAppearance';
-import { Button } from '../../../../components/ui/Button';
+import { AdvisoryRow } from './AdvisoryRow';
+import { SkippedFitRow } from './SkippedFitRow';
+import { getUncheckedText } from '../../../../components/compatibility/findingTexts';
 import { ListCard } from '../../../../components/ui/Card';
-import { RichText } from '../../../../components/ui/RichText';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { Text } from '../../../../components/ui/Text';
 import { colors } from '../../../../infrastructure/theme';
 
-const SEVERITY_APPEARANCE = {
-  conflict: RESULT_APPEARANCE.warn,
-  missing: { icon: 'plus-circle', color: colors.accent },
-  info: { icon: 'information', color: colors.textSecondary },
-};
-
-function AdvisoryRow({ advisory, onSeeFixes, onChoosePart }) {
+/** "Before you buy": conflicts, missing parts, fits to confirm, notes, and what Kumiki cannot check. */
+export function AdvisorySection({ items, evaluation, itemActions, onSeeFixes }) {
   const { t } = useTranslation();
-  const { severity, slots } = advisory;
+  const [notes, tasks] = partition(evaluation.advisories, ({ severity }) => severity === 'info');
 
-  return (
-    <FindingRow
-      appearance={SEVERITY_APPEARANCE[severity]}
-      title={getAdvisoryTitle(t, advisory)}
-      resultText={t(`checks.advisories.severities.${severity}`)}
-    >
-      <RichText>{getExplanation(t, advisory)}</RichText>
-      {severity === 'conflict' && <SeeFixesButton problem={advisory} onSeeFixes={onSeeFixes} />}
-      {severity === 'missing' && (
-        <Button
-          isCompact
-          variant="tinted"
-          icon="plus"
-          title={t(`checks.advisories.choose.${slots[0]}`)}
-          onPress={() => onChoosePart({ slot: slots[0], position: 0 })}
-        />
-      )}
-    </FindingRow>
+  const renderAdvisory = (advisory) => (
+    <AdvisoryRow key={advisory.code} advisory={advisory} itemActions={itemActions} onSeeFixes={onSeeFixes} />
   );
-}
-
-export function AdvisorySection({ evaluation, onSeeFixes, onChoosePart }) {
-  const { t } = useTranslation();
 
   return (
     <>
       <SectionHeader title={t('checks.advisories.title')} />
       <ListCard>
-        {evaluation.advisories.map((advisory) => (
-          <AdvisoryRow key={advisory.code} advisory={advisory} onSeeFixes={onSeeFixes} onChoosePart={onChoosePart} />
+        {tasks.map(renderAdvisory)}
+        {evaluation.skippedFits.map((skippedFit) => (
+          <SkippedFitRow
+            key={skippedFit.otherItem?.id ?? skippedFit.code}
+            skippedFit={skippedFit}
+            items={items}
+            itemActions={itemActions}
+          />
         ))}
+        {notes.map(renderAdvisory)}
         <Text variant="detail" color={colors.textMuted} style={styles.uncheckedText}>
           {getUncheckedText(t, evaluation)}
         </Text>

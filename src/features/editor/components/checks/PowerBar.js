@@ -4,37 +4,59 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../../components/ui/Text';
 import { categoryColors, colors, radii, spacing } from '../../../../infrastructure/theme';
 
-/** The estimate against the PSU's wattage. A marker shows where the wattage ends when the estimate exceeds it. */
+const PEAK_OPACITY = 0.45;
+
+/**
+ * The estimate against the PSU's wattage. A fainter segment extends it to the CPU's peak, and a marker shows where the
+ * wattage ends when either exceeds it.
+ */
 export function PowerBar({ power, estimatedPowerW, wattage }) {
   const { t } = useTranslation();
+  const peakPowerW = power.peakPowerW > estimatedPowerW ? power.peakPowerW : null;
+  const maxPowerW = Math.max(wattage, peakPowerW ?? estimatedPowerW);
   const isOverloaded = estimatedPowerW > wattage;
-  const toPercent = (powerW) => `${(100 * powerW) / Math.max(wattage, estimatedPowerW)}%`;
+  const toPercent = (powerW) => `${(100 * powerW) / maxPowerW}%`;
   const segments = [
-    { title: t('common.shortCategories.cpu'), powerW: power.cpuW, backgroundColor: categoryColors.cpu },
-    { title: t('common.shortCategories.gpu'), powerW: power.gpuW, backgroundColor: categoryColors.gpu },
-    { title: t('checks.power.other'), powerW: power.otherW, backgroundColor: categoryColors.case },
+    {
+      label: `${t('common.shortCategories.cpu')} ${power.cpuW}`,
+      powerW: power.cpuW,
+      backgroundColor: categoryColors.cpu,
+    },
+    {
+      label: `${t('common.shortCategories.gpu')} ${power.gpuW}`,
+      powerW: power.gpuW,
+      backgroundColor: categoryColors.gpu,
+    },
+    { label: `${t('checks.power.other')} ${power.otherW}`, powerW: power.otherW, backgroundColor: categoryColors.case },
+    {
+      label: t('checks.power.peak', { peakPowerW }),
+      powerW: peakPowerW ? peakPowerW - estimatedPowerW : 0,
+      backgroundColor: categoryColors.cpu,
+      opacity: PEAK_OPACITY,
+    },
   ].filter(({ powerW }) => powerW > 0);
+  const summaries = [
+    t('checks.power.summary', { ...power, estimatedPowerW, wattage }),
+    peakPowerW && t('checks.power.peakSummary', { peakPowerW }),
+  ];
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('checks.power.summary', { ...power, estimatedPowerW, wattage })}
-      style={styles.chart}
-    >
+    <View accessible role="img" aria-label={summaries.filter(Boolean).join(' ')} style={styles.chart}>
       <View>
         <View style={styles.track}>
-          {segments.map(({ title, powerW, backgroundColor }) => (
-            <View key={title} style={[styles.segment, { width: toPercent(powerW), backgroundColor }]} />
+          {segments.map(({ label, powerW, ...colorStyle }) => (
+            <View key={label} style={[styles.segment, { width: toPercent(powerW) }, colorStyle]} />
           ))}
         </View>
-        {isOverloaded && <View style={[styles.wattageMarker, { left: toPercent(wattage) }]} />}
+        {maxPowerW > wattage && <View style={[styles.wattageMarker, { left: toPercent(wattage) }]} />}
       </View>
       <View style={styles.legend}>
-        {segments.map(({ title, powerW, backgroundColor }) => (
-          <View key={title} style={styles.legendEntry}>
-            <View style={[styles.legendDot, { backgroundColor }]} />
-            <Text variant="caption" color={colors.textMuted}>{`${title} ${powerW}`}</Text>
+        {segments.map(({ label, backgroundColor, opacity }) => (
+          <View key={label} style={styles.legendEntry}>
+            <View style={[styles.legendDot, { backgroundColor, opacity }]} />
+            <Text variant="caption" color={colors.textMuted}>
+              {label}
+            </Text>
           </View>
         ))}
         <Text

@@ -1,4 +1,5 @@
 import castArray from 'lodash/castArray';
+import isEqual from 'lodash/isEqual';
 import union from 'lodash/union';
 import xor from 'lodash/xor';
 import { useController } from 'react-hook-form';
@@ -8,15 +9,28 @@ import { Chip } from '../../../../components/ui/Chip';
 import { Field } from '../../../../components/ui/Field';
 import { spacing } from '../../../../infrastructure/theme';
 
-/** The value is an option, or with `isMultiple` a list of options, and null when nothing is chosen. */
-export function FormChoiceField({ control, name, label, hint, options, isMultiple, formatOption, validateValue }) {
+/**
+ * The value is an option, or with `isMultiple` a list of options, and null when nothing is chosen. `emptyListTitle`
+ * adds a chip for the empty list.
+ */
+export function FormChoiceField({
+  name,
+  label,
+  hint,
+  options,
+  isMultiple,
+  emptyListTitle,
+  formatOption,
+  validateValue,
+  onChange,
+}) {
   const { field, fieldState } = useController({
-    control,
     name,
-    rules: { validate: (value) => validateValue(value) ?? true },
+    rules: { validate: (value) => validateValue(value) ?? true, onChange },
   });
   const selectedOptions = castArray(field.value ?? []);
-  // A stored part may hold a socket that has since left the catalog.
+  const isEmptyList = isEqual(field.value, []);
+  // An edited part may hold a value that is not among the options.
   const allOptions = union(options, selectedOptions);
 
   function toggleOption(option) {
@@ -28,6 +42,9 @@ export function FormChoiceField({ control, name, label, hint, options, isMultipl
     field.onChange(nextOptions.length > 0 ? allOptions.filter((candidate) => nextOptions.includes(candidate)) : null);
   }
 
+  if (allOptions.length === 0) {
+    return null;
+  }
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.options}>
@@ -41,6 +58,14 @@ export function FormChoiceField({ control, name, label, hint, options, isMultipl
             onPress={() => toggleOption(option)}
           />
         ))}
+        {emptyListTitle && (
+          <Chip
+            title={emptyListTitle}
+            label={`${label}: ${emptyListTitle}`}
+            isSelected={isEmptyList}
+            onPress={() => field.onChange(isEmptyList ? null : [])}
+          />
+        )}
       </View>
     </Field>
   );

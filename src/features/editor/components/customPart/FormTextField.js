@@ -4,11 +4,11 @@ import { useController } from 'react-hook-form';
 import { TextField } from '../../../../components/ui/TextField';
 
 /** `validateValue` returns an error message, or null. */
-export function FormTextField({ control, name, validateValue, ...fieldProps }) {
+export function FormTextField({ name, validateValue, ...fieldProps }) {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name, rules: { validate: (text) => validateValue(text) ?? true } });
+  } = useController({ name, rules: { validate: (text) => validateValue(text) ?? true } });
   const [initialText] = useState(value);
 
   return (

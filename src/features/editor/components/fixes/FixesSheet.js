@@ -3,40 +3,44 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { PickerGroup } from './PickerGroup';
 import { ReductionGroup } from './ReductionGroup';
 import { SwapGroup } from './SwapGroup';
+import { getLineAddress } from '../../../../../redux/builds/lineIdentity';
 import { selectPartsByCategory } from '../../../../../redux/catalog/selectors';
+import { hasFindings } from '../../../../../redux/compatibility/assessChange';
 import { findFixes } from '../../../../../redux/compatibility/fixes/findFixes';
 import { isCleanSwap } from '../../../../../redux/compatibility/fixes/swapOrder';
 import { getFixTitle } from '../../../../components/compatibility/findingTexts';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { showToast } from '../../../../components/ui/showToast';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { spacing } from '../../../../infrastructure/theme';
 
-function getSubtitleKey({ reductions, swapGroups }) {
+function getSubtitleName({ reductions, swapGroups, pickerItems }) {
   const swaps = swapGroups.flatMap((group) => group.swaps);
   if (swaps.length === 0 && reductions.length === 0) {
-    return 'checks.fixes.subtitles.none';
+    return pickerItems.length > 0 ? 'pickerOnly' : 'none';
   }
-  return swaps.every(isCleanSwap) ? 'checks.fixes.subtitles.oneStep' : 'checks.fixes.subtitles.twoSteps';
+  if (!swaps.every(isCleanSwap)) {
+    return 'twoSteps';
+  }
+  return [...reductions, ...swaps].some(({ assessment }) => hasFindings(assessment)) ? 'withCaveats' : 'oneStep';
 }
 
-export function FixesSheet({ items, problem, itemActions, onClose }) {
+export function FixesSheet({ items, otherItems, problem, itemActions, onClose }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const partsByCategory = useSelector(selectPartsByCategory);
   const fixes = useMemo(
-    () => findFixes({ items, problemCode: problem.code, partsByCategory }),
-    [items, problem.code, partsByCategory],
+    () => findFixes({ items, otherItems, problemCode: problem.code, partsByCategory }),
+    [items, otherItems, problem.code, partsByCategory],
   );
-  const hasReductions = fixes.reductions.length > 0;
+  const { reductions, swapGroups, pickerItems } = fixes;
 
   function applySwap(item, part) {
     onClose();
     itemActions.replacePart(item, part);
     haptics.signalSelection();
-    showToast(t('checks.fixes.swapped', { name: part.name }));
   }
 
   function applyReduction(item, quantity) {
@@ -44,27 +48,39 @@ export function FixesSheet({ items, problem, itemActions, onClose }) {
     if (quantity === 0) {
       itemActions.removeItem(item);
     } else {
-      itemActions.setMemoryQuantity(quantity);
+      itemActions.setQuantity(item, quantity);
     }
   }
 
-  function openCompatibleParts(item) {
+  function openSolvingParts(item) {
     onClose();
-    itemActions.openPicker(item, { isCompatibleOnly: true });
+    itemActions.openPicker(item, { solvesProblemCode: problem.code });
   }
 
   return (
-    <Sheet title={getFixTitle(t, problem)} subtitle={t(getSubtitleKey(fixes))} onClose={onClose}>
+    <Sheet
+      title={getFixTitle(t, problem)}
+      subtitle={t(`checks.fixes.subtitles.${getSubtitleName(fixes)}`)}
+      onClose={onClose}
+    >
       <View style={styles.groups}>
-        {hasReductions && <ReductionGroup reductions={fixes.reductions} onApply={applyReduction} />}
-        {fixes.swapGroups.map(({ item, swaps }, index) => (
+        {reductions.length > 0 && <ReductionGroup reductions={reductions} onApply={applyReduction} />}
+        {swapGroups.map(({ item, swaps }, index) => (
           <SwapGroup
-            key={`${item.slot}-${item.position}`}
+            key={getLineAddress(item)}
             item={item}
             swaps={swaps}
-            isAlternative={hasReductions || index > 0}
+            isAlternative={reductions.length + index > 0}
             onSwap={applySwap}
-            onSeeAll={openCompatibleParts}
+            onSeeAll={openSolvingParts}
+          />
+        ))}
+        {pickerItems.map((item, index) => (
+          <PickerGroup
+            key={getLineAddress(item)}
+            item={item}
+            isAlternative={reductions.length + swapGroups.length + index > 0}
+            onSeeAll={openSolvingParts}
           />
         ))}
       </View>

@@ -12,7 +12,7 @@ export function ReductionGroup({ reductions, onApply }) {
     <>
       <SectionHeader title={t(`checks.fixes.reduce.${reductions[0].item.slot}`)} />
       <ListCard>
-        {reductions.map(({ item, quantity, priceDifferenceJpy }) => (
+        {reductions.map(({ item, quantity, priceDifferenceJpy, assessment }) => (
           <FixRow
             key={item.position}
             part={item.part}
@@ -22,6 +22,7 @@ export function ReductionGroup({ reductions, onApply }) {
                 : t('checks.fixes.quantityChange', { from: item.quantity, to: quantity })
             }
             priceDifferenceJpy={priceDifferenceJpy}
+            assessment={assessment}
             actionTitle={t(quantity === 0 ? 'checks.fixes.remove' : 'checks.fixes.apply')}
             onApply={() => onApply(item, quantity)}
           />

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { FixRow } from './FixRow';
+import { getGroupTitles } from './groupTitles';
 import { getKeySpecText } from '../../../../components/parts/keySpec';
 import { ListCard } from '../../../../components/ui/Card';
 import { SectionHeader } from '../../../../components/ui/SectionHeader';
 import { TextButton } from '../../../../components/ui/TextButton';
+import { formatYen } from '../../../../infrastructure/formatters';
 
 function getNextStepText(t, nextSlots) {
   const slotNames = nextSlots.map((slot) => t(`checks.fixes.slotNames.${slot}`));
@@ -13,16 +15,23 @@ function getNextStepText(t, nextSlots) {
     : null;
 }
 
+/** Returns the part's own price where the difference does not tell it: for several units, or if it is unknown. */
+function getPriceNote(t, { part, priceDifferenceJpy, assessment: { quantity } }) {
+  if (quantity > 1) {
+    return t(`checks.fixes.units.${part.category}`, { quantity, priceJpy: part.priceJpy });
+  }
+  return priceDifferenceJpy === null ? formatYen(part.priceJpy) : null;
+}
+
 export function SwapGroup({ item, swaps, isAlternative, onSwap, onSeeAll }) {
   const { t } = useTranslation();
-  const slotName = t(`checks.fixes.slotNames.${item.slot}`);
-  const title = t(isAlternative ? 'checks.fixes.orChange' : 'checks.fixes.change', { slotName });
+  const { title, subtitle } = getGroupTitles(t, item, isAlternative);
 
   return (
     <>
       <SectionHeader
         title={title}
-        subtitle={item.slot === 'storage' ? item.part.name : null}
+        subtitle={subtitle}
         action={
           <TextButton
             title={t('checks.fixes.seeAll')}
@@ -32,15 +41,17 @@ export function SwapGroup({ item, swaps, isAlternative, onSwap, onSeeAll }) {
         }
       />
       <ListCard>
-        {swaps.map(({ part, priceDifferenceJpy, nextSlots }) => (
+        {swaps.map((swap) => (
           <FixRow
-            key={part.id}
-            part={part}
-            detail={getKeySpecText(t, part)}
-            warning={getNextStepText(t, nextSlots)}
-            priceDifferenceJpy={priceDifferenceJpy}
+            key={swap.part.id}
+            part={swap.part}
+            detail={getKeySpecText(t, swap.part)}
+            priceNote={getPriceNote(t, swap)}
+            assessment={swap.assessment}
+            nextStepText={getNextStepText(t, swap.nextSlots)}
+            priceDifferenceJpy={swap.priceDifferenceJpy}
             actionTitle={t('checks.fixes.swap')}
-            onApply={() => onSwap(item, part)}
+            onApply={() => onSwap(item, swap.part)}
           />
         ))}
       </ListCard>
