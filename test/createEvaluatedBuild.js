@@ -8,3 +8,8 @@ export function createEvaluatedBuild(parts, { name = 'Test build', itemFields = 
   const items = createItems(parts).map((item) => ({ ...item, ...itemFields[item.slot] }));
   return { id: uniqueId('build-'), name, items, otherItems, evaluation: evaluateBuild(items, otherItems) };
 }
+
+/** `quantities` are the options of `createItems`. */
+export function evaluateParts(parts, quantities) {
+  return evaluateBuild(createItems(parts, quantities));
+}

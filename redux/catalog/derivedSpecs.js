@@ -14,11 +14,6 @@ export function getLargestFormFactor({ supportedFormFactors }) {
   return FORM_FACTORS_LARGEST_FIRST.find((formFactor) => supportedFormFactors.includes(formFactor));
 }
 
-/** Returns "Gold" for both "80 PLUS Gold" and "Cybenetics Gold". */
-export function getEfficiencyTier({ rating }) {
-  return rating && rating.split(' ').pop();
-}
-
 /** Returns "Gold" for both "80 PLUS Gold" and "Cybenetics Gold", or null if `rating` names none of `PSU_GRADES`. */
 export function getPsuGrade({ rating }) {
   return PSU_GRADES.find((grade) => rating?.includes(grade)) ?? null;

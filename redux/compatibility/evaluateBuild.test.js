@@ -73,6 +73,25 @@ test('lists problems with fails first and conflicts as warns', () => {
   ]);
 });
 
+test('two graphics cards double the price and power, but not the score', () => {
+  const parts = [
+    createCpu({ perfScore: 80, priceJpy: 1 }),
+    createGpu({ perfScore: 60, boardPowerW: 200, priceJpy: 500 }),
+  ];
+
+  expect(evaluateParts(parts, { gpuQuantity: 2 })).toMatchObject({
+    totalPriceJpy: 1001,
+    power: { gpuW: 400 },
+    performanceScore: 70,
+  });
+});
+
+test('only an other item that is a PC part counts as a skipped fit', () => {
+  const otherItems = [null, 'cooler'].map((uncheckedCategory) => ({ priceJpy: 0, quantity: 1, uncheckedCategory }));
+
+  expect(evaluateBuild([], otherItems).skippedFits).toMatchObject([{ otherItem: { uncheckedCategory: 'cooler' } }]);
+});
+
 describe('total price', () => {
   test('multiplies the price of a memory kit by its quantity', () => {
     const parts = [createCpu({ priceJpy: 30000 }), createMemory({ priceJpy: 8000 })];

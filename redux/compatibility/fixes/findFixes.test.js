@@ -125,7 +125,63 @@ describe('a swap that needs a further change', () => {
   });
 });
 
+describe('with a CPU and a motherboard of different sockets', () => {
+  const [cpu, motherboard] = [createCpu({ socket: 'AM4' }), createMotherboard({ socket: 'AM5' })];
+
+  function findSocketFixes(catalogParts, motherboardFields) {
+    const [cpuItem, motherboardItem] = createItems([
+      createCpu({ socket: 'AM5' }),
+      createMotherboard({ socket: 'AM4' }),
+    ]);
+    return findFixesAmong(catalogParts, [cpuItem, { ...motherboardItem, ...motherboardFields }], 'socketMismatch');
+  }
+
+  test('a bought part is not offered while another swap solves the problem', () => {
+    expect(findSocketFixes([cpu, motherboard], { isBought: true })).toMatchObject({
+      swapGroups: [{ item: { slot: 'cpu' } }],
+      pickerItems: [],
+    });
+  });
+
+  test('a bought part is offered when nothing else solves the problem', () => {
+    expect(findSocketFixes([motherboard], { isBought: true }).swapGroups).toMatchObject([
+      { item: { slot: 'motherboard' } },
+    ]);
+  });
+
+  test('an owned part comes last', () => {
+    const { swapGroups } = findSocketFixes([cpu, motherboard], { priceOverrideJpy: 0 });
+
+    expect(swapGroups.map(({ item }) => item.slot)).toEqual(['cpu', 'motherboard']);
+  });
+
+  test('the picker is offered for a part whose only replacements have no price', () => {
+    expect(findSocketFixes([createMotherboard({ priceJpy: null })])).toMatchObject({
+      swapGroups: [],
+      pickerItems: [{ slot: 'motherboard' }],
+    });
+  });
+});
+
 describe('reductions', () => {
+  test('offer one graphics card instead of two', () => {
+    const items = createItems([createGpu({ boardPowerW: 300 }), createPsu({ wattage: 600 })], { gpuQuantity: 2 });
+
+    expect(findFixesAmong([], items, 'psuInsufficient').reductions).toMatchObject([{ quantity: 1 }]);
+  });
+
+  test('are not offered when they only turn the fail into a warn', () => {
+    const items = createItems([createGpu({ boardPowerW: 300 }), createPsu({ wattage: 400 })], { gpuQuantity: 2 });
+
+    expect(findFixesAmong([], items, 'psuInsufficient').reductions).toEqual([]);
+  });
+
+  test('state no price difference for an unpriced part', () => {
+    const items = createItems([createMotherboard(), createMemory({ priceJpy: null })], { memoryQuantity: 3 });
+
+    expect(findFixesAmong([], items, 'memorySlotsExceeded').reductions).toMatchObject([{ priceDifferenceJpy: null }]);
+  });
+
   test('offer the highest memory quantity that fits', () => {
     const parts = [createMotherboard({ memorySlots: 4 }), createMemory({ modules: 2, priceJpy: 8000 })];
 

@@ -107,8 +107,3 @@ export function getUncheckedText(t, { hasUncheckedConnectors }) {
   const topicTexts = topics.map((topic) => t(`compatibility.uncheckedTopics.${topic}`));
   return t('compatibility.unchecked', { topics: joinTexts(t, topicTexts, 'or') });
 }
-
-export function getMissingPartsText(t, { status, advisories }) {
-  const missingSlots = advisories.filter(({ severity }) => severity === 'missing').map(({ slots }) => slots[0]);
-  return status === 'ok' && missingSlots.length > 0 ? t(`compatibility.verdict.needs.${missingSlots[0]}`) : null;
-}

@@ -46,13 +46,15 @@ test('the diagram names the slots with a problem', async () => {
   expect(screen.getByLabelText(/Needs attention: Motherboard, CPU\.$/)).toBeOnTheScreen();
 });
 
-test('the power bar splits the estimate into CPU, GPU and the rest', async () => {
+test('the power bar splits the estimate into CPU, GPU and the rest, and shows the peak', async () => {
   await renderEditor({
-    parts: [createCpu({ tdpW: 65 }), createGpu({ boardPowerW: 200 }), createPsu({ wattage: 650 })],
+    parts: [createCpu({ tdpW: 65, maxPowerW: 88 }), createGpu({ boardPowerW: 200 }), createPsu({ wattage: 650 })],
   });
 
   expect(
-    screen.getByRole('img', { name: 'Estimated 315 of 650 watts: CPU 65, graphics card 200, other parts 50.' }),
+    screen.getByRole('img', {
+      name: 'Estimated 315 of 650 watts: CPU 65, graphics card 200, other parts 50. Up to 338 watts at the CPU’s peak.',
+    }),
   ).toBeOnTheScreen();
 });
 
@@ -65,7 +67,7 @@ test('a conflict is listed as an advisory', async () => {
 test('an OK build says what it still needs', async () => {
   await renderEditor({ parts: createCompleteParts({ cpu: createCpu({ hasIgpu: false }), gpu: null }) });
 
-  expect(screen.getByText('OK · needs a graphics card')).toBeOnTheScreen();
+  expect(screen.getAllByText('Checks OK · needs a graphics card')[0]).toBeOnTheScreen();
 });
 
 test('a missing-part advisory opens the picker of its slot', async () => {

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { BUILD_NAME, pressMenuAction, renderEditor } from '../../../../test/editorActions';
-import { createCpu, createPsu } from '../../../../test/partFactories';
+import {
+  createCase,
+  createCooler,
+  createCpu,
+  createMemory,
+  createMotherboard,
+  createPsu,
+} from '../../../../test/partFactories';
 import { openBuild, pressControl, relaunchApp, typeText } from '../../../../test/renderApp';
 
 async function openCustomForm(slotTitle) {
@@ -13,7 +21,7 @@ async function openCustomForm(slotTitle) {
 
 async function addCustomPsu(wattageText) {
   await typeText('Power supply name', 'Old PSU');
-  await typeText('Price', '0');
+  await typeText('Price (optional)', '0');
   await pressControl('Form factor: ATX', 'radio');
   await typeText('Wattage', wattageText);
   await pressControl('Add to build');
@@ -34,7 +42,7 @@ test('a custom part is stored with its build', async () => {
   await relaunchApp(services);
   await openBuild(BUILD_NAME);
 
-  expect(screen.getByRole('button', { name: 'Power supply: Old PSU, ¥0, Custom' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Power supply: Old PSU, .*Already own/ })).toBeOnTheScreen();
 });
 
 test('an invalid value shows its error beside the field', async () => {
@@ -75,6 +83,53 @@ test('a liquid cooler is asked for its radiator instead of its height', async ()
   expect(screen.queryByText('Height (optional)')).not.toBeOnTheScreen();
 });
 
+test('replacing two kits says how many the build gets and what they cost', async () => {
+  await renderEditor({ parts: [createMemory({ name: 'Kit' })], memoryQuantity: 2 });
+  await pressMenuAction('Kit', 'Replace');
+  await pressControl('Custom');
+
+  await typeText('Price per kit (optional)', '18000');
+
+  expect(screen.getByText('The build gets 2 kits of this, ¥36,000 in all.')).toBeOnTheScreen();
+});
+
+test('choosing another socket clears the chipset', async () => {
+  await renderEditor({ otherParts: [createMotherboard({ socket: 'AM5', chipset: 'B850' })] });
+  await pressControl('Motherboard: Choose…');
+  await pressControl('Custom');
+  await pressControl('Socket: AM5', 'radio');
+  await pressControl('Chipset (optional): B850', 'radio');
+
+  await pressControl('Socket: AM4', 'radio');
+
+  expect(screen.queryByText('B850')).not.toBeOnTheScreen();
+});
+
+describe('"Correct the specs" of a case whose radiator mounts are unknown', () => {
+  beforeEach(async () => {
+    const pcCase = createCase({ name: 'Flat case', radiatorSizesMm: null });
+    await renderEditor({
+      parts: [pcCase, createCooler({ type: 'AIO', radiatorSizeMm: 420 })],
+      priceOverrides: { case: 7777 },
+    });
+    await pressControl('Correct the specs: Flat case');
+  });
+
+  test('turns the skipped fit into a conflict with "No radiator mount", and keeps the entered price', async () => {
+    await pressControl(/No radiator mount$/, 'checkbox');
+    await pressControl('Save');
+
+    expect(screen.getByText(/the case has no radiator mount/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Case: Flat case, .*¥7,777/ })).toBeOnTheScreen();
+  });
+
+  test('leaves it a catalog part when nothing was changed', async () => {
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: /^Case: Flat case/ })).not.toHaveAccessibleName(/Custom/);
+  });
+});
+
 test('closing the form asks before typed text is lost', async () => {
   await openCustomForm('Power supply');
   await typeText('Power supply name', 'Old PSU');
@@ -82,6 +137,16 @@ test('closing the form asks before typed text is lost', async () => {
   await pressControl('Close');
 
   expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
+test('the keyboard closes before the discard dialog opens', async () => {
+  await openCustomForm('Power supply');
+  await typeText('Power supply name', 'Old PSU');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressControl('Close');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test('discarding returns to the picker', async () => {

@@ -1,19 +1,17 @@
-import { findMissingPartAdvisories } from './missingParts';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
 import {
   createCase,
   createCooler,
   createCpu,
   createGpu,
-  createItems,
   createMemory,
   createMotherboard,
   createPsu,
   createStorage,
 } from '../../../test/partFactories';
-import { getBuildParts } from '../buildParts';
 
 function findAdvisories(parts) {
-  return findMissingPartAdvisories(getBuildParts(createItems(parts)));
+  return evaluateParts(parts).advisories;
 }
 
 const otherCoreParts = [createMotherboard(), createMemory(), createPsu(), createCase()];
@@ -41,8 +39,11 @@ test('asks for nothing once those slots are filled', () => {
   expect(findAdvisories([cpu, createGpu(), createCooler(), drive, ...otherCoreParts])).toEqual([]);
 });
 
-test('asks for no cooler when includesCooler is unknown', () => {
-  expect(findAdvisories([createCpu({ includesCooler: null }), drive, ...otherCoreParts])).toEqual([]);
+test('reports a skipped fit instead of a missing cooler when includesCooler is unknown', () => {
+  expect(evaluateParts([createCpu({ includesCooler: null }), drive, ...otherCoreParts])).toMatchObject({
+    advisories: [],
+    skippedFits: [{ code: 'noCooler', unknownSlots: ['cpu'] }],
+  });
 });
 
 test('asks for nothing while a core slot is empty', () => {

@@ -1,5 +1,9 @@
-import { checkSocket } from './checkSocket';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
 import { createCpu, createMotherboard } from '../../../test/partFactories';
+
+function checkSocket(partsBySlot) {
+  return evaluateParts(Object.values(partsBySlot)).checks.socket;
+}
 
 test('passes when the sockets are equal', () => {
   const cpu = createCpu({ socket: 'AM5' });

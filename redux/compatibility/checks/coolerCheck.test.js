@@ -1,5 +1,9 @@
-import { checkCooler } from './checkCooler';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
 import { createCooler, createCpu } from '../../../test/partFactories';
+
+function checkCooler(partsBySlot) {
+  return evaluateParts(Object.values(partsBySlot)).checks.cooler;
+}
 
 test.each([
   [169, 'fail'],

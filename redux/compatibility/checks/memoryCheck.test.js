@@ -1,9 +1,8 @@
-import { checkMemory } from './checkMemory';
-import { createCpu, createItems, createMemory, createMotherboard } from '../../../test/partFactories';
-import { getBuildParts } from '../buildParts';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
+import { createCpu, createMemory, createMotherboard } from '../../../test/partFactories';
 
 function checkParts(parts, options) {
-  return checkMemory(getBuildParts(createItems(parts, options)));
+  return evaluateParts(parts, options).checks.memory;
 }
 
 test('passes without a CPU when the motherboard takes the type', () => {

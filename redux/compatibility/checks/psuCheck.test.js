@@ -1,9 +1,8 @@
-import { checkPsu } from './checkPsu';
-import { createCpu, createGpu, createItems, createPsu } from '../../../test/partFactories';
-import { getBuildParts } from '../buildParts';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
+import { createCpu, createGpu, createPsu } from '../../../test/partFactories';
 
 function checkParts(parts) {
-  return checkPsu(getBuildParts(createItems(parts)));
+  return evaluateParts(parts).checks.psu;
 }
 
 describe('with an estimate of 500 W', () => {

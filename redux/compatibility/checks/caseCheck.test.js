@@ -1,5 +1,9 @@
-import { checkCase } from './checkCase';
+import { evaluateParts } from '../../../test/createEvaluatedBuild';
 import { createCase, createGpu, createMotherboard } from '../../../test/partFactories';
+
+function checkCase(partsBySlot) {
+  return evaluateParts(Object.values(partsBySlot)).checks.case;
+}
 
 test.each([
   ['microATX', 'pass'],
