@@ -1,8 +1,8 @@
 import { getSpecFields, isFieldApplicable, isTypedField } from './customPartFields';
 import { zStoredPart } from '../../../redux/builds/storedPart';
 import { validateName as findNameError } from '../../../redux/builds/userText';
+import { validatePriceText } from '../../components/builds/validatePriceText';
 import { parseInteger, parseYen } from '../../infrastructure/parseNumber';
-import { validatePriceText } from './validatePriceText';
 
 // In the form, a typed field holds text, and a chosen field holds null until something is chosen.
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FindingRow } from './FindingRow';
 import { findItem } from '../../../../../redux/builds/buildItems';
+import { resolveAddress } from '../../../../../redux/builds/storedItems';
 import {
   getKnownFigureText,
   getSkippedFitTitle,
@@ -39,6 +40,16 @@ export function SkippedFitRow({ skippedFit, items, itemActions }) {
       resultText={t('checks.advisories.severities.skipped')}
     >
       {otherItem && <PartExplanation name={otherItem.name} explanation={knownText} />}
+      {otherItem && resolveAddress(items, otherItem.uncheckedCategory) && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon="magnify"
+          title={t('checks.advisories.findPart')}
+          label={`${t('checks.advisories.findPart')}: ${otherItem.name}`}
+          onPress={() => itemActions.choosePartForOtherItem(otherItem, items)}
+        />
+      )}
       {!otherItem && unknownItems.length === 0 && <RichText>{knownText}</RichText>}
       {unknownItems.map((item) => (
         <Fragment key={item.slot}>
