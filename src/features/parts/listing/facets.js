@@ -24,10 +24,11 @@ function countValues(parts, { getValue }) {
 }
 
 // Priced parts are what shops sell today. By all parts, the common graphics chips would be those of years ago.
-function splitOptions(options, pricedCounts) {
+function splitOptions(options, filter, matchingParts) {
   if (options.length <= MAX_UNSPLIT_OPTION_COUNT) {
     return [options, []];
   }
+  const pricedCounts = countValues(matchingParts.filter(hasReferencePrice), filter);
   const rankedOptions = orderBy(options, [({ value }) => pricedCounts.get(value) ?? 0, 'count'], ['desc', 'desc']);
   const commonOptions = rankedOptions.slice(0, COMMON_OPTION_COUNT);
   return partition(options, (option) => commonOptions.includes(option));
@@ -39,22 +40,21 @@ function splitOptions(options, pricedCounts) {
  * not shift.
  */
 export function getFacets(parts, filters, criteria) {
-  const pricedParts = parts.filter(hasReferencePrice);
+  const listedParts = filterParts(parts, filters, criteria);
 
   function getFacet(filter) {
     const otherFilters = without(filters, filter);
     const selectedValues = criteria.selectedValues[filter.name] ?? [];
-    const matchingParts = filterParts(parts, otherFilters, criteria);
+    const matchingParts = selectedValues.length > 0 ? filterParts(parts, otherFilters, criteria) : listedParts;
     const totalCounts = countValues(parts, filter);
     const counts = matchingParts === parts ? totalCounts : countValues(matchingParts, filter);
-    const pricedCounts = countValues(filterParts(pricedParts, otherFilters, criteria), filter);
 
     const options = sortBy(union([...totalCounts.keys()], selectedValues), filter.getSortKey).map((value) => ({
       value,
       count: counts.get(value) ?? 0,
       isSelected: selectedValues.includes(value),
     }));
-    const [commonOptions, otherOptions] = splitOptions(options, pricedCounts);
+    const [commonOptions, otherOptions] = splitOptions(options, filter, matchingParts);
     return { filter, commonOptions, otherOptions };
   }
 

@@ -30,9 +30,10 @@ function filterByValues(parts, { getValue }, values = []) {
   if (values.length === 0) {
     return parts;
   }
+  const isSelected = (value) => values.includes(value);
   return parts.filter((part) => {
     const value = getValue(part);
-    return Array.isArray(value) ? value.some((element) => values.includes(element)) : values.includes(value);
+    return Array.isArray(value) ? value.some(isSelected) : isSelected(value);
   });
 }
 

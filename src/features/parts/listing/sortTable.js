@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
 import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
@@ -47,10 +48,14 @@ function compareKeys(first, second) {
   return first.key < second.key ? -1 : Number(first.key > second.key);
 }
 
-/** The name keys of a whole catalog take several frames, so `scheduler` computes them in time slices. */
+/** A whole catalog takes several frames, so `scheduler` computes the keys, then sorts one initial at a time. */
 export async function getPartsInNameOrder(parts, scheduler) {
   const entries = await scheduler.mapInTimeSlices(parts, (part) => ({ part, key: getNameSortKey(part.name) }));
-  return entries.sort(compareKeys).map(({ part }) => part);
+  const entriesByInitial = groupBy(entries, ({ key }) => key[0]);
+  const sortedGroups = await scheduler.mapInTimeSlices(Object.keys(entriesByInitial).sort(), (initial) =>
+    entriesByInitial[initial].sort(compareKeys).map(({ part }) => part),
+  );
+  return sortedGroups.flat();
 }
 
 function sortByName(parts, partsInNameOrder) {
