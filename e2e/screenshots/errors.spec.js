@@ -1,5 +1,6 @@
 import { test } from './fixtures';
 import catalogSnapshot from '../../assets/catalog.json';
+import { createCatalogResponse } from '../support/catalogResponse';
 
 test('a part that is removed while its detail is open', async ({ app, page }) => {
   const [part] = catalogSnapshot.parts;
@@ -9,9 +10,8 @@ test('a part that is removed while its detail is open', async ({ app, page }) =>
   await page.getByRole('searchbox').fill(part.name);
   await page.getByText(part.name, { exact: true }).click();
 
-  await (
-    await syncRoute.promise
-  ).fulfill({ json: { version: catalogSnapshot.version + 1, parts: [], removedIds: [part.id] } });
+  const route = await syncRoute.promise;
+  await route.fulfill({ json: createCatalogResponse({ removedIds: [part.id] }) });
   await app.capture('parts-detail-removed');
 });
 
@@ -20,8 +20,8 @@ test('a screen that throws', async ({ app, page }) => {
   // Expo's development overlay would cover the error screen.
   await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
   await page.evaluate(() => {
-    // Search orders its matches in a Uint32Array.
-    window.Uint32Array = undefined;
+    // A search normalizes its query while the list renders.
+    delete String.prototype.normalize;
   });
   await page.getByRole('searchbox').fill('ryzen');
 
