@@ -9,6 +9,7 @@ import { CustomPartScreen } from './features/editor/screens/CustomPartScreen';
 import { EditorScreen } from './features/editor/screens/EditorScreen';
 import { PartDetailScreen } from './features/parts/screens/PartDetailScreen';
 import { PartPickerScreen } from './features/parts/screens/PartPickerScreen';
+import { PasteListScreen } from './features/pasteList/screens/PasteListScreen';
 import { AboutScreen } from './features/settings/screens/AboutScreen';
 import { ShareSheet } from './features/share/ShareSheet';
 import { ShoppingListScreen } from './features/shopping/screens/ShoppingListScreen';
@@ -45,6 +46,7 @@ function StackNavigator() {
         <Stack.Screen name={ROUTES.editor} component={EditorRoute} />
         <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} options={SUGGESTION_OPTIONS} />
         <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
+        <Stack.Screen name={ROUTES.pasteList} component={PasteListScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.about} component={AboutScreen} />
       </Stack.Navigator>
     </View>

@@ -6,14 +6,16 @@ export const ROUTES = {
   compare: 'Compare',
   settings: 'Settings',
 
-  partDetail: 'PartDetail', // { partId, buildId?, itemPosition?, pickerPosition? }
-  partPicker: 'PartPicker', // { buildId, slot, position, isCompatibleOnly? }
-  customPart: 'CustomPart', // { buildId, slot, position, isEditing?, initialName? }
+  partDetail: 'PartDetail', // { partId, buildId?, itemPosition?, pickerPosition?, otherItemId? }
+  // { buildId, slot, position, isCompatibleOnly?, solvesProblemCode?, otherItemId?, initialQuery?, initialPriceJpy? }
+  partPicker: 'PartPicker',
+  // { slot, initialName?, initialPriceJpy? }, and { buildId, position, isEditing?, otherItemId? } or { pasteLineKey }
+  customPart: 'CustomPart',
   editor: 'Editor', // { buildId }
   suggestion: 'Suggestion',
   fillBuild: 'FillBuild', // { buildId }
   upgrade: 'Upgrade', // { buildId }
   shoppingList: 'ShoppingList', // { buildId }
-  pasteList: 'PasteList',
+  pasteList: 'PasteList', // { customChoice? }: the custom form's result, { lineKey, part }
   about: 'About',
 };
