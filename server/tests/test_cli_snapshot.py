@@ -47,6 +47,12 @@ def test_seed_refuses_a_database_that_holds_a_catalog(run_cli, write_json, engin
     assert read_committed_catalog(engine).parts == create_catalog().parts
 
 
+def test_seed_refuses_a_price_date_in_the_year_27(run_cli, write_json):
+    path = write_json(SNAPSHOT | {"parts": [create_cpu_json(priceDate="0027-01-05")]})
+
+    assert "date 0027-01-05 is before the year 2000" in run_cli("seed", path).stderr
+
+
 def test_seed_dry_run_leaves_the_database_empty(run_cli, write_json):
     run_cli("seed", write_json(SNAPSHOT), "--dry-run")
 

@@ -1,5 +1,7 @@
 """Seeding and removal. The caller commits the session or rolls it back."""
 
+from datetime import date
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -14,11 +16,16 @@ from app.catalog.models import (
     Tombstone,
     get_column_values,
 )
+from app.catalog.part_checks import iterate_value_problems
 from app.catalog.revision import PartChange, Revision, compute_revision_id, get_next_change_time
 
 
 def seed_catalog(session: Session, snapshot: Snapshot) -> None:
     """Load a snapshot into an empty database, keeping its version and timestamps."""
+    # The snapshot may come from a machine whose clock is ahead, so no date is in the future.
+    if problems := list(iterate_value_problems(snapshot.parts, today=date.max)):
+        raise CatalogError("Nothing was seeded. Correct these parts:", problems)
+
     # A snapshot has no removal times. A time after every part reaches every app that lacks them.
     seed_time = get_next_change_time(session, max(part.updated_at for part in snapshot.parts))
     revision_id = compute_revision_id(snapshot.version, snapshot.removed_ids, snapshot.parts)

@@ -2,8 +2,8 @@ import time
 
 import pytest
 
+from dev.yahoo_stand_in import run_yahoo_stand_in
 from tests.price_feed.constants import CLIENT_ID, JAN_A, JAN_B
-from tests.price_feed.yahoo_stand_in import run_yahoo_stand_in
 
 
 @pytest.fixture

@@ -5,8 +5,8 @@ import pytest
 
 from app.config import load_yahoo_settings
 from app.price_feed import fetch, yahoo_client
+from dev.yahoo_stand_in import create_hit
 from tests.price_feed.constants import CLIENT_ID, JAN_A, JAN_B
-from tests.price_feed.yahoo_stand_in import create_hit
 
 TRANSIENT_FAILURES = [429, 500, 503, "html", "dropped"]
 

@@ -4,10 +4,10 @@ import pytest
 
 from app.catalog.part_import import import_parts
 from app.price_feed.fetch import get_today
+from dev.yahoo_stand_in import create_hit
 from tests.database import commit_change, read_committed_catalog
 from tests.factories import create_catalog, create_cpu, create_unpriced_cpu
 from tests.price_feed.constants import CLIENT_ID, JAN_A, JAN_B, JAN_C
-from tests.price_feed.yahoo_stand_in import create_hit
 
 HEADER = "id,price,date,seller,title,note\r\n"
 

@@ -1,9 +1,9 @@
 import pytest
 
 from app.price_feed.listings import Listing, is_eligible_listing, is_eligible_title
+from dev.yahoo_stand_in import create_hit
 from tests.factories import create_cpu, create_memory
 from tests.price_feed.constants import JAN_A, JAN_C
-from tests.price_feed.yahoo_stand_in import create_hit
 
 
 def is_eligible_hit(**overrides):
