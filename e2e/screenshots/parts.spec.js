@@ -40,11 +40,11 @@ test('list', async ({ app, page }) => {
   await selectCategory(app, 'gpu');
   await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
   await app.capture('parts-list-sort');
-  await app.press(app.t('parts.sort.orders.performance'), 'radio');
+  await app.press(app.t('parts.sort.orders.performancePerYen'), 'radio');
   await app.capture('parts-list-by-performance');
   await enterQuery({ app, page }, 'コルセア');
   await app.capture('parts-list-other-categories');
-  await enterQuery({ app, page }, 'zzz');
+  await enterQuery({ app, page }, 'qqqq');
   await app.capture('parts-list-no-match');
   await enterQuery({ app, page }, 'MSI RTX 5070 Ti Phantom Edition');
   await app.capture('parts-list-closest');
@@ -73,7 +73,7 @@ test('filters', async ({ app, page }) => {
   await app.launch();
   await app.press(app.t('parts.filters.title'));
   await app.capture('parts-filters-all');
-  await app.press(new RegExp(`^${app.t('parts.filters.more', { optionCount: '' }).slice(0, 4)}`));
+  await app.press(/^(More|もっと見る)/);
   await app.capture('parts-filters-more');
   await app.press(app.t('common.close'));
   for (const category of CATEGORIES) {
@@ -175,6 +175,13 @@ test('picker', async ({ app, page }) => {
   await app.press(app.t('builds.actions.open', { name: GPU.name }));
   await app.press(app.t('editor.menu.replace'));
   await app.capture('parts-picker-replace');
+});
+
+test('parts that solve a problem', async ({ app, page }) => {
+  await openEditor({ app, page }, getSampleBuilds(app.language).error);
+  await page.getByText(app.t('checks.fixes.open')).first().click();
+  await page.getByText(app.t('checks.fixes.seeAll')).first().click();
+  await app.capture('parts-picker-solutions');
 });
 
 test('part of a build', async ({ app, page }) => {

@@ -25,7 +25,7 @@ export function CaseIllustration({ specs, palette }) {
   return (
     <G transform={`translate(${60 - width / 2} ${43.5 - height / 2})`}>
       <RepeatedRect {...FOOT} count={2} x={6} y={height - 1} stepX={width - 22} fill={palette.blade} />
-      <Housing width={width} height={height} rx={5} palette={palette} />
+      <Housing width={width} height={height} rx={5} palette={palette} strokeWidth={2} />
       <SideWindow {...windowSize} fanCount={fanCount} palette={palette} />
       {shroudHeight > 0 && (
         <RepeatedRect {...VENT} count={Math.floor(width / 7)} x={7} y={height - shroudHeight} fill={palette.recess} />

@@ -12,7 +12,7 @@ const PARTS = [
 
 function getOrderedIds(options) {
   const getFit = (part) => part.id.split('-')[0];
-  return orderByFit(PARTS, { getFit, hasQuery: false, ...options }).map((part) => part.id);
+  return orderByFit(PARTS, { getFit, isBrowsing: true, ...options }).map((part) => part.id);
 }
 
 test('lists what fits first, and priced parts first among those', () => {
@@ -30,8 +30,8 @@ test('leads with the part in the slot, even if it causes a problem', () => {
   expect(getOrderedIds({ currentPartId: 'problem-unpriced' })[0]).toBe('problem-unpriced');
 });
 
-test('keeps the ranking of a query, apart from the problems', () => {
-  expect(getOrderedIds({ hasQuery: true, currentPartId: 'fits-unpriced' })).toEqual([
+test('keeps the order of a query or sort, apart from the problems', () => {
+  expect(getOrderedIds({ isBrowsing: false, currentPartId: 'fits-unpriced' })).toEqual([
     'unconfirmed-priced',
     'fits-priced',
     'unconfirmed-unpriced',

@@ -4,7 +4,7 @@ import { orderByFit } from './pickerOrder';
 import { COMMON_TOGGLES } from './toggles';
 import { createFitClassifier, createSolutionPredicate } from '../../../../redux/compatibility/assessChange';
 
-/** Returns the picker's `toggles` and `orderBestMatches` for usePartListing. They classify each part at most once. */
+/** Returns the picker's `toggles` and `reorderParts` for usePartListing. They classify each part at most once. */
 export function createPickerRules({ items, address, currentItem }, solvesProblemCode) {
   const getFit = memoize(createFitClassifier(items, address));
   const currentPartId = currentItem?.part.id;
@@ -15,6 +15,6 @@ export function createPickerRules({ items, address, currentItem }, solvesProblem
       compatibleOnly: (part) => getFit(part) !== 'problem',
       ...COMMON_TOGGLES,
     },
-    orderBestMatches: (parts, hasQuery) => orderByFit(parts, { getFit, currentPartId, hasQuery }),
+    reorderParts: (parts, isBrowsing) => orderByFit(parts, { getFit, currentPartId, isBrowsing }),
   };
 }

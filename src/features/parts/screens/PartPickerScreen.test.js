@@ -170,6 +170,30 @@ describe('when the slot is filled', () => {
   });
 });
 
+describe('for an unchecked line of two kits', () => {
+  const board = createMotherboard({ memorySlots: 2 });
+  const kit = createMemory({ name: 'Flare X5', modules: 2 });
+
+  beforeEach(async () => {
+    const otherItems = [{ name: 'Flare', priceJpy: 9000, quantity: 2, uncheckedCategory: 'memory' }];
+    await openEditor({ parts: [board], otherItems }, [board, kit, createMemory({ name: 'Vengeance' })]);
+    await pressControl('Choose the part: Flare');
+  });
+
+  test('searches for its name, and checks its quantity', () => {
+    expect(screen.queryByText('Vengeance')).not.toBeOnTheScreen();
+    expect(getRow(kit)).toHaveTextContent(/Too many modules/);
+  });
+
+  test('replaces the line with a part that is chosen on its detail', async () => {
+    await pressControl(/Flare X5.*¥/);
+    await pressControl('Choose this part');
+
+    expect(screen.getByRole('button', { name: 'Actions for Flare X5' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Choose the part: Flare' })).not.toBeOnTheScreen();
+  });
+});
+
 describe('custom part', () => {
   test('opens its form from the header', async () => {
     await openMotherboardPicker();

@@ -49,6 +49,14 @@ describe('sort', () => {
     expect(getListedNames(PARTS)).toEqual(['Core i5', 'GeForce RTX 5070', 'Ryzen 5', 'Ryzen 7', 'GeForce GTX 1060']);
   });
 
+  test('orders only the matches by name', async () => {
+    await typeText('Search parts', 'ryzen');
+    await pressControl('Sort: Best match');
+    await pressControl('Name', 'radio');
+
+    expect(getListedNames(PARTS)).toEqual(['Ryzen 5', 'Ryzen 7']);
+  });
+
   test('orders the matches by price', async () => {
     await typeText('Search parts', 'cpu');
     await pressControl('Sort: Best match');

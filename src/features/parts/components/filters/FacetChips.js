@@ -35,17 +35,23 @@ export function FacetChips({ facet: { filter, commonOptions, otherOptions }, onT
   const hiddenOptionCount = otherOptions.length - shownOtherOptions.length;
   const label = t(filter.labelKey);
 
+  function renderChip(option) {
+    return (
+      <OptionChip
+        key={String(option.value)}
+        valueText={filter.formatValue(t, option.value)}
+        option={option}
+        onPress={() => onToggle(option.value)}
+      />
+    );
+  }
+
   return (
     <Field label={label}>
       <View role="group" aria-label={label} style={styles.chips}>
-        {[...commonOptions, ...shownOtherOptions].map((option) => (
-          <OptionChip
-            key={String(option.value)}
-            valueText={filter.formatValue(t, option.value)}
-            option={option}
-            onPress={() => onToggle(option.value)}
-          />
-        ))}
+        {commonOptions.map(renderChip)}
+        {isExpanded && <View style={styles.divider} />}
+        {shownOtherOptions.map(renderChip)}
         {hiddenOptionCount > 0 && (
           <TextButton
             icon="chevron-down"
@@ -61,4 +67,5 @@ export function FacetChips({ facet: { filter, commonOptions, otherOptions }, onT
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  divider: { width: '100%', height: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
 });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { OptionSheet } from '../../../../components/ui/OptionSheet';
 import { TextButton } from '../../../../components/ui/TextButton';
@@ -17,6 +18,7 @@ export function SortButton({ category, sortName, onChange }) {
         title={sortTitle}
         label={t('parts.sort.button', { sortTitle })}
         onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
       />
       {isSheetOpen && (
         <OptionSheet
@@ -30,3 +32,7 @@ export function SortButton({ category, sortName, onChange }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});
