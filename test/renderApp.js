@@ -4,7 +4,7 @@ import { createTestServices } from './createTestServices';
 import { createCatalog } from './storedDataFactories';
 import { storeBuilds } from '../dev/storeBuilds';
 import { App } from '../src/App';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../src/contexts/DoubleTapContext';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../src/infrastructure/theme';
 
 // Ends a double tap, the search debounce and every transition, but not a toast.
 const SETTLE_DURATION_MS = DOUBLE_TAP_TIMEOUT_MS;

@@ -4,6 +4,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { SAMPLES_STORED_KEY } from '../../dev/sampleBuilds';
 import { createI18n } from '../../src/infrastructure/i18n/createI18n';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/infrastructure/theme';
 import { createCatalogResponse } from '../support/catalogResponse';
 import { createStorageEntries } from '../support/createStorageEntries';
 
@@ -20,6 +21,13 @@ function scrollElementToTop(element) {
     scrollView = scrollView.parentElement;
   }
   scrollView.scrollTop += element.getBoundingClientRect().top - scrollView.getBoundingClientRect().top;
+}
+
+// Playwright scrolls the page to retry a click that the double tap blocker covers, which would shift the screenshot.
+function skipDoubleTapTimeout(timeoutMs) {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...args) =>
+    setTimeout(callback, delayMs === timeoutMs ? 0 : delayMs, ...args);
 }
 
 function createAppDriver(page, language, projectName) {
@@ -67,6 +75,7 @@ export const test = base.extend({
 
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await page.addInitScript(skipDoubleTapTimeout, DOUBLE_TAP_TIMEOUT_MS);
     // Without Fast Refresh, saving a file does not reload a page in the middle of a test.
     await page.routeWebSocket(/.*/, () => {});
     await page.route('**/catalog/parts*', (route) => route.fulfill({ json: createCatalogResponse() }));

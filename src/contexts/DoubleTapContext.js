@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export const DOUBLE_TAP_TIMEOUT_MS = 400;
+import { DOUBLE_TAP_TIMEOUT_MS } from '../infrastructure/theme';
 
 // How far the second tap may land from the first. It is below the distance between two adjacent controls' centers.
 const DOUBLE_TAP_SLOP = 28;

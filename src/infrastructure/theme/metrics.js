@@ -5,3 +5,4 @@ export const radii = { thumbnail: 12, control: 14, card: 16, sheet: 24, pill: 99
 export const sizes = { touchTarget: 44, control: 48 };
 
 export const MOTION_DURATION_MS = 200;
+export const DOUBLE_TAP_TIMEOUT_MS = 400;
