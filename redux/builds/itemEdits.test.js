@@ -1,22 +1,20 @@
 import times from 'lodash/times';
 
+import { setBought, setLinePrice, setShopNote } from './lineThunks';
 import { selectBuildItems } from './selectors';
-import { createBuild, removeItem, setCustomPart, setMemoryQuantity, setPart, setPriceOverride } from './thunks';
+import { addParts, removeItem, setCustomPart, setPart } from './thunks';
 import { launchTestStore } from '../../test/launchTestStore';
-import { createCase, createCpu, createMemory, createStorage } from '../../test/partFactories';
+import { createCase, createCpu, createGpu, createMemory, createStorage } from '../../test/partFactories';
+import { launchWithBuild } from '../../test/savedBuildsStore';
 
-const CUSTOM_DRIVE = { category: 'storage', name: 'Old drive', priceJpy: 0, specs: { kind: 'HDD' } };
-
-async function launchWithParts(parts) {
-  const { dispatch, select } = await launchTestStore();
-  const buildId = dispatch(createBuild({ name: 'Test', parts }));
-  return { dispatch, buildId, getItems: () => select(selectBuildItems, buildId) };
-}
+const CPU = { slot: 'cpu', position: 0 };
+const DRIVE = { slot: 'storage', position: 0 };
+const CUSTOM_DRIVE = { category: 'storage', name: 'Old drive', priceJpy: 2500, specs: { kind: 'HDD' } };
 
 test('selectBuildItems returns the items in slot order', async () => {
-  const { getItems } = await launchWithParts([createCase(), createCpu()]);
+  const { getLines } = await launchWithBuild({ parts: [createCase(), createCpu()] });
 
-  expect(getItems().map((item) => item.slot)).toEqual(['cpu', 'case']);
+  expect(getLines().map((item) => item.slot)).toEqual(['cpu', 'case']);
 });
 
 test('selectBuildItems returns no items for an unknown id', async () => {
@@ -26,82 +24,132 @@ test('selectBuildItems returns no items for an unknown id', async () => {
 });
 
 describe('setPart', () => {
-  test('resets the prices of the replaced item', async () => {
-    const { dispatch, buildId, getItems } = await launchWithParts([createCpu()]);
-    dispatch(setPriceOverride({ buildId, slot: 'cpu', priceOverrideJpy: 500 }));
+  test('resets the price, marks and note of the replaced item', async () => {
+    const { edit, getLines } = await launchWithBuild({ items: [{ part: createCpu(), priceOverrideJpy: 500 }] });
+    edit(setBought, { line: CPU, isBought: true });
+    edit(setShopNote, { line: CPU, shopNote: 'Shop A' });
 
-    dispatch(setPart({ buildId, part: createCpu({ priceJpy: 30000 }) }));
+    edit(setPart, { part: createCpu({ priceJpy: 30000 }) });
 
-    expect(getItems()).toMatchObject([{ addedPriceJpy: 30000, priceOverrideJpy: null }]);
+    expect(getLines()).toMatchObject([{ addedPriceJpy: 30000, priceOverrideJpy: null, isBought: false, shopNote: '' }]);
   });
 
-  test('keeps priceOverrideJpy when the same part is chosen again', async () => {
-    const cpu = createCpu();
-    const { dispatch, buildId, getItems } = await launchWithParts([cpu]);
-    dispatch(setPriceOverride({ buildId, slot: 'cpu', priceOverrideJpy: 500 }));
+  test('keeps the entered price when the same part is chosen again', async () => {
+    const part = createCpu();
+    const { edit, getLines } = await launchWithBuild({ items: [{ part, priceOverrideJpy: 500 }] });
 
-    dispatch(setPart({ buildId, part: cpu }));
+    edit(setPart, { part });
 
-    expect(getItems()).toMatchObject([{ priceOverrideJpy: 500 }]);
+    expect(getLines()).toMatchObject([{ priceOverrideJpy: 500 }]);
   });
 
   test('leaves no gap between drives', async () => {
-    const { dispatch, buildId, getItems } = await launchWithParts([createStorage()]);
+    const { edit, getLines } = await launchWithBuild({ parts: [createStorage()] });
 
-    dispatch(setPart({ buildId, part: createStorage(), position: 3 }));
+    edit(setPart, { part: createStorage(), position: 3 });
 
-    expect(getItems().map((item) => item.position)).toEqual([0, 1]);
+    expect(getLines().map((item) => item.position)).toEqual([0, 1]);
   });
 
   test('ignores a fifth drive', async () => {
     const drives = times(4, () => createStorage());
-    const { dispatch, buildId, getItems } = await launchWithParts(drives);
+    const { edit, getLines } = await launchWithBuild({ parts: drives });
 
-    dispatch(setPart({ buildId, part: createStorage() }));
+    edit(setPart, { part: createStorage() });
 
-    expect(getItems().map((item) => item.part)).toEqual(drives);
+    expect(getLines().map((item) => item.part)).toEqual(drives);
+  });
+});
+
+describe('setPart with otherItemId', () => {
+  test('turns the unchecked line into the part, with its price and quantity', async () => {
+    const otherItems = [{ name: 'DDR5 16GB', priceJpy: 9000, quantity: 2, uncheckedCategory: 'memory' }];
+    const { edit, getLines } = await launchWithBuild({ otherItems });
+
+    edit(setPart, { part: createMemory(), otherItemId: getLines()[0].id });
+
+    expect(getLines()).toMatchObject([{ slot: 'memory', priceOverrideJpy: 9000, quantity: 2 }]);
+  });
+
+  test('leaves the units that the slot cannot hold on the line', async () => {
+    const otherItems = [{ name: 'SSD 1TB', quantity: 3, uncheckedCategory: 'storage' }];
+    const { edit, getLines } = await launchWithBuild({ otherItems });
+
+    edit(setPart, { part: createStorage(), otherItemId: getLines()[0].id });
+
+    expect(getLines()).toMatchObject([
+      { slot: 'storage', quantity: 1 },
+      { name: 'SSD 1TB', quantity: 2 },
+    ]);
   });
 });
 
 describe('setCustomPart', () => {
+  async function launchWithCustomDrive(fields) {
+    const build = await launchWithBuild();
+    build.edit(setCustomPart, { customPart: { ...CUSTOM_DRIVE, ...fields } });
+    return build;
+  }
+
   test('fills the fields that a custom part lacks with null', async () => {
-    const { dispatch, buildId, getItems } = await launchWithParts([]);
+    const { getLines } = await launchWithCustomDrive();
 
-    dispatch(setCustomPart({ buildId, customPart: CUSTOM_DRIVE }));
-
-    expect(getItems()).toMatchObject([{ isCustom: true, part: { maker: null, specs: { capacityGb: null } } }]);
+    expect(getLines()).toMatchObject([{ isCustom: true, part: { maker: null, specs: { capacityGb: null } } }]);
   });
 
-  test('keeps priceOverrideJpy when the custom part is edited', async () => {
-    const { dispatch, buildId, getItems } = await launchWithParts([]);
-    dispatch(setCustomPart({ buildId, customPart: CUSTOM_DRIVE }));
-    dispatch(setPriceOverride({ buildId, slot: 'storage', priceOverrideJpy: 0 }));
+  test('marks a part of ¥0 as owned', async () => {
+    const { getLines } = await launchWithCustomDrive({ priceJpy: 0 });
 
-    dispatch(setCustomPart({ buildId, customPart: { ...getItems()[0].part, name: 'Renamed' }, position: 0 }));
+    expect(getLines()).toMatchObject([{ priceOverrideJpy: 0, ownedQuantity: 1 }]);
+  });
 
-    expect(getItems()).toMatchObject([{ priceOverrideJpy: 0, part: { name: 'Renamed' } }]);
+  test('counts a part without a price as unpriced', async () => {
+    const { getEvaluation } = await launchWithCustomDrive({ priceJpy: null });
+
+    expect(getEvaluation().unpricedItemCount).toBe(1);
+  });
+
+  test('replaces a price that was entered after the part was added', async () => {
+    const { edit, getLines, getEvaluation } = await launchWithCustomDrive();
+    edit(setLinePrice, { line: DRIVE, priceJpy: 25000 });
+
+    edit(setCustomPart, { customPart: { ...getLines()[0].part, priceJpy: 18000 }, position: 0 });
+
+    expect(getEvaluation().totalPriceJpy).toBe(18000);
+  });
+
+  test("keeps the quantity, mark and note when it corrects a catalog part's specs", async () => {
+    const gpu = createGpu();
+    const { edit, getLines } = await launchWithBuild({ items: [{ part: gpu, quantity: 2 }] });
+    edit(setBought, { line: getLines()[0], isBought: true });
+    edit(setShopNote, { line: getLines()[0], shopNote: 'Shop A' });
+
+    edit(setCustomPart, { customPart: { ...gpu, specs: { ...gpu.specs, lengthMm: 301 } } });
+
+    expect(getLines()).toMatchObject([
+      { isCustom: true, quantity: 2, isBought: true, shopNote: 'Shop A', part: { specs: { lengthMm: 301 } } },
+    ]);
   });
 
   test('throws for a part that the next launch could not read', async () => {
-    const { dispatch, buildId } = await launchWithParts([]);
-
-    expect(() => dispatch(setCustomPart({ buildId, customPart: { ...CUSTOM_DRIVE, specs: {} } }))).toThrow('kind');
+    await expect(launchWithCustomDrive({ specs: {} })).rejects.toThrow('kind');
   });
+});
+
+test('addParts appends a drive and fills the empty slots', async () => {
+  const [oldDrive, newDrive, cpu] = [createStorage(), createStorage(), createCpu()];
+  const { edit, getLines } = await launchWithBuild({ parts: [oldDrive] });
+
+  edit(addParts, { parts: [newDrive, cpu] });
+
+  expect(getLines().map((item) => item.part)).toEqual([cpu, oldDrive, newDrive]);
 });
 
 test('removeItem removes only the addressed drive', async () => {
   const keptDrive = createStorage();
-  const { dispatch, buildId, getItems } = await launchWithParts([createStorage(), keptDrive]);
+  const { edit, getLines } = await launchWithBuild({ parts: [createStorage(), keptDrive] });
 
-  dispatch(removeItem({ buildId, slot: 'storage', position: 0 }));
+  edit(removeItem, DRIVE);
 
-  expect(getItems()).toMatchObject([{ position: 0, part: keptDrive }]);
-});
-
-test('setMemoryQuantity changes only the memory item', async () => {
-  const { dispatch, buildId, getItems } = await launchWithParts([createCpu(), createMemory()]);
-
-  dispatch(setMemoryQuantity({ buildId, quantity: 8 }));
-
-  expect(getItems().map((item) => item.quantity)).toEqual([1, 8]);
+  expect(getLines()).toMatchObject([{ position: 0, part: keptDrive }]);
 });

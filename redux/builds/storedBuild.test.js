@@ -5,7 +5,10 @@ import { FORMAT_VERSION, parseBuild } from './storedBuild';
 import { createCpu, createGpu, createMemory, createStorage } from '../../test/partFactories';
 import { createSavedBuild } from '../../test/storedDataFactories';
 
-const validBuild = createSavedBuild({ parts: [createCpu(), createMemory(), createStorage(), createStorage()] });
+const validBuild = createSavedBuild({
+  parts: [createCpu(), createMemory(), createStorage(), createStorage()],
+  otherItems: [{ name: 'Windows' }],
+});
 
 function parseWithValue(path, value) {
   return parseBuild(set(cloneDeep(validBuild), path, value), FORMAT_VERSION, new Map());
@@ -25,10 +28,15 @@ test.each([
   ['two items at one address', 'items[1]', validBuild.items[0]],
   ['a position outside the storage slot', 'items[0].position', 1],
   ['a gap between drives', 'items[3].position', 2],
-  ['a quantity outside the memory slot', 'items[0].quantity', 2],
+  ['two CPUs', 'items[0].quantity', 2],
   ['a memory quantity of 0', 'items[1].quantity', 0],
   ['a memory quantity of 9', 'items[1].quantity', 9],
   ['a negative enteredPriceJpy', 'items[0].enteredPriceJpy', -1],
+  ['more owned units than units', 'items[0].ownedQuantity', 2],
+  ['more bought units than units', 'otherItems[0].boughtQuantity', 2],
+  ['a shop note over the length limit', 'items[0].shopNote', 'a'.repeat(41)],
+  ['an other item without a name', 'otherItems[0].name', ''],
+  ['two other items with one id', 'otherItems[1]', validBuild.otherItems[0]],
   ['a partId that differs from the cached part', 'items[0].partId', 'other'],
   ['an item without a part', 'items[0].cachedPart', undefined],
   ['an item with a cached and a custom part', 'items[0].customPart', createGpu()],

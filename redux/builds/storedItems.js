@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 
 import { findItem, getNextPosition, putItem, updateItem } from './buildItems';
 import { getMaxQuantity, MAX_DRIVE_COUNT, MAX_OTHER_ITEM_NAME_LENGTH } from './limits';
-import { changePrice, changeQuantity, NEW_LINE_FIELDS } from './storedLines';
+import { changeOwned, changePrice, changeQuantity, NEW_LINE_FIELDS } from './storedLines';
 import { truncateText } from './userText';
 
 export function getItemPartId(item) {
@@ -51,6 +51,28 @@ export function copyLineFields(item, line) {
   return changeQuantity(copiedItem, Math.min(line.quantity, getMaxQuantity(item.slot)));
 }
 
+/**
+ * Moves the units of the other item `otherItemId`, if there is one, to the item at `address`, with their price, marks
+ * and note. Units that the slot cannot hold stay an other item. Returns `{ items, otherItems }`.
+ */
+export function mergeOtherItem({ items, otherItems }, otherItemId, address) {
+  const otherItem = otherItems.find(({ id }) => id === otherItemId);
+  if (!otherItem) {
+    return { items, otherItems };
+  }
+  const item = copyLineFields(findItem(items, address), otherItem);
+  const remainder = {
+    ...otherItem,
+    quantity: otherItem.quantity - item.quantity,
+    ownedQuantity: otherItem.ownedQuantity - item.ownedQuantity,
+    boughtQuantity: otherItem.boughtQuantity - item.boughtQuantity,
+  };
+  return {
+    items: updateItem(items, address, () => item),
+    otherItems: otherItems.map((line) => (line === otherItem ? remainder : line)).filter((line) => line.quantity > 0),
+  };
+}
+
 /** Adds an entry of `createBuild`'s `items`. A fifth drive is ignored. */
 export function addItem(items, { part, quantity = 1, priceOverrideJpy = null, isCustom = false }) {
   const address = resolveAddress(items, part.category);
@@ -64,7 +86,7 @@ export function addItem(items, { part, quantity = 1, priceOverrideJpy = null, is
 
 export function changeOtherItem(otherItem, { name, priceJpy = null, quantity = 1 }) {
   const renamedItem = { ...otherItem, name: truncateText(name, MAX_OTHER_ITEM_NAME_LENGTH) };
-  return changePrice(changeQuantity(renamedItem, quantity), priceJpy);
+  return changePrice(changeQuantity(changeOwned(renamedItem, false), quantity), priceJpy);
 }
 
 export function createOtherItem({ id, uncheckedCategory = null, ...fields }) {

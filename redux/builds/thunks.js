@@ -3,13 +3,13 @@ import { createNumberedName, createUniqueName, validateBuildName } from './build
 import { buildDeleted, buildsAdded, draftCreated } from './buildsSlice';
 import { assertValidBuild, editBuild, replaceBuild } from './editBuild';
 import { MAX_BUILD_COUNT, MAX_COMPARED_BUILD_COUNT } from './limits';
-import { setLinePrice, setQuantity } from './lineThunks';
 import { selectBuildById, selectBuildCount, selectComparedBuildIds, selectSavedBuilds } from './selectors';
 import {
   addItem,
   copyLineFields,
   createOtherItem,
   getItemPartId,
+  mergeOtherItem,
   putCatalogPart,
   putCustomPart,
   resolveAddress,
@@ -101,18 +101,6 @@ export function toggleCompare(buildId) {
   };
 }
 
-/** Moves the quantity, price, marks and note of the other item `otherItemId`, if any, to the item at `address`. */
-function mergeOtherItem({ items, otherItems }, otherItemId, address) {
-  const otherItem = otherItems.find(({ id }) => id === otherItemId);
-  if (!otherItem) {
-    return { items };
-  }
-  return {
-    items: updateItem(items, address, (item) => copyLineFields(item, otherItem)),
-    otherItems: otherItems.filter(({ id }) => id !== otherItemId),
-  };
-}
-
 /**
  * Without `position`, a drive is appended and any other part replaces its slot's. With `otherItemId`, the part takes
  * over that unchecked line.
@@ -152,14 +140,6 @@ export function addParts({ buildId, parts }) {
 
 export function removeItem({ buildId, slot, position = 0 }) {
   return editBuild(buildId, ({ items }) => ({ items: omitItem(items, { slot, position }) }));
-}
-
-export function setMemoryQuantity({ buildId, quantity }) {
-  return setQuantity({ buildId, line: { slot: 'memory', position: 0 }, quantity });
-}
-
-export function setPriceOverride({ buildId, slot, position = 0, priceOverrideJpy }) {
-  return setLinePrice({ buildId, line: { slot, position }, priceJpy: priceOverrideJpy });
 }
 
 /** Attempts every pending write now. Resolves to whether all of them succeeded. */

@@ -70,8 +70,13 @@ describe('at MAX_BUILD_COUNT', () => {
   });
 });
 
-test('duplicateBuild copies the items to a build outside Compare', async () => {
-  const build = createSavedBuild({ name: 'Gaming', inCompare: true, parts: [createCpu()] });
+test('duplicateBuild copies every line to a build outside Compare', async () => {
+  const build = createSavedBuild({
+    name: 'Gaming',
+    inCompare: true,
+    parts: [createCpu()],
+    otherItems: [{ name: 'Windows' }],
+  });
   const store = await launchWithBuilds([build]);
 
   const copyId = store.dispatch(duplicateBuild({ buildId: build.id, nameSuffix: ' copy' }));
@@ -80,7 +85,24 @@ test('duplicateBuild copies the items to a build outside Compare', async () => {
     name: 'Gaming copy',
     inCompare: false,
     items: build.items,
+    otherItems: build.otherItems,
   });
+});
+
+test('createBuild numbers a name that is in use', async () => {
+  const store = await launchWithBuilds([createSavedBuild({ name: 'Gaming' })]);
+
+  const buildId = store.dispatch(createBuild({ name: 'Gaming' }));
+
+  expect(store.select(selectBuildById, buildId).name).toBe('Gaming 2');
+});
+
+test('createBuild throws for a quantity that the next launch could not read', async () => {
+  const store = await launchTestStore();
+
+  expect(() => store.dispatch(createBuild({ name: 'PC', items: [{ part: createCpu(), quantity: 2 }] }))).toThrow(
+    'quantity',
+  );
 });
 
 describe('renameBuild', () => {

@@ -9,8 +9,8 @@ import { selectBuildById } from './selectors';
 import { getItemPartId } from './storedItems';
 import { CATEGORIES } from '../catalog/categories';
 
-function hasSamePart(item, otherItem) {
-  return Boolean(item && otherItem) && getItemPartId(item) === getItemPartId(otherItem);
+function hasSamePart(firstItem, secondItem) {
+  return Boolean(firstItem && secondItem) && getItemPartId(firstItem) === getItemPartId(secondItem);
 }
 
 /** Returns `{ removedItem?, addedItem? }` at the first position of `slot` that differs, or null. */
@@ -29,6 +29,23 @@ function findSlotChange(previousItems, nextItems, slot) {
   };
 }
 
+/** Returns the previous state of each other item that an edit changed or removed. */
+function findOtherItemChanges(previousOtherItems, nextOtherItems) {
+  return previousOtherItems.flatMap((otherItem, index) => {
+    const nextOtherItem = nextOtherItems.find(({ id }) => id === otherItem.id);
+    return isEqual(otherItem, nextOtherItem) ? [] : { otherItem, index, isRemoved: !nextOtherItem };
+  });
+}
+
+/** Returns the name of the first line that the changes removed or replaced, or undefined. */
+function findLostName(slotChanges, otherItemChanges) {
+  const lostItem = slotChanges.find(
+    ({ removedItem, addedItem }) => removedItem && !hasSamePart(removedItem, addedItem),
+  )?.removedItem;
+  const lostPart = lostItem?.cachedPart ?? lostItem?.customPart;
+  return (lostPart ?? otherItemChanges.find(({ isRemoved }) => isRemoved)?.otherItem)?.name;
+}
+
 /**
  * Dispatches `thunk`, which edits at most one item a slot. Returns null when the edit removed or replaced no line, or
  * else the record that `undoEdit` takes, with the `name` of the first such line and whether it `isReplaced`.
@@ -43,18 +60,10 @@ export function recordEdit(buildId, thunk) {
     }
 
     const slotChanges = CATEGORIES.flatMap((slot) => findSlotChange(previousBuild.items, nextBuild.items, slot) ?? []);
-    const removedOtherItems = previousBuild.otherItems
-      .map((otherItem, index) => ({ otherItem, index }))
-      .filter(({ otherItem }) => !nextBuild.otherItems.some(({ id }) => id === otherItem.id));
-    const lostItem = slotChanges.find(
-      ({ removedItem, addedItem }) => removedItem && !hasSamePart(removedItem, addedItem),
-    )?.removedItem;
-    const lostLine = lostItem ? (lostItem.cachedPart ?? lostItem.customPart) : removedOtherItems[0]?.otherItem;
-    if (!lostLine) {
-      return null;
-    }
+    const otherItemChanges = findOtherItemChanges(previousBuild.otherItems, nextBuild.otherItems);
+    const name = findLostName(slotChanges, otherItemChanges);
     const isReplaced = slotChanges.some(({ addedItem }) => addedItem);
-    return { buildId, name: lostLine.name, isReplaced, slotChanges, removedOtherItems };
+    return name === undefined ? null : { buildId, name, isReplaced, slotChanges, otherItemChanges };
   };
 }
 
@@ -64,24 +73,23 @@ function revertSlotChange(items, { removedItem, addedItem }) {
   return removedItem ? insertItem(remainingItems, removedItem) : remainingItems;
 }
 
-function insertOtherItem(otherItems, { otherItem, index }) {
-  return [...otherItems.slice(0, index), otherItem, ...otherItems.slice(index)];
+function revertOtherItemChange(otherItems, { otherItem, index }) {
+  const remainingItems = otherItems.filter(({ id }) => id !== otherItem.id);
+  return [...remainingItems.slice(0, index), otherItem, ...remainingItems.slice(index)];
 }
 
 /**
  * Reverts a recorded edit and keeps every later one. Returns false, and changes nothing, when the build is gone or
  * later edits have left no room for the restored lines.
  */
-export function undoEdit({ buildId, slotChanges, removedOtherItems }) {
+export function undoEdit({ buildId, slotChanges, otherItemChanges }) {
   return (dispatch, getState) => {
     const build = selectBuildById(getState(), buildId);
     if (!build) {
       return false;
     }
     const items = slotChanges.reduce(revertSlotChange, build.items);
-    const otherItems = removedOtherItems
-      .filter(({ otherItem }) => !build.otherItems.some(({ id }) => id === otherItem.id))
-      .reduce(insertOtherItem, build.otherItems);
+    const otherItems = otherItemChanges.reduce(revertOtherItemChange, build.otherItems);
     const hasRoom =
       CATEGORIES.every((slot) => countSlotItems(items, slot) <= getMaxItemCount(slot)) &&
       otherItems.length <= MAX_OTHER_ITEM_COUNT;

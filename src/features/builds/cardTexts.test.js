@@ -1,4 +1,4 @@
-import { getMainPartsText, getUpdatedText } from './cardTexts';
+import { getCardNotes, getMainPartsText, getUpdatedText } from './cardTexts';
 import { createGpu, createItems } from '../../../test/partFactories';
 import { createI18n } from '../../infrastructure/i18n/createI18n';
 
@@ -15,4 +15,14 @@ test.each([
 
 test('a GPU without a chipset is shown by its name', () => {
   expect(getMainPartsText(t, createItems([createGpu({ name: 'Old card', chipset: null })]))).toBe('Old card');
+});
+
+test.each([
+  ['nothing before the first purchase', [], 0, []],
+  ['the bought lines', [], 5, ['5 of 9 bought']],
+  ['a discontinued part', [{ isDiscontinued: true }], 0, ['Has a discontinued part']],
+])('a card notes %s', (_, items, boughtLineCount, expectedTexts) => {
+  const notes = getCardNotes(t, items, { boughtLineCount, purchaseLineCount: 9 });
+
+  expect(notes.map(({ text }) => text)).toEqual(expectedTexts);
 });

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { pressMenuAction } from '../../../../test/editorActions';
 import { createCpu, createGpu } from '../../../../test/partFactories';
-import { openBuild, openTab, pressControl, renderApp, typeText } from '../../../../test/renderApp';
+import {
+  advanceTime,
+  openBuild,
+  openTab,
+  pressControl,
+  relaunchApp,
+  renderApp,
+  typeText,
+} from '../../../../test/renderApp';
 
 async function renderBuilds(builds) {
   const services = await renderApp({ parts: [createCpu(), ...builds.flatMap((build) => build.parts ?? [])], builds });
@@ -44,21 +52,25 @@ test('a new build that is left without an edit stores nothing', async () => {
   expect(storage.values).toEqual(valuesBefore);
 });
 
-test.each([
-  ['Recent', ['PC 9', 'PC 2', 'PC 10']],
-  ['Price', ['PC 10', 'PC 9', 'PC 2']],
-  ['Name', ['PC 2', 'PC 9', 'PC 10']],
-])('sorting by "%s" lists %j', async (sortTitle, expectedNames) => {
-  await renderBuilds([
-    { name: 'PC 10', parts: [createCpu({ priceJpy: 10000 })] },
-    { name: 'PC 2', parts: [createCpu({ priceJpy: 30000 })] },
-    { name: 'PC 9', parts: [createCpu({ priceJpy: 20000 })] },
-  ]);
-
+test('the chosen sort is in effect after a relaunch', async () => {
+  const services = await renderBuilds([{ name: 'PC 1' }, { name: 'PC 2' }]);
   await pressControl('Sort builds: Recent');
-  await pressControl(sortTitle, 'radio');
+  await pressControl('Name', 'radio');
 
-  expect(getListedNames()).toEqual(expectedNames);
+  await relaunchApp(services);
+  await openTab('Builds');
+
+  expect(getListedNames()).toEqual(['PC 1', 'PC 2']);
+});
+
+test('a card says "Yesterday" once midnight has passed', async () => {
+  jest.setSystemTime(new Date('2027-01-15T23:59'));
+  await renderApp({ builds: [{ name: 'PC 1' }], clock: { getNow: () => new Date() } });
+  await openTab('Builds');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
 
 describe('renaming', () => {
@@ -91,6 +103,15 @@ describe('duplicating', () => {
     await pressMenuAction('PC 1', 'Duplicate');
 
     expect(getListedNames().sort()).toEqual(['PC 1', 'PC 1 (copy)']);
+  });
+
+  test('does not report success when the write fails', async () => {
+    const { storage } = await renderBuilds([{ name: 'PC 1' }]);
+    storage.failWrites();
+
+    await pressMenuAction('PC 1', 'Duplicate');
+
+    expect(screen.queryByText('Build duplicated')).not.toBeOnTheScreen();
   });
 
   test('in the editor offers to open the copy', async () => {

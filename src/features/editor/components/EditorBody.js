@@ -92,6 +92,7 @@ export const EditorBody = memo(function EditorBody({ buildId }) {
       {lineOverlay && <LineOverlay overlay={lineOverlay} itemActions={itemActions} onChangeOverlay={setLineOverlay} />}
       {problemToFix && (
         <FixesSheet
+          otherItems={otherItems}
           items={items}
           problem={problemToFix}
           itemActions={itemActions}
