@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
+import times from 'lodash/times';
 
-import { assembleBuild, findCatalogPart } from './appActions';
+import { assembleBuild, findCatalogPart, openTab } from './appActions';
+import { createStorageEntries } from './support/createStorageEntries';
 import { dragBy } from './support/dragBy';
 
 test.beforeEach(({ page }) => page.goto('/'));
@@ -38,4 +40,29 @@ test('the parts list keeps its scroll position behind a detail', async ({ page }
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
   await expect.poll(getRowText).toBe(scrolledRowText);
+});
+
+test('the total stays in view at the end of the editor', async ({ page }) => {
+  await assembleBuild(page, { CPU: findCatalogPart('cpu') });
+
+  await page.getByRole('button', { name: 'Shopping list' }).scrollIntoViewIfNeeded();
+
+  await expect(page.getByText('Reference total')).not.toBeInViewport();
+  await expect(page.getByText('Incomplete').last()).toBeInViewport();
+});
+
+test('a card stays in view when its new name sorts it to the end', async ({ page }) => {
+  const builds = times(12, (index) => ({ name: `PC ${index + 1}` }));
+  await page.evaluate((entries) => Object.assign(localStorage, entries), await createStorageEntries({ builds }));
+  await page.reload();
+  await openTab(page, 'Builds');
+  await page.getByRole('button', { name: 'Sort builds: Recent' }).click();
+  await page.getByRole('radio', { name: 'Name' }).click();
+
+  await page.getByRole('button', { name: 'Actions for PC 1', exact: true }).click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByRole('textbox').fill('Workstation');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Workstation')).toBeInViewport();
 });

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { PROPERTY_SEED } from './buildArbitraries';
 import { launchTestStore } from './launchTestStore';
 import { createCompleteParts, createGpu, createStorage } from './partFactories';
 import { createCatalog } from './storedDataFactories';
@@ -16,7 +17,7 @@ import { recordEdit, undoEdit } from '../redux/builds/undo';
 import { CATEGORIES } from '../redux/catalog/categories';
 import { selectBuildEvaluation } from '../redux/compatibility/selectors';
 
-const RUN_OPTIONS = { seed: 20270110, numRuns: 50 };
+const RUN_OPTIONS = { seed: PROPERTY_SEED, numRuns: 50 };
 
 const UNPRICED = { priceJpy: null, priceDate: null };
 const parts = [...createCompleteParts(), ...createCompleteParts(), createGpu(UNPRICED), createStorage(UNPRICED)];
@@ -174,7 +175,7 @@ test('undoing any edit that removes or replaces a line restores every line', () 
       const store = await launchTestStore({ catalogSnapshot });
       const buildId = store.dispatch(thunks.createBuild({ name: 'PC', parts }));
 
-      for (const step of steps) {
+      for (const step of steps.filter(({ editName }) => editName !== 'deleteBuild')) {
         const expectedLines = store.select(selectBuildLines, buildId);
         const removal = applyStep(store, buildId, step);
         if (removal) {

@@ -94,7 +94,7 @@ function parseItemPart(item, partsById) {
   }
   // An up-to-date copy is replaced by the catalog's own object, which needs neither validation nor memory.
   const catalogPart = getCatalogPart(item, partsById);
-  const isUpToDate = catalogPart && item.cachedPart && isSameCopy(catalogPart, item.cachedPart);
+  const isUpToDate = catalogPart && isSameCopy(catalogPart, item.cachedPart);
   return { ...item, cachedPart: isUpToDate ? catalogPart : zStoredPart.safeParse(item.cachedPart).data };
 }
 

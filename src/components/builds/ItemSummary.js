@@ -18,10 +18,10 @@ function PriceLabel({ priceJpy }) {
 }
 
 /**
- * A button with the thumbnail, category, name and price of an item or an other item. `children` follow the name, and
- * `spokenNotes` describe them.
+ * A button with the thumbnail, category, name and price of an item or an other item. `detail` and `children` follow the
+ * name, and `spokenNotes` describe `children`.
  */
-export function ItemSummary({ item, spokenNotes = [], style, children, ...touchableProps }) {
+export function ItemSummary({ item, detail, spokenNotes = [], style, children, ...touchableProps }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const category = item.slot ?? item.uncheckedCategory;
@@ -31,7 +31,12 @@ export function ItemSummary({ item, spokenNotes = [], style, children, ...toucha
   const spokenTexts = [category ? `${categoryTitle}: ${name}` : name, getPriceText(t, priceJpy), ...spokenNotes];
 
   return (
-    <Touchable label={spokenTexts.join(t('common.listSeparator'))} style={[styles.summary, style]} {...touchableProps}>
+    <Touchable
+      label={spokenTexts.join(t('common.listSeparator'))}
+      accessibilityHint={detail}
+      style={[styles.summary, style]}
+      {...touchableProps}
+    >
       {item.part ? <PartThumbnail part={item.part} size="small" /> : <OtherItemThumbnail otherItem={item} />}
       <View style={styles.texts}>
         {category && (
@@ -42,6 +47,11 @@ export function ItemSummary({ item, spokenNotes = [], style, children, ...toucha
         <Text weight="semibold" numberOfLines={3}>
           {name}
         </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color={colors.textSecondary}>
+            {detail}
+          </Text>
+        )}
         {isNarrow && <PriceLabel priceJpy={priceJpy} />}
         {children}
       </View>

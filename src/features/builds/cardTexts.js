@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { findItem } from '../../../redux/builds/buildItems';
 import { shortenGpuChipset } from '../../../redux/catalog/derivedSpecs';
 import { getBuildParts } from '../../../redux/compatibility/buildParts';
 import { formatDate } from '../../infrastructure/formatters';
@@ -9,8 +10,10 @@ import { colors } from '../../infrastructure/theme';
 export function getMainPartsText(t, items) {
   const { cpu, gpu } = getBuildParts(items);
   const gpuName = gpu?.specs.chipset ? shortenGpuChipset(gpu.specs.chipset) : gpu?.name;
+  const gpuQuantity = findItem(items, { slot: 'gpu', position: 0 })?.quantity;
+  const gpuText = gpuQuantity > 1 ? `${gpuName} ×${gpuQuantity}` : gpuName;
 
-  return [cpu?.name, gpuName].filter(Boolean).join(' · ') || t('builds.card.noMainParts');
+  return [cpu?.name, gpuText].filter(Boolean).join(' · ') || t('builds.card.noMainParts');
 }
 
 /** Returns the lines below a card's total as `[{ text, icon, color }]`. */

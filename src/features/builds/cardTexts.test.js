@@ -17,6 +17,12 @@ test('a GPU without a chipset is shown by its name', () => {
   expect(getMainPartsText(t, createItems([createGpu({ name: 'Old card', chipset: null })]))).toBe('Old card');
 });
 
+test('two graphics cards are counted', () => {
+  const [item] = createItems([createGpu({ chipset: 'GeForce GX 1' })]);
+
+  expect(getMainPartsText(t, [{ ...item, quantity: 2 }])).toBe('GX 1 ×2');
+});
+
 test.each([
   ['nothing before the first purchase', [], 0, []],
   ['the bought lines', [], 5, ['5 of 9 bought']],

@@ -33,8 +33,6 @@ export function useItemActions(buildId) {
       replacePart: ({ position }, part) => applyEdit(setPart, { part, position }),
       removeItem: ({ slot, position }) => applyEdit(removeItem, { slot, position }),
       setQuantity: (line, quantity) => applyEdit(lineThunks.setQuantity, { line, quantity }),
-      setMemoryQuantity: (quantity) =>
-        applyEdit(lineThunks.setQuantity, { line: { slot: 'memory', position: 0 }, quantity }),
       setPrice: (line, priceJpy) => applyEdit(lineThunks.setLinePrice, { line, priceJpy }),
       setOwned: (line, isOwned) => applyEdit(lineThunks.setOwned, { line, isOwned }),
 

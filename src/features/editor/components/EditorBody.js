@@ -79,7 +79,6 @@ export const EditorBody = memo(function EditorBody({ buildId }) {
               itemActions={itemActions}
               evaluation={evaluation}
               onSeeFixes={setProblemCodeToFix}
-              onChoosePart={itemActions.openPicker}
             />
           )}
           {!isShopping && shoppingFigures.purchaseLineCount > 0 && shoppingListLink}

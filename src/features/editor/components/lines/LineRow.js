@@ -8,7 +8,6 @@ import { ItemSummary } from '../../../../components/builds/ItemSummary';
 import { NoteLine } from '../../../../components/builds/NoteLine';
 import { Badge } from '../../../../components/ui/Badge';
 import { IconButton } from '../../../../components/ui/IconButton';
-import { Text } from '../../../../components/ui/Text';
 import { TextButton } from '../../../../components/ui/TextButton';
 import { colors, spacing } from '../../../../infrastructure/theme';
 
@@ -35,15 +34,10 @@ export function LineRow({ line, detail, notes = [], control, itemActions, onPres
         <ItemSummary
           item={line}
           spokenNotes={[...badges, ...notes].map(({ text }) => text)}
-          accessibilityHint={detail}
+          detail={detail}
           onPress={onPress}
           style={styles.summary}
         >
-          {Boolean(detail) && (
-            <Text variant="caption" color={colors.textSecondary}>
-              {detail}
-            </Text>
-          )}
           {badges.length > 0 && (
             <View style={styles.badges}>
               {badges.map((badge) => (

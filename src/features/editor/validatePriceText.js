@@ -1,1 +1,0 @@
-export { validatePriceText } from '../../components/builds/validatePriceText';
