@@ -1,77 +1,105 @@
 import findLastIndex from 'lodash/findLastIndex';
-import mapValues from 'lodash/mapValues';
-import sortedUniqBy from 'lodash/sortedUniqBy';
-import sumBy from 'lodash/sumBy';
+import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
 
-import { completePairs } from './completePairs';
-import { getEligibleProcessors, getTierParts, pruneProcessors } from './eligibleParts';
-import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
+import { getCandidateLists, getOfferedParts } from './candidates';
+import { completePlatform, createPlatforms, prunePlatforms } from './completeDrafts';
+import { addNewPart, createDraft, createKeptItems } from './draft';
+import { fillSlots } from './fillSlots';
+import { NO_PREFERENCES } from './preferences';
+import { findCpus, findGpus, isBalanced } from './processors';
+import { getCpuIndex } from './scores';
+import { findSuccessors, selectSteps } from './selectSteps';
+import { CATEGORIES } from '../../../../redux/catalog/categories';
 
-function getWeightedScore({ cpu, gpu }, workload) {
-  const cpuScore = Math.min(cpu.perfScore, workload.cpu.maxCountedScore) * workload.cpu.weight;
-  return gpu ? cpuScore + gpu.perfScore * workload.gpu.weight : cpuScore;
+/** Returns the CPUs and the cards to choose from. Null stands for buying none. */
+function findProcessors(offeredParts, keptDraft, workload) {
+  const { cpu, gpu } = keptDraft.partsBySlot;
+  const cpus = cpu ? [null] : findCpus(offeredParts.cpu, keptDraft, workload);
+  if (gpu || (!workload.gpu && cpu?.specs.hasIgpu !== false)) {
+    return { cpus, gpus: [null] };
+  }
+  const gpus = findGpus(offeredParts.gpu, keptDraft, workload);
+  // A workload without a card gets one only because the kept CPU shows no picture.
+  return { cpus, gpus: workload.gpu ? gpus : gpus.slice(0, 1) };
 }
 
-// Every tier has the same number of modules and drives, so a build stays compatible in all of them.
-function createTierSuggestions({ builds, tier, partsByCategory, workload }) {
-  const { memoryByType, drive } = getTierParts(partsByCategory, tier);
-
-  return builds
-    .filter(({ memory }) => drive && memoryByType[memory.specs.type])
-    .map(({ cpu, gpu, memory, motherboard, psu, case: pcCase, cooler }) => {
-      const parts = [cpu, gpu, memoryByType[memory.specs.type], drive, motherboard, psu, pcCase, cooler].filter(
-        Boolean,
-      );
-      const totalPriceJpy = sumBy(parts, (part) => part.priceJpy);
-      return {
-        parts,
-        totalPriceJpy,
-        minBudgetJpy: Math.max(totalPriceJpy, tier.minBudgetJpy),
-        weightedScore: getWeightedScore({ cpu, gpu }, workload),
-      };
-    });
+function omitSlowerProcessors({ cpus, gpus }, { partsBySlot }, workload) {
+  return {
+    cpus: cpus.filter((cpu) => !cpu || getCpuIndex(cpu, workload) >= getCpuIndex(partsBySlot.cpu, workload)),
+    gpus: gpus.filter((gpu) => !gpu || gpu.perfScore >= partsBySlot.gpu.perfScore),
+  };
 }
 
-/** Returns each suggestion that outscores every cheaper one, cheapest first. */
-function keepImprovements(suggestions) {
-  const sortedSuggestions = [...suggestions].sort(
-    (a, b) => a.totalPriceJpy - b.totalPriceJpy || b.weightedScore - a.weightedScore,
+/** Returns the balanced pairs of `platforms` and `gpus`, or else the fastest platform with the slowest card. */
+function pairProcessors(platforms, gpus, workload) {
+  const pairs = platforms.flatMap((platform) => gpus.map((gpu) => ({ platform, gpu })));
+  const balancedPairs = pairs.filter(({ platform, gpu }) =>
+    isBalanced(platform, gpu ?? platform.partsBySlot.gpu, workload),
   );
-  const improvements = [];
-  for (const suggestion of sortedSuggestions) {
-    if (improvements.length === 0 || suggestion.weightedScore > improvements.at(-1).weightedScore) {
-      improvements.push(suggestion);
+  return balancedPairs.length > 0
+    ? balancedPairs
+    : pairs.filter(({ platform, gpu }) => platform === platforms.at(-1) && gpu === gpus[0]);
+}
+
+function createTierBuilds(keptDraft, { cpus, gpus }, search) {
+  const baseDraft = fillSlots(keptDraft, ['storage'], search);
+  const cpuDrafts = baseDraft ? cpus.map((cpu) => (cpu ? addNewPart(baseDraft, cpu) : baseDraft)) : [];
+  const platforms = prunePlatforms(
+    cpuDrafts.flatMap((draft) => createPlatforms(draft, search)),
+    search,
+  );
+  return pairProcessors(platforms, gpus, search.workload)
+    .map(({ platform, gpu }) => completePlatform(platform, gpu, search))
+    .filter(Boolean);
+}
+
+export function listParts(items) {
+  return items.flatMap(({ part, quantity }) => times(quantity, () => part));
+}
+
+export function createSuggestion(build) {
+  const items = sortBy(build.items, ({ slot }) => CATEGORIES.indexOf(slot));
+  return { ...build, items, parts: listParts(items) };
+}
+
+/**
+ * Returns every build that is the best one for some budget, cheapest first, as `{ parts, items, partsBySlot,
+ * totalPriceJpy, score }`. `keptParts` cost nothing and are in each; two kits or cards are listed twice.
+ */
+export function createSuggestions(partsByCategory, workload, { keptParts = [], preferences = NO_PREFERENCES } = {}) {
+  const offeredParts = getOfferedParts(partsByCategory, preferences);
+  const keptDraft = createDraft(createKeptItems(keptParts));
+  const processors = findProcessors(offeredParts, keptDraft, workload);
+  let steps = [];
+
+  for (const tier of workload.tiers) {
+    const candidateLists = getCandidateLists(offeredParts, tier, preferences);
+    const search = { workload, preferences, tier, candidateLists, reusableItems: [] };
+    const lowerSteps = steps.filter((step, index) => index === 0 || step.totalPriceJpy < tier.minTotalJpy);
+    const lastStep = lowerSteps.at(-1);
+    const builds = lastStep
+      ? findSuccessors(
+          createTierBuilds(keptDraft, omitSlowerProcessors(processors, lastStep, workload), search),
+          lastStep,
+          workload,
+        )
+      : createTierBuilds(keptDraft, processors, search);
+
+    // A tier that the catalog cannot supply leaves the steps of the tier below in place.
+    if (builds.length > 0) {
+      steps = [...lowerSteps, ...selectSteps(builds, workload)];
     }
   }
-  return improvements;
+  return steps.map(createSuggestion);
 }
 
-/** Omits each suggestion that a later one replaces at the same or a lower budget. */
-function omitSuperseded(suggestions) {
-  return suggestions.reduceRight(
-    (kept, suggestion) => (kept[0]?.minBudgetJpy <= suggestion.minBudgetJpy ? kept : [suggestion, ...kept]),
-    [],
-  );
-}
-
-// Two tiers give the same build when the lower one's cheapest memory and drive already meet the higher one.
-function omitRepeated(suggestions) {
-  return sortedUniqBy(suggestions, ({ parts }) => parts.map((part) => part.id).join());
-}
-
-/** Returns every build that is the best one for some budget, in ascending order of `minBudgetJpy`. */
-export function createSuggestions(allPartsByCategory, workload) {
-  const partsByCategory = mapValues(allPartsByCategory, (parts) => parts.filter(hasReferencePrice));
-  const processors = pruneProcessors(getEligibleProcessors(partsByCategory, workload));
-  const builds = completePairs(processors, partsByCategory, workload);
-  const suggestions = workload.tiers.flatMap((tier) =>
-    keepImprovements(createTierSuggestions({ builds, tier, partsByCategory, workload })),
-  );
-  return omitRepeated(omitSuperseded(suggestions));
-}
-
-/** Returns the suggestion for `budgetJpy` and the first one that needs a higher budget. Either may be null. */
+/** Returns the suggestion for `budgetJpy`, the next cheaper one and the next better one. Each may be null. */
 export function findSuggestion(suggestions, budgetJpy) {
-  const index = findLastIndex(suggestions, ({ minBudgetJpy }) => minBudgetJpy <= budgetJpy);
-  return { suggestion: suggestions[index] ?? null, nextSuggestion: suggestions[index + 1] ?? null };
+  const index = findLastIndex(suggestions, ({ totalPriceJpy }) => totalPriceJpy <= budgetJpy);
+  return {
+    suggestion: suggestions[index] ?? null,
+    previousSuggestion: suggestions[index - 1] ?? null,
+    nextSuggestion: suggestions[index + 1] ?? null,
+  };
 }

@@ -1,10 +1,11 @@
-import keyBy from 'lodash/keyBy';
-
+import { NO_PREFERENCES } from './preferences';
+import { createRelaxations, findObstacles } from './relaxations';
 import { WORKLOADS } from './suggestionRules';
 import { createSuggestions, findSuggestion } from './suggestions';
 import { groupPartsByCategory } from '../../../../test/groupPartsByCategory';
 import {
   createCase,
+  createCompleteParts,
   createCooler,
   createCpu,
   createGpu,
@@ -14,153 +15,220 @@ import {
   createStorage,
 } from '../../../../test/partFactories';
 
-const FACTORIES = {
-  cpu: createCpu,
-  motherboard: createMotherboard,
-  memory: createMemory,
-  gpu: createGpu,
-  storage: (overrides) => createStorage({ capacityGb: 2000, ...overrides }),
-  psu: createPsu,
-  case: (overrides) => createCase({ color: 'black', ...overrides }),
-  cooler: createCooler,
-};
-
-/** A category that `parts` lacks gets one acceptable part for ¥10,000, so the default gaming build costs ¥70,000. */
-function createSuggestionsFrom(parts, workloadName = 'gaming') {
-  const defaultParts = Object.entries(FACTORIES)
-    .filter(([category]) => !parts.some((part) => part.category === category))
-    .map(([, createPart]) => createPart());
-  return createSuggestions(groupPartsByCategory([...parts, ...defaultParts]), WORKLOADS[workloadName]);
+/** Returns a catalog of `parts`, with one default part at ¥10,000 in each category that they lack. */
+function createCatalog(parts) {
+  const defaultParts = createCompleteParts().filter(
+    ({ category }) => !parts.some((part) => part.category === category),
+  );
+  return groupPartsByCategory([...parts, ...defaultParts]);
 }
 
-function suggestParts(parts, { workloadName, budgetJpy = 300_000 } = {}) {
-  return keyBy(findSuggestion(createSuggestionsFrom(parts, workloadName), budgetJpy).suggestion.parts, 'category');
+function suggest(parts, { workloadName = 'gaming', ...options } = {}) {
+  return createSuggestions(createCatalog(parts), WORKLOADS[workloadName], options);
 }
 
-const expensiveCpu = createCpu({ priceJpy: 25000, includesCooler: false });
-const newCpu = createCpu({ generation: 'Ryzen 9000' });
+function suggestFor(budgetJpy, parts, options) {
+  return findSuggestion(suggest(parts, options), budgetJpy).suggestion.partsBySlot;
+}
 
-test.each([
-  ['cpu', { cores: 5 }, { cores: 6 }, []],
-  ['cpu', { perfScore: null }, {}, []],
-  ['cpu', { perfScore: 84 }, { perfScore: 85 }, [createGpu({ perfScore: 100 })]],
-  ['cpu', { maxPowerW: 171 }, { maxPowerW: 170 }, []],
-  ['cpu', { maxPowerW: null }, {}, []],
-  ['gpu', { vramGb: 7 }, { vramGb: 8 }, []],
-  ['gpu', { perfScore: null }, {}, []],
-  ['memory', { capacityGb: 15 }, { capacityGb: 16 }, []],
-  ['memory', { modules: 1 }, { modules: 2 }, []],
-  ['memory', { modules: 4 }, { modules: 2 }, []],
-  ['memory', { speedMts: 5599 }, { speedMts: 5600 }, []],
-  ['storage', { kind: 'SATA SSD' }, { kind: 'NVMe' }, []],
-  ['storage', { capacityGb: 999 }, { capacityGb: 1000 }, []],
-  ['storage', { readSpeedMbPerS: 3499 }, { readSpeedMbPerS: 3500 }, []],
-  ['storage', { readSpeedMbPerS: null }, {}, []],
-  ['motherboard', { m2Slots: 1 }, { m2Slots: 2 }, []],
-  ['motherboard', { formFactor: 'Mini-ITX' }, { formFactor: 'microATX' }, []],
-  ['motherboard', { priceJpy: 8749 }, { priceJpy: 8750 }, [expensiveCpu]],
-  ['motherboard', { chipset: 'B650', hasBiosFlashback: null }, { chipset: 'B650', hasBiosFlashback: true }, [newCpu]],
-  ['cpu', { maxPowerW: 151 }, { maxPowerW: 150 }, [createMotherboard({ chipset: 'A620' })]],
-  ['cooler', { maxTdpW: 175 }, { maxTdpW: 176 }, [createCpu({ maxPowerW: 160 })]],
-  ['cooler', { priceJpy: 1999 }, { priceJpy: 2000 }, [expensiveCpu]],
-  ['psu', { rating: '80 PLUS Standard' }, { rating: '80 PLUS Bronze' }, []],
-  ['psu', { rating: '80 PLUS Silver' }, { rating: 'Cybenetics Gold' }, [createGpu({ boardPowerW: 300 })]],
-  ['gpu', { boardPowerW: 274 }, { boardPowerW: 273 }, [createPsu({ rating: '80 PLUS Bronze' })]],
-  ['psu', { wattage: 749 }, { wattage: 750 }, [createGpu({ recommendedPsuW: 750 })]],
-  ['psu', { formFactor: 'SFX' }, { formFactor: 'ATX' }, []],
-  ['psu', { priceJpy: 1399 }, { priceJpy: 1400 }, [expensiveCpu]],
-  ['case', { color: 'other' }, { color: 'white' }, []],
-  ['case', { maxGpuLengthMm: 319 }, { maxGpuLengthMm: 320 }, [createGpu({ lengthMm: 300 })]],
-  ['case', { priceJpy: 1399 }, { priceJpy: 1400 }, [expensiveCpu]],
-  ['case', { psuFormFactors: null }, {}, []],
-])('a gaming build rejects a %s with %j and accepts one with %j', (category, rejected, accepted, otherParts) => {
-  const isAccepted = (overrides) => createSuggestionsFrom([FACTORIES[category](overrides), ...otherParts]).length > 0;
+function suggestCheapest(parts, options) {
+  return suggest(parts, options)[0].partsBySlot;
+}
 
-  expect([rejected, accepted].map(isAccepted)).toEqual([false, true]);
-});
+describe('the CPU and the card', () => {
+  const gamingCpu = createCpu({ perfScore: 95, multiCoreScore: 50, priceJpy: 50_000 });
+  const multiCoreCpu = createCpu({ perfScore: 70, multiCoreScore: 95, priceJpy: 50_000 });
 
-test('uses the bundled cooler of a low-power CPU', () => {
-  expect(suggestParts([createCpu({ includesCooler: true, maxPowerW: 150 })])).not.toHaveProperty('cooler');
-});
-
-test('buys a cooler for a high-power CPU although one is bundled', () => {
-  expect(suggestParts([createCpu({ includesCooler: true, maxPowerW: 151 })])).toHaveProperty('cooler');
-});
-
-describe('when the budget allows one upgrade', () => {
-  const fastCpu = createCpu({ perfScore: 70, priceJpy: 20000 });
-  const fastGpu = createGpu({ perfScore: 70, priceJpy: 20000 });
-  const parts = [createCpu({ perfScore: 60 }), createGpu({ perfScore: 60 }), fastCpu, fastGpu];
-
-  test('gaming upgrades the GPU', () => {
-    expect(suggestParts(parts, { workloadName: 'gaming', budgetJpy: 80000 }).gpu).toBe(fastGpu);
+  test.each([
+    ['gaming', gamingCpu],
+    ['creative', multiCoreCpu],
+  ])('%s goes by its own CPU index', (workloadName, expectedCpu) => {
+    expect(suggestFor(190_000, [gamingCpu, multiCoreCpu], { workloadName }).cpu).toBe(expectedCpu);
   });
 
-  test('creative upgrades the CPU', () => {
-    expect(suggestParts(parts, { workloadName: 'creative', budgetJpy: 80000 }).cpu).toBe(fastCpu);
+  test('a fast card waits for a CPU that keeps up', () => {
+    const slowGpu = createGpu({ perfScore: 40 });
+    const parts = [createCpu(), gamingCpu, slowGpu, createGpu({ perfScore: 90, priceJpy: 60_000 })];
+
+    expect(suggestFor(125_000, parts).gpu).toBe(slowGpu);
+  });
+
+  test('a slightly faster CPU does not delay a much faster card', () => {
+    const fastGpu = createGpu({ perfScore: 60, priceJpy: 60_000 });
+    const cpus = [createCpu({ perfScore: 60 }), createCpu({ perfScore: 75, priceJpy: 55_000 })];
+
+    expect(suggestFor(120_000, [...cpus, createGpu({ perfScore: 30 }), fastGpu]).gpu).toBe(fastGpu);
+  });
+
+  test('a card that is fast enough for WQHD needs more than 8 GB', () => {
+    const gpu = createGpu({ perfScore: 39, vramGb: 16, priceJpy: 12_000 });
+
+    expect(suggestCheapest([createGpu({ perfScore: 39, vramGb: 8 }), gpu]).gpu).toBe(gpu);
+  });
+
+  test('creative prefers a GeForce to a slightly faster Radeon', () => {
+    const geForce = createGpu({ chipset: 'GeForce RTX 5070', perfScore: 45 });
+    const radeon = createGpu({ chipset: 'Radeon RX 9070', perfScore: 50 });
+
+    expect(suggestFor(190_000, [radeon, geForce], { workloadName: 'creative' }).gpu).toBe(geForce);
+  });
+
+  test('everyday buys a CPU with graphics and no card', () => {
+    const cpu = createCpu({ priceJpy: 20_000 });
+
+    expect(suggestCheapest([createCpu({ hasIgpu: false }), cpu], { workloadName: 'everyday' })).toMatchObject({
+      cpu,
+      gpu: null,
+    });
   });
 });
 
-test.each([
-  ['gaming', 85],
-  ['everyday', 60],
-])('%s pays nothing for a CPU score above %i', (workloadName, perfScore) => {
-  const sufficientCpu = createCpu({ perfScore, priceJpy: 11000 });
-  const cpus = [createCpu({ perfScore: perfScore - 1 }), sufficientCpu, createCpu({ perfScore: 100, priceJpy: 12000 })];
+describe('the other parts', () => {
+  test.each([
+    ['an unpriced drive', createStorage, { priceJpy: null }],
+    ['a single memory module', createMemory, { modules: 1 }],
+    ['an entry chipset', createMotherboard, { chipset: 'A620' }],
+    ['a board with an unknown M.2 slot count', createMotherboard, { m2Slots: null }],
+    ['a PSU without a grade', createPsu, { rating: null }],
+    ['a case with less than 20 mm beside the card', createCase, { maxGpuLengthMm: 299 }],
+  ])('%s is passed over', (_, createPart, fields) => {
+    const expectedPart = createPart({ priceJpy: 12_000 });
 
-  expect(suggestParts(cpus, { workloadName }).cpu).toBe(sufficientCpu);
-});
+    expect(suggest([createPart({ priceJpy: 11_000, ...fields }), expectedPart])[0].parts).toContain(expectedPart);
+  });
 
-test('an everyday build has no GPU', () => {
-  expect(suggestParts([], { workloadName: 'everyday' })).not.toHaveProperty('gpu');
-});
+  test('a board that predates the CPU needs BIOS Flashback', () => {
+    const motherboard = createMotherboard({ chipset: 'B650', priceJpy: 12_000 });
+    const parts = [
+      createCpu({ generation: 'Ryzen 9000' }),
+      createMotherboard({ chipset: 'B650', hasBiosFlashback: false }),
+    ];
 
-test('takes the memory type that makes the build cheaper', () => {
-  const ddr4Memory = createMemory({ type: 'DDR4', speedMts: 3200, priceJpy: 5000 });
-  const motherboards = [
-    createMotherboard({ memoryType: 'DDR5' }),
-    createMotherboard({ memoryType: 'DDR4', priceJpy: 12000 }),
-  ];
-  const parts = [createCpu({ memoryTypes: ['DDR4', 'DDR5'] }), ...motherboards, createMemory(), ddr4Memory];
+    expect(suggestCheapest([...parts, motherboard]).motherboard).toBe(motherboard);
+  });
 
-  expect(suggestParts(parts).memory).toBe(ddr4Memory);
-});
+  test('a cool CPU uses its bundled cooler', () => {
+    expect(suggestCheapest([]).cooler).toBeNull();
+  });
 
-test.each([
-  ['gaming', 'memory', 350_000, 16, 32],
-  ['gaming', 'storage', 600_000, 1000, 2000],
-  ['creative', 'storage', 450_000, 1000, 2000],
-  ['creative', 'memory', 750_000, 32, 64],
-])('%s %s grows at ¥%i from %i to %i GB', (workloadName, category, tierBudgetJpy, lowGb, highGb) => {
-  const parts = [lowGb, highGb].map((capacityGb) => FACTORIES[category]({ capacityGb, priceJpy: capacityGb }));
-  const getCapacityGb = (budgetJpy) => suggestParts(parts, { workloadName, budgetJpy })[category].specs.capacityGb;
+  test('a hot CPU gets a cooler that is rated above its peak', () => {
+    const cooler = createCooler({ maxTdpW: 180, priceJpy: 12_000 });
 
-  expect([tierBudgetJpy - 1, tierBudgetJpy].map(getCapacityGb)).toEqual([lowGb, highGb]);
-});
+    expect(suggestCheapest([createCpu({ maxPowerW: 160 }), createCooler({ maxTdpW: 170 }), cooler]).cooler).toBe(
+      cooler,
+    );
+  });
 
-test('stays in the lower tier while the higher one is unaffordable', () => {
-  const smallMemory = createMemory({ capacityGb: 16 });
-  const largeMemory = createMemory({ capacityGb: 32, priceJpy: 900_000 });
+  test('a cheaper cooler of unknown height does not empty the results', () => {
+    const cooler = createCooler({ priceJpy: 12_000 });
 
-  expect(suggestParts([smallMemory, largeMemory], { budgetJpy: 500_000 }).memory).toBe(smallMemory);
-});
+    expect(
+      suggestCheapest([createCpu({ includesCooler: false }), createCooler({ heightMm: null }), cooler]).cooler,
+    ).toBe(cooler);
+  });
 
-test('suggests a build that costs exactly the budget', () => {
-  expect(findSuggestion(createSuggestionsFrom([]), 70000)).toMatchObject({
-    suggestion: { totalPriceJpy: 70000 },
-    nextSuggestion: null,
+  test('a high budget buys more memory for the same CPU and card', () => {
+    const largeKit = createMemory({ capacityGb: 64, priceJpy: 150_000 });
+
+    expect(suggestFor(1_000_000, [createMemory(), largeKit, createStorage({ capacityGb: 2000 })]).memory).toBe(largeKit);
+  });
+
+  test('a tier that the catalog cannot supply does not withhold a faster card', () => {
+    const fastGpu = createGpu({ priceJpy: 900_000 });
+    const parts = [createMemory({ capacityGb: 16 }), createGpu({ perfScore: 30 }), fastGpu];
+
+    expect(suggestFor(1_000_000, parts).gpu).toBe(fastGpu);
   });
 });
 
-test('gives the minimum for a budget below the cheapest build', () => {
-  expect(findSuggestion(createSuggestionsFrom([]), 69999)).toMatchObject({
-    suggestion: null,
-    nextSuggestion: { minBudgetJpy: 70000 },
+describe('kept parts', () => {
+  test('cost nothing, even without a price or a score', () => {
+    const keptParts = [createGpu({ priceJpy: null, perfScore: null }), createCpu({ priceJpy: 90_000 })];
+
+    expect(suggest([], { keptParts })[0].totalPriceJpy).toBe(50_000);
+  });
+
+  test('two cards count twice toward the PSU', () => {
+    const gpu = createGpu({ boardPowerW: 300 });
+    const psu = createPsu({ wattage: 1200, priceJpy: 20_000 });
+
+    expect(suggestCheapest([createPsu(), psu], { keptParts: [gpu, gpu] }).psu).toBe(psu);
+  });
+
+  test('two kits get a board with four slots', () => {
+    const kit = createMemory();
+    const motherboard = createMotherboard({ priceJpy: 20_000 });
+
+    expect(
+      suggestCheapest([createMotherboard({ memorySlots: 2 }), motherboard], { keptParts: [kit, kit] }).motherboard,
+    ).toBe(motherboard);
+  });
+
+  test('three NVMe drives get a board with three M.2 slots', () => {
+    const keptParts = [createStorage(), createStorage(), createStorage()];
+    const motherboard = createMotherboard({ m2Slots: 3, priceJpy: 20_000 });
+
+    expect(suggestCheapest([createMotherboard({ m2Slots: 2 }), motherboard], { keptParts }).motherboard).toBe(
+      motherboard,
+    );
+  });
+
+  test('a Mini-ITX case gets a Mini-ITX board and an SFX PSU', () => {
+    const keptParts = [createCase({ supportedFormFactors: ['Mini-ITX'], psuFormFactors: ['SFX'] })];
+    const motherboard = createMotherboard({ formFactor: 'Mini-ITX' });
+    const psu = createPsu({ formFactor: 'SFX' });
+
+    expect(suggestCheapest([createMotherboard(), motherboard, createPsu(), psu], { keptParts })).toMatchObject({
+      motherboard,
+      psu,
+    });
+  });
+
+  test('a CPU without graphics gets a card for everyday use', () => {
+    const keptParts = [createCpu({ hasIgpu: false })];
+
+    expect(suggestCheapest([], { workloadName: 'everyday', keptParts }).gpu).not.toBeNull();
+  });
+
+  test('a CPU that holds back every card gets the slowest one', () => {
+    const gpu = createGpu({ perfScore: 30 });
+    const keptParts = [createCpu({ perfScore: 10 })];
+
+    expect(suggestFor(500_000, [gpu, createGpu({ priceJpy: 50_000 })], { keptParts }).gpu).toBe(gpu);
   });
 });
 
-test('does not count the same build in a higher tier as a step up', () => {
-  const parts = [createMemory({ capacityGb: 64 }), createStorage({ capacityGb: 4000 })];
+describe('the preferences in the way', () => {
+  function findObstacleNames(parts, activePreferences, budgetJpy, reservedJpy = 0) {
+    const request = [
+      createCatalog(parts),
+      WORKLOADS.gaming,
+      { preferences: { ...NO_PREFERENCES, ...activePreferences } },
+    ];
+    const [cheapestSuggestion] = createSuggestions(...request);
+    const relaxations = createRelaxations(...request);
+    return findObstacles({ cheapestSuggestion, relaxations, budgetJpy, reservedJpy }).map(({ names }) => names);
+  }
 
-  expect(createSuggestionsFrom(parts)).toHaveLength(1);
+  test('are the one that no part meets', () => {
+    expect(findObstacleNames([], { isWhite: true, hasWifi: true }, 100_000)).toEqual([['isWhite']]);
+  });
+
+  test('are the one that costs more than the budget', () => {
+    const boards = [createMotherboard({ hasWifi: false }), createMotherboard({ priceJpy: 50_000 })];
+
+    expect(findObstacleNames(boards, { hasWifi: true }, 100_000)).toEqual([['hasWifi']]);
+  });
+
+  test('are all of them when no single one is', () => {
+    expect(findObstacleNames([], { isWhite: true, isCompact: true }, 100_000)).toEqual([['isWhite', 'isCompact']]);
+  });
+
+  test('include the room for Windows', () => {
+    expect(findObstacleNames([], {}, 80_000, 20_000)).toEqual([['windows']]);
+  });
+
+  test('are none when the budget is too low without them too', () => {
+    expect(findObstacleNames([], { hasWifi: true }, 60_000)).toEqual([]);
+  });
 });

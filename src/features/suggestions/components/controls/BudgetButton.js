@@ -1,24 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from '../../../components/ui/Icon';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { formatYen } from '../../../infrastructure/formatters';
-import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../../infrastructure/theme';
+import { Icon } from '../../../../components/ui/Icon';
+import { Text } from '../../../../components/ui/Text';
+import { Touchable } from '../../../../components/ui/Touchable';
+import { formatYen } from '../../../../infrastructure/formatters';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '../../../../infrastructure/theme';
 
-export function BudgetButton({ budgetJpy, onPress }) {
+export function BudgetButton({ label, budgetJpy, onPress }) {
   const { t } = useTranslation();
 
   return (
-    <Touchable label={t('suggestions.budget.edit', { budget: budgetJpy })} onPress={onPress} style={styles.button}>
+    <Touchable
+      label={t('suggestions.budget.edit', { label, budget: budgetJpy })}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Text
         variant="label"
         color={colors.textSecondary}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
-        {t('suggestions.budget.label')}
+        {label}
       </Text>
       <Text variant="total" maxFontSizeMultiplier={1}>
         {formatYen(budgetJpy)}

@@ -1,23 +1,23 @@
 import Slider from '@react-native-community/slider';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { colors, sizes } from '../../../infrastructure/theme';
-import { getSliderBudgetJpy, getSliderPosition, SLIDER_BUDGETS_JPY } from '../budget';
+import { colors, sizes } from '../../../../infrastructure/theme';
+import { getSliderBudgetJpy, getSliderPosition } from '../../budget';
 
 const THUMB_SIZE = 24;
 
-// Indexed by position. Android parses each entry as an integer, so they carry no symbol or separator.
-const SPOKEN_VALUES = [0, ...SLIDER_BUDGETS_JPY].map(String);
-
-export function BudgetSlider({ budgetJpy, onChange }) {
+export function BudgetSlider({ sliderBudgetsJpy, budgetJpy, onChange }) {
   const { t } = useTranslation();
-  const position = getSliderPosition(budgetJpy);
+  const position = getSliderPosition(sliderBudgetsJpy, budgetJpy);
+  // Indexed by position. Android parses each entry as an integer, so they carry no symbol or separator.
+  const spokenValues = useMemo(() => [0, ...sliderBudgetsJpy].map(String), [sliderBudgetsJpy]);
 
   function applyPosition(newPosition) {
     // A typed budget between two steps stays exact until the thumb moves to another step.
     if (newPosition !== position) {
-      onChange(getSliderBudgetJpy(newPosition));
+      onChange(getSliderBudgetJpy(sliderBudgetsJpy, newPosition));
     }
   }
 
@@ -25,10 +25,10 @@ export function BudgetSlider({ budgetJpy, onChange }) {
     <Slider
       tapToSeek
       accessibilityLabel={t('suggestions.budget.slider')}
-      accessibilityIncrements={SPOKEN_VALUES}
+      accessibilityIncrements={spokenValues}
       accessibilityUnits={t('suggestions.budget.spokenUnit')}
       minimumValue={1}
-      maximumValue={SLIDER_BUDGETS_JPY.length}
+      maximumValue={sliderBudgetsJpy.length}
       step={1}
       value={position}
       onValueChange={applyPosition}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import { Text } from '../../../components/ui/Text';
-import { colors, spacing } from '../../../infrastructure/theme';
-import { WORKLOADS } from '../search/suggestionRules';
+import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
+import { Text } from '../../../../components/ui/Text';
+import { colors, spacing } from '../../../../infrastructure/theme';
+import { WORKLOADS } from '../../search/suggestionRules';
 
 export function WorkloadControl({ workloadName, onChange }) {
   const { t } = useTranslation();
