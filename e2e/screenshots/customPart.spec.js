@@ -1,4 +1,5 @@
 import { test } from './fixtures';
+import { getCatalogPart } from '../../dev/sampleBuilds';
 import { CATEGORIES } from '../../redux/catalog/categories';
 
 async function openNewBuild(app) {
@@ -22,11 +23,30 @@ test('the form of each category', async ({ app }) => {
   }
 });
 
+test('the chipsets of the chosen socket', async ({ app }) => {
+  await openNewBuild(app);
+  await openForm(app, 'motherboard');
+  await app.press(`${app.t('specs.labels.motherboard.socket')}: AM4`, 'radio');
+  await app.capture('custom-chipsets');
+});
+
+test('replacing two memory kits', async ({ app, page }) => {
+  const memory = getCatalogPart('memory-gskill-flare-x5-ddr5-6000-2x16gb');
+  await app.launch({ builds: [{ parts: [memory], memoryQuantity: 2 }] });
+  await app.openTab('Builds');
+  await page.getByText('Build 1').click();
+  await app.press(app.t('builds.actions.open', { name: memory.name }));
+  await app.press(app.t('editor.menu.replace'));
+  await app.press(app.t('parts.picker.customPart'));
+  await page.getByLabel(app.t('customPart.unitPriceLabels.memory')).fill('18000');
+  await app.capture('custom-two-kits');
+});
+
 test('errors and discarding', async ({ app, page }) => {
   await openNewBuild(app);
   await openForm(app, 'psu');
-  await page.getByRole('textbox').last().fill('65');
-  await app.press(app.t('customPart.add'));
+  await page.getByLabel(app.t('specs.labels.psu.wattage'), { exact: true }).fill('65');
+  await app.press(app.t('customPart.modes.add.submit'));
   await app.capture('custom-errors');
   await app.press(app.t('common.close'));
   await app.capture('custom-discard');

@@ -58,7 +58,7 @@ describe('a 420 mm radiator for a build whose case has unknown mounts', () => {
   test('is marked in the picker, and its detail gives the verdict afterwards', async () => {
     await renderEditor({ parts, otherParts: [liquidCooler] });
 
-    await pressControl(/^CPU cooler: /);
+    await pressControl(/^CPU cooler: (?!Not checked)/);
     expect(screen.getByText('Confirm the radiator mount')).toBeOnTheScreen();
 
     await pressControl(/^(?!Choose).*Liquid 420/);

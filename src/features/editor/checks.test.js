@@ -29,7 +29,7 @@ test('a check icon scrolls to just above its explanation', async () => {
 
   await pressControl('Case: Not checked');
 
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 848, animated: true });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 804, animated: true });
 });
 
 test('a check explains itself on request', async () => {

@@ -21,7 +21,7 @@ import { getCustomPartTarget } from '../customPartTarget';
 import { createCustomPart, createFormValues, validateName } from '../customPartValues';
 
 export function CustomPartScreen({ navigation, route }) {
-  const { buildId, slot, position, otherItemId, pasteLineIndex } = route.params;
+  const { buildId, slot, position, otherItemId, pasteLineKey } = route.params;
   const { t } = useTranslation();
   const store = useStore();
   const editBuild = useEditBuild();
@@ -41,7 +41,7 @@ export function CustomPartScreen({ navigation, route }) {
     if (mode === 'paste') {
       navigation.popTo(
         ROUTES.pasteList,
-        { customChoice: { lineIndex: pasteLineIndex, part: submittedPart } },
+        { customChoice: { lineKey: pasteLineKey, part: submittedPart } },
         { merge: true },
       );
     } else if (mode === 'edit') {
@@ -49,7 +49,7 @@ export function CustomPartScreen({ navigation, route }) {
     } else {
       navigation.popTo(ROUTES.editor, { buildId });
     }
-  }, [submittedPart, mode, navigation, buildId, pasteLineIndex]);
+  }, [submittedPart, mode, navigation, buildId, pasteLineKey]);
 
   function submitPart(values) {
     const customPart = createCustomPart(slot, values, editedPart);
