@@ -13,7 +13,9 @@ import { PasteListScreen } from './features/pasteList/screens/PasteListScreen';
 import { AboutScreen } from './features/settings/screens/AboutScreen';
 import { ShareSheet } from './features/share/ShareSheet';
 import { ShoppingListScreen } from './features/shopping/screens/ShoppingListScreen';
+import { FillBuildScreen } from './features/suggestions/screens/FillBuildScreen';
 import { SuggestionScreen } from './features/suggestions/screens/SuggestionScreen';
+import { UpgradeScreen } from './features/suggestions/screens/UpgradeScreen';
 import { ROUTES } from './infrastructure/routes';
 import { navigationTheme, paperTheme } from './infrastructure/theme/libraryThemes';
 import { TabNavigator } from './TabNavigator';
@@ -45,6 +47,8 @@ function StackNavigator() {
         <Stack.Screen name={ROUTES.customPart} component={CustomPartScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.editor} component={EditorRoute} />
         <Stack.Screen name={ROUTES.suggestion} component={SuggestionScreen} options={SUGGESTION_OPTIONS} />
+        <Stack.Screen name={ROUTES.fillBuild} component={FillBuildScreen} options={SUGGESTION_OPTIONS} />
+        <Stack.Screen name={ROUTES.upgrade} component={UpgradeScreen} options={SUGGESTION_OPTIONS} />
         <Stack.Screen name={ROUTES.shoppingList} component={ShoppingListScreen} />
         <Stack.Screen name={ROUTES.pasteList} component={PasteListScreen} options={TASK_OPTIONS} />
         <Stack.Screen name={ROUTES.about} component={AboutScreen} />
