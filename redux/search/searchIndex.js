@@ -8,7 +8,11 @@ import { getSearchFields } from './searchFields';
 //   { kind: 'primary', compactText: 'amdryzen79800x3d', spacedText: ' amd ryzen 7 9800x3d ', entries }
 
 // Shops add or drop the suffix of a part number that names its sales region or packaging.
-const MODEL_SUFFIX_PATTERN = /(?: (?:am|eu|it|kr|na|uk|us|ww)|jp|box|wof) $/;
+const MODEL_SUFFIX_PATTERN = /(?:[-/](?:am|ec|eu|it|kr|na|uk|us|ww)|[-/]?(?:jp|box|wof))$/i;
+
+export function getModelKey(model) {
+  return normalizeText(model.replace(MODEL_SUFFIX_PATTERN, ''));
+}
 
 function createEmptyIndex(parts) {
   return {
@@ -60,13 +64,8 @@ function addPart(searchIndex, part, rank) {
   const entry = { part, rank, nameField, fields };
 
   if (model) {
-    const modelField = addField(searchIndex, 'model', getNormalizedWords(model));
-    fields.push(modelField);
-    appendValue(
-      searchIndex.entriesByModel,
-      modelField.spacedText.replace(MODEL_SUFFIX_PATTERN, '').replaceAll(' ', ''),
-      entry,
-    );
+    fields.push(addField(searchIndex, 'model', getNormalizedWords(model)));
+    appendValue(searchIndex.entriesByModel, getModelKey(model), entry);
   }
   fields.forEach((field) => field.entries.push(entry));
   nameWords.forEach((word) => {

@@ -1,9 +1,9 @@
-import { isColorWord, VARIANT_WORDS } from './productWords';
+import { isColorWord, VARIANT_WORDS, YEAR_PATTERN } from './productWords';
 import { getMainFigure } from './statedSpecs';
 import { hasDigit, normalizeText } from '../normalizeText';
 import { CARD_BRANDINGS } from '../searchFields';
 
-const MIN_PART_NUMBER_LENGTH = 7;
+const MIN_PART_NUMBER_LENGTH = 6;
 // "AF" after Ryzen 5 1600 is another CPU, and "Coffee Lake" after Core i7-8700 is not.
 const MAX_CPU_SUFFIX_LENGTH = 3;
 
@@ -19,10 +19,15 @@ function getImpliedWords(part) {
   ];
 }
 
-/** Tells whether `token` is in a part number that has nothing to do with the name: "BX8071512400F". */
+/** Tells whether `token` is in a part number that stands apart from the name: "BX8071512400F". */
 export function isInPartNumber(token, { nameTokens }) {
-  const chunkText = token.chunk.map(({ text }) => text).join('');
-  const isInName = token.chunk.some((chunkToken) => nameTokens.has(chunkToken) || chunkToken.isNoise);
+  const chunkText = token.chunk
+    .filter(({ isNoise }) => !isNoise)
+    .map(({ text }) => text)
+    .join('');
+  const isRepeated = ({ word }) =>
+    [...nameTokens].some((nameToken) => nameToken.word === word && nameToken.chunk !== token.chunk);
+  const isInName = token.chunk.some((chunkToken) => nameTokens.has(chunkToken) && !isRepeated(chunkToken));
   return chunkText.length >= MIN_PART_NUMBER_LENGTH && hasDigit(chunkText) && !isInName;
 }
 
@@ -38,7 +43,7 @@ function isConflict(token, tokens, alignment) {
   const isInNameChunk = token.chunk.some((chunkToken) => nameTokens.has(chunkToken));
   if (modelSpan) {
     return (
-      token.chunk === modelSpan.tokens[0].chunk ||
+      (token.chunk === modelSpan.tokens[0].chunk && !['cpu', 'storage'].includes(part.category)) ||
       (VARIANT_WORDS.has(token.text) && isAdjacentToName(token, tokens, alignment))
     );
   }
@@ -50,7 +55,12 @@ function isConflict(token, tokens, alignment) {
       token.text.length <= MAX_CPU_SUFFIX_LENGTH && nameTokens.has(tokens[token.index - 1]) && !token.followsBreak;
     return isInNameChunk || isSuffix;
   }
-  return isInNameChunk || VARIANT_WORDS.has(token.text) || isAdjacentToName(token, tokens, alignment);
+  return (
+    isInNameChunk ||
+    VARIANT_WORDS.has(token.text) ||
+    (YEAR_PATTERN.test(token.word) && nameTokens.has(tokens[token.index - 1])) ||
+    isAdjacentToName(token, tokens, alignment)
+  );
 }
 
 function hasOtherColor({ spansByText }, { part, nameWords }) {

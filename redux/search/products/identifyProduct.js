@@ -5,8 +5,8 @@ import { isInPartNumber } from './findConflicts';
 import { findProductMatches } from './findProductMatches';
 import { CHIP_SUFFIXES, isOptionalWord, isVariantWord } from './productWords';
 import { readProductText } from './readProductText';
-import { getIdentifyingSpecs, getMainFigure } from './statedSpecs';
-import { getNormalizedWords, hasDigit } from '../normalizeText';
+import { getIdentifyingSpecs, getMainFigure, hasSpecRules, matchesStatedSpecs } from './statedSpecs';
+import { getNormalizedWords, hasDigit, isNumber } from '../normalizeText';
 
 const MODEL_NUMBER_PATTERN = /\d{3}/;
 
@@ -54,8 +54,15 @@ function namesProduct({ tokens, specs, spansByText }, match) {
  * Tells whether the words of a name that the text lacks follow from the others: every rival has them too, and they
  * lead the name ("MAG", "Ryzen 5") or make no other product of it ("GAMING").
  */
-function hasOnlyImpliedMissingWords({ nameWords, missingWords }, rivals) {
+function hasOnlyImpliedMissingWords({ nameWords, missingWords, makerTokens }, rivals) {
   const foundWords = nameWords.filter((word) => !missingWords.includes(word));
+  if (
+    missingWords.length > 0 &&
+    !foundWords.some(hasDigit) &&
+    (makerTokens.size === 0 || missingWords.some(hasDigit))
+  ) {
+    return false;
+  }
   const modelIndex = nameWords.indexOf(foundWords.find((word) => MODEL_NUMBER_PATTERN.test(word)) ?? foundWords[0]);
   const isLeading = (word) => nameWords.indexOf(word) < modelIndex && !MODEL_NUMBER_PATTERN.test(word);
   return missingWords.every(
@@ -84,26 +91,40 @@ function selectIdentifiedMatches(productText, matches) {
   return isUnambiguous && namesProduct(productText, bestMatches[0]) ? bestMatches : [];
 }
 
-function hasOtherModelNumber({ tokens }, match) {
-  const { part, nameTokens, missingWords, conflictingTokens, significantTokens } = match;
-  const unmatchedNumbers = tokens.filter(
-    (token) => !token.isNoise && hasDigit(token.text) && !significantTokens.includes(token),
+/** Returns the numbers of the text that are neither in the match's name nor a spec or a description. */
+function findUnmatchedNumbers({ tokens }, { significantTokens, conflictingTokens }) {
+  return tokens.filter(
+    (token) =>
+      !token.isNoise &&
+      isNumber(token.text) &&
+      !significantTokens.includes(token) &&
+      (token.word.length > 1 || conflictingTokens.includes(token)),
   );
-  const hasOtherChip =
-    part.category === 'gpu' &&
-    [...missingWords, ...conflictingTokens.map(({ text }) => text)].some((word) => CHIP_SUFFIXES.has(word));
-  return (
-    (hasOtherChip && tokens.some((token) => nameTokens.has(token) && MODEL_NUMBER_PATTERN.test(token.text))) ||
-    unmatchedNumbers.some(
+}
+
+function hasOtherModelNumber(productText, match) {
+  const { part, nameTokens, missingWords, conflictingTokens } = match;
+  const namesChip = part.category === 'gpu' && [...nameTokens].some(({ text }) => MODEL_NUMBER_PATTERN.test(text));
+  if (namesChip) {
+    return [...missingWords, ...conflictingTokens.map(({ text }) => text)].some((word) => CHIP_SUFFIXES.has(word));
+  }
+  return findUnmatchedNumbers(productText, match).some(
+    (token) =>
+      nameTokens.has(token) || missingWords.some(hasDigit) || (nameTokens.size === 0 && match.nameWords.length > 0),
+  );
+}
+
+/** Returns the parts of `category` with the specs that a text states, such as "DDR4 16GB". */
+function findPartsBySpecs(searchIndex, { tokens, specs }, category) {
+  const statesOnlySpecs =
+    tokens.some((token) => token.specs) &&
+    tokens.every(
       (token) =>
-        nameTokens.has(token) ||
-        missingWords.some((word) =>
-          MODEL_NUMBER_PATTERN.test(token.text)
-            ? MODEL_NUMBER_PATTERN.test(word)
-            : hasDigit(word) && conflictingTokens.includes(token),
-        ),
-    )
-  );
+        token.isNoise || token.word.length < 3 || !hasDigit(token.word) || token.text === String(specs.bareSpeedMts),
+    );
+  return statesOnlySpecs && hasSpecRules(category)
+    ? searchIndex.parts.filter((part) => part.category === category && matchesStatedSpecs(specs, part))
+    : [];
 }
 
 /**
@@ -121,11 +142,13 @@ export function identifyProduct(searchIndex, text, category = null) {
   const closeMatches = matches.filter(
     (match) => match.significantTokens.length > 0 && !hasOtherModelNumber(productText, match),
   );
+  const closestParts = uniq([...variants, ...closeMatches.map(({ part }) => part)]);
   const significantTokenCount = productText.tokens.filter((token) => !token.isNoise).length;
   return {
     variants,
-    closestParts: uniq([...variants, ...closeMatches.map(({ part }) => part)]),
+    closestParts: closestParts.length > 0 ? closestParts : findPartsBySpecs(searchIndex, productText, category),
     statedSpecs: productText.specs,
+    namesMaker: productText.makerTokens.length > 0,
     coverage: (matches[0]?.significantTokens.length ?? 0) / Math.max(significantTokenCount, 1),
   };
 }

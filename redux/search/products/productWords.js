@@ -19,6 +19,7 @@ export const DESCRIPTION_PATTERNS = [
   /(?:micro|mini|m|e)[ -]?[ai]tx\b|(?:mid|middle|mini|full)[ -]tower\b|power supply\b/,
   /\d{3}[ -]?pin\b/,
   /with (?:wraith \w+|radeon(?: vega)? graphics)\b|radeon graphics\b/,
+  /rev\.? ?1\.[\dx]\b|\(ms-\w{4}\)|w\/o?(?= )/,
   // The stock numbers that end Amazon Japan's titles
   /(?:mb|vd|cs|ps|fn|mm|hd|sp)\d{4}$/,
 ];
@@ -30,7 +31,8 @@ export const NOISE_WORDS = createWordSet(`
   hdd nvme sata drive disk hard internal nas tlc qlc cmr smr psu unit modular full fully semi non certified cybenetics
   bronze gold platinum titanium atx itx sfx case chassis tower computer pc cooler cooling liquid water air aio fan
   bearing sleeve rifle ball fluid dynamic gaming series edition version model type xmp expo ecc unbuffered unlocked
-  box boxed bulk tray oem retail mpk wof jp new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
+  box boxed bulk tray oem retail tg tempered glass window compact htpc inc co ltd corp corporation technology international
+  mpk wof jp ec csm casefan compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
   micron the with for and from at in on of by to or is my it was
 `);
 
@@ -41,6 +43,7 @@ const COLOR_WORDS = createWordSet(`
 const OPTIONAL_WORDS = createWordSet('edition with series matte geforce radeon');
 const OPTIONAL_WORDS_BY_CATEGORY = {
   case: createWordSet('tg solid light dark tint window'),
+  psu: createWordSet('80 85 88 90'),
   storage: createWordSet('ssd hdd sata nvme 5400rpm 7200rpm'),
 };
 
@@ -50,7 +53,7 @@ export const VARIANT_WORDS = createWordSet(`
 `);
 const SHORT_BRAND_WORDS = createWordSet('rog tuf rtx gtx rx xpg wd fan');
 const MAX_SHORT_WORD_LENGTH = 3;
-const YEAR_PATTERN = /^20[12]\d$/;
+export const YEAR_PATTERN = /^20[12]\d$/;
 
 /** The words that follow the number of a graphics chip. */
 export const CHIP_SUFFIXES = createWordSet('ti super xt xtx gre');

@@ -1,3 +1,4 @@
+import { decodePartNumber } from './partNumberSchemes';
 import { DESCRIPTION_PATTERNS, EQUIVALENT_WORDS, NOISE_WORDS } from './productWords';
 import { getStatedSpecs, readTokenSpecs, SPEC_NOTATIONS } from './statedSpecs';
 import { getAliasDictionary } from '../aliasDictionary';
@@ -12,7 +13,7 @@ const MAX_TEXT_LENGTH = 200;
 const MAX_SPAN_LENGTH = 14;
 const MIN_COMPOUND_LENGTH = 4;
 // A name has the number without its unit: Kraken 240, SuperNOVA 850.
-const MEASURE_PATTERN = /^(\d+)(?:mm|w)$/;
+const MEASURE_PATTERN = /^0?(\d+)(?:mm|w)$/;
 
 const joinSources = (patterns) => patterns.map(({ source }) => source).join('|');
 const PHRASE_SOURCE = joinSources([...DESCRIPTION_PATTERNS, ...SPEC_NOTATIONS.map(({ pattern }) => pattern)]);
@@ -113,7 +114,10 @@ function createSpans(tokens) {
 
 /** Returns what a comparison with a part needs of the free `text` that names a product. */
 export function readProductText(searchIndex, text) {
-  const tokens = readTokens(foldText(expandNotations(text.slice(0, MAX_TEXT_LENGTH))), searchIndex.vocabulary);
+  const tokens = readTokens(
+    foldText(decodePartNumber(searchIndex, expandNotations(text.slice(0, MAX_TEXT_LENGTH)))),
+    searchIndex.vocabulary,
+  );
   const spansByText = createSpans(tokens);
   const makerTokens = [...searchIndex.makers.values()]
     .flatMap((maker) => spansByText.get(maker) ?? [])

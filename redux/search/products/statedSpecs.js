@@ -11,6 +11,10 @@ export const SPEC_NOTATIONS = [
   { pattern: /(\d+(?:\.\d+)?) ?ti?b\b|(\d\d?)t\b/, readSpecs: (tb, shortTb) => ({ sizeGb: (tb ?? shortTb) * 1000 }) },
   { pattern: /(\d+) ?gi?b\b|(\d{1,3})g\b/, readSpecs: (gb, shortGb) => ({ sizeGb: Number(gb ?? shortGb) }) },
   { pattern: /(\d{3,4}) ?(?:w|watts?)\b/, readSpecs: (wattage) => ({ wattage: Number(wattage) }) },
+  {
+    pattern: /ddr([345])-?(\d{4})(?: ?mhz)?/,
+    readSpecs: (generation, speedMts) => ({ memoryType: `DDR${generation}`, speedMts: Number(speedMts) }),
+  },
   { pattern: /ddr([345])/, readSpecs: (generation) => ({ memoryType: `DDR${generation}` }) },
   {
     pattern: /pc([345])[ -]?(\d{5})\b/,
@@ -35,6 +39,7 @@ export function getStatedSpecs(tokens) {
     bareSpeedMts: tokens
       .map((token) => token.isWholeWord && Number(token.text))
       .find((value) => value >= MIN_SPEED_MTS && value < 10_000),
+    wattage: tokens.map(({ text }) => Number(text)).find((value) => value >= 400 && value <= 1650 && value % 50 === 0),
     ...Object.assign({}, ...tokenSpecs.reverse()),
     sizeGb: sizesGb.length > 0 ? Math.max(...sizesGb) : undefined,
     isSsd: hasWord('ssd', 'nvme', 'solidstate', 'm2'),
@@ -80,6 +85,10 @@ const SPEC_RULES = {
     identifyingSpecs: ['wattage'],
   },
 };
+
+export function hasSpecRules(category) {
+  return category in SPEC_RULES;
+}
 
 export function matchesStatedSpecs(statedSpecs, { category, specs }) {
   return SPEC_RULES[category]?.matches(statedSpecs, specs) ?? true;

@@ -5,7 +5,7 @@ const OWNED_PATTERN =
   /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])品?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
 // The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
 const QUANTITY_PATTERNS = [
-  /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)[×✕✖*] ?([1-9]\d?)(?![\d.a-z])[個台本枚]?/i,
+  /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)(?:(?<!\d)|(?=. ?\d(?!\d)))[×✕✖*] ?([1-9]\d?)(?![\d.a-z×])[個台本枚]?/i,
   /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円)])[xX] ?|(?<=[GT]B) X)([1-9])(?= *(?:$|[(,、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
   /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
   /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
@@ -13,6 +13,7 @@ const QUANTITY_PATTERNS = [
 ];
 const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
 const EMPTY_BRACKETS_PATTERN = /[([【] *[)\]】]/g;
+const ENCLOSED_PATTERN = /^ ?[(「『]([^()]*)[)」』] ?$/;
 const EDGE_PATTERN = /^[\s:,、;/=)\]】–—-]+|[\s:,、;/=(【[…–—-]+$/g;
 
 export function isOwnedText(text) {
@@ -31,6 +32,7 @@ function cleanName(text) {
     .replace(REMARK_PATTERN, '')
     .replace(EMPTY_BRACKETS_PATTERN, '')
     .replace(/\s+/g, ' ')
+    .replace(ENCLOSED_PATTERN, '$1')
     .replace(EDGE_PATTERN, '');
 }
 

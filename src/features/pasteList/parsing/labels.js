@@ -6,7 +6,7 @@ export const EXTRA = 'extra';
 export const EXTRA_SOURCE =
   '(?:ケース|case |chassis )?(?:ファン(?![レタ])|\\bfans?\\b)|\\bos\\b|operating system|windows|\\bwin ?1[01]|ubuntu|office|ソフト(?!マップ)|software|' +
   'グリス|thermal (?:paste|compound|grease)|モニタ|ディスプレイ|monitor|display|キーボード|keyboard|マウス|mouse|' +
-  'スピーカー|speakers?|ヘッド(?:セット|ホン)|head(?:set|phones?)|ケーブル|cables?|光学|optical|dvd|blu-?ray|\\bodd\\b|' +
+  'スピーカー|speakers?|ヘッド(?:セット|ホン)|head(?:set|phones?)|ケーブル|cables?|光学|bdドライブ|ブルーレイ|optical|dvd|blu-?ray|\\bodd\\b|' +
   'サウンド|sound|audio|キャプチャ|capture|\\bnic\\b|\\blan\\b|ethernet|network|wi-?fi(?: ?カード| card)|無線|bluetooth|\\bups\\b|' +
   '増設カード|拡張カード|ライザー|アダプタ|ステー|ヒートシンク|保証|工賃|組み?立て?(?:代|費)|送料|周辺機器|アクセサリ|accessor(?:y|ies)|その他|others?\\b|custom\\b|misc';
 
@@ -41,16 +41,19 @@ const LABEL_SOURCES = [
 const LABELS = LABEL_SOURCES.map(([category, source]) => ({
   category,
   pattern: new RegExp(source, 'i'),
+  trailingPattern: new RegExp(`(?:${source})$`, 'i'),
   // A label without a colon or brackets must be the whole start of its line: "SSD2 ...", "CPUは...", "メモリ(...)".
   leadingPattern: new RegExp(
-    `^((?:${source})(?:\\d(?= ))?)(?:$|は、?|[ .…・=→-]+|(?=[(¥])|(?<=[^ -~])(?=[a-z\\d]))`,
+    `^((?:${source})(?:\\d(?= ))?)(?:$|は、?|[ .…・=→-]+|(?=[(¥]|\\d+ ?[gt]b)|(?<=[^ -~])(?=[a-z\\d]))`,
     'i',
   ),
 }));
 
 const BULLET_PATTERN =
-  /^(?:[\s#>*+・•●○◯◎■□◆◇▼▽▶▷►★☆※→✓✔✅–—-]|\d\d?[.)] |\(\d\d?\)|\[[ x]\]|[\ud83c-\ud83e][\udc00-\udfff])+/;
+  /^(?:[\s#>*+・•●○◯◎■□◆◇▼▽▶▷►★☆※→✓✔✅–—-]|(?:\d\d?\.){1,3} |\d\d?\) |\(\d\d?\)|\[[ x]\]|[\ud83c-\ud83e][\udc00-\udfff])+/;
 const DELIMITED_LABEL_PATTERN = /^(?:[【[<《〈〔「『(]([^】\]>》〉〕」』)]{1,30})[】\]>》〉〕」』)] ?:?|([^:]{1,40}):)/;
+// A label on a line of its own may be qualified: "データ用SSD", "CPUグリス".
+const LABEL_ONLY_PATTERN = /^[^\d ]{1,12}$/;
 const MODEL_NUMBER_PATTERN = /\d{3}/;
 
 /** Returns the category that the whole of `labelText` names, or null. A product's name is no label. */
@@ -83,5 +86,7 @@ export function splitLabel(line) {
       return { label: match[1], category, value: isPartOfName ? text : value, isTentative: true };
     }
   }
-  return { label: '', category: null, value: text };
+  const category =
+    LABEL_ONLY_PATTERN.test(text) && LABELS.find(({ trailingPattern }) => trailingPattern.test(text))?.category;
+  return category ? { label: text, category, value: '' } : { label: '', category: null, value: text };
 }

@@ -11,7 +11,7 @@ const MIN_COVERAGE = 0.6;
 const SPECIFIC_TEXT_PATTERN = /[a-z]\d|\d[a-z]|\S \S|[^ -~]/i;
 
 function matchInCategory(searchIndex, name, category) {
-  const { variants, closestParts, coverage, statedSpecs } = identifyProduct(searchIndex, name, category);
+  const { variants, closestParts, coverage, namesMaker, statedSpecs } = identifyProduct(searchIndex, name, category);
   return {
     category,
     part: variants[0] ?? null,
@@ -32,7 +32,12 @@ function matchUnlabelled(searchIndex, name) {
   if (match?.part) {
     return { ...match, category: match.part.category };
   }
-  if (!guessedCategory && match?.coverage >= MIN_COVERAGE && match.candidates.length > 0) {
+  if (
+    !guessedCategory &&
+    match &&
+    (match.coverage >= MIN_COVERAGE || (match.namesMaker && /\d/.test(name))) &&
+    match.candidates.length > 0
+  ) {
     return { ...match, category: match.candidates[0].category };
   }
   return guessedMatch || { category: guessedCategory, part: null, candidates: [] };

@@ -2,6 +2,7 @@ import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
+import { isSentence } from './chatter';
 import { TOTAL } from './labels';
 import { getListLines } from './listLines';
 import { createProductMatcher } from './matchProduct';
@@ -15,7 +16,9 @@ function readLineEntries(line, matchProduct) {
   const products = splitProducts(line, matchProduct);
   return products
     .map((product) =>
-      products.length > 1 ? { ...product, text: `${product.label} ${product.value}`.trim() } : product,
+      products.length > 1
+        ? { ...product, isInSentence: isSentence(line.value), text: `${product.label} ${product.value}`.trim() }
+        : product,
     )
     .map((product) => readEntry(product, matchProduct))
     .filter(Boolean);

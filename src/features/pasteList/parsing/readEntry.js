@@ -3,9 +3,12 @@ import clamp from 'lodash/clamp';
 import { deniesItem, isHeading, isSentence } from './chatter';
 import { guessCategory } from './guessCategory';
 import { isOwnedText, readItemText } from './itemText';
+import { EXTRA } from './labels';
 import { getNewestText } from './splitProducts';
 import { MAX_OTHER_ITEM_QUANTITY } from '../../../../redux/builds/limits';
 
+// A maker and a model number: "Pioneer BDR-211JBK"
+const PRODUCT_NAME_PATTERN = /^[^\s:ぁ-ゖ]+ [^:ぁ-ゖ]{0,30}\b[a-z]+-?\d{2}[^:]{0,20}$/i;
 const BARE_PRICE_PATTERN = /^(.+) ([1-9]\d{3,4}0)$/;
 
 /** Returns the match of `name`. A number that ends it is its price, if the product is identified without it. */
@@ -33,7 +36,7 @@ function getKitCount({ part, statedSpecs }) {
 export function readEntry(line, matchProduct) {
   const value = getNewestText(line.value, line.category, matchProduct);
   const item = readItemText(value, (line.category ?? guessCategory(value)) === 'memory');
-  const continuation = readItemText(line.continuation ?? '', false);
+  const continuation = readItemText(`${line.label.match(/\(.*/) ?? ''} ${line.continuation ?? ''}`, false);
   const isOwned = item.isOwned || isOwnedText(`${line.label} ${line.remark ?? ''}`);
   const statedPriceJpy = line.priceJpy ?? item.priceJpy ?? continuation.priceJpy;
   if (statedPriceJpy === null && (deniesItem(item.name) || (item.name === '' && !isOwned))) {
@@ -42,9 +45,23 @@ export function readEntry(line, matchProduct) {
 
   const match = matchName(item.name, line, matchProduct);
   const isLabelled = Boolean(line.category) && !line.isTentative;
-  const isProse = !isLabelled && (isSentence(item.name) || (!line.category && isHeading(item.name)));
+  const isProse =
+    !isLabelled &&
+    (line.isInSentence ||
+      isSentence(/[ぁ-ゖ]$/.test(item.name) ? value : item.name) ||
+      (!line.category && isHeading(item.name)));
+  const namesLabelledKind =
+    line.category !== EXTRA &&
+    line.category !== null &&
+    guessCategory(item.name) === line.category &&
+    /\d/.test(item.name);
   const name = match.name || line.label;
-  if (name === '' || (isProse ? !match.part : !match.category && statedPriceJpy === null)) {
+  if (
+    name === '' ||
+    !(isProse
+      ? match.part || namesLabelledKind
+      : match.category || statedPriceJpy !== null || line.isRow || PRODUCT_NAME_PATTERN.test(name))
+  ) {
     return null;
   }
 

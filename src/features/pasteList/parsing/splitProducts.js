@@ -2,18 +2,21 @@ import { guessCategory } from './guessCategory';
 import { readItemText } from './itemText';
 import { EXTRA, splitLabel } from './labels';
 
-const ARROW_PATTERN = /\s*(?:[→⇒➡]|[-=]+>)\s*/;
+const ARROW_PATTERN = / ?(?:[→⇒➡]|[-=]{1,2}>) ?(?![^()]*\))/;
 // Punctuation outside of brackets and numbers, and the start of another label
 const BOUNDARY_PATTERN =
-  /(\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|m\/b)|[、,;/+&。]|(?<=[a-z\d] ?)[とに](?= ?[a-z])|(?=【)| (?=\S{2,12} ?:)| (?=(?:[gr]tx|rx) ?\d{4})/gi;
+  /(\([^()]*\)|\[[^[\]]*\]|\d,\d{3}|m\/b)|[、,;/+&。]|(?<=[a-z\d] ?)[とに](?= ?[a-z])|(?=【)| (?=\S{2,12} ?:)/gi;
+// "5700X RTX4060"
+const CPU_BEFORE_GPU_PATTERN = /(\d{4,5}(?:x3d|[a-z]{0,2})) (?=(?:geforce |radeon )?(?:[gr]tx|rx) ?\d{4})/i;
 const MAX_SEGMENT_COUNT = 16;
+const SPECIFIC_CATEGORIES = ['cpu', 'gpu', 'storage'];
 const CAPACITY_PATTERN = /\d ?[gt]b/i;
 
 function splitSegments(text) {
   const segments = [];
   let segment = { separator: '', start: 0 };
   for (const match of text.matchAll(BOUNDARY_PATTERN)) {
-    if (!match[1] && match.index > segment.start && segments.length < MAX_SEGMENT_COUNT) {
+    if (!match[1] && text.slice(segment.start, match.index).trim() !== '' && segments.length < MAX_SEGMENT_COUNT) {
       segments.push({ separator: segment.separator, text: text.slice(segment.start, match.index) });
       segment = { separator: match[0], start: match.index + match[0].length };
     }
@@ -23,10 +26,11 @@ function splitSegments(text) {
 
 /** Tells whether `segment` names another product than the `previous` one, and does not describe it. */
 function startsProduct(segment, previous, separator, matchProduct) {
-  const previousCategory = previous.category ?? guessCategory(previous.value);
+  const previousCategory =
+    previous.category ?? guessCategory(previous.value) ?? matchProduct(previous.value, null).category;
   const { name } = readItemText(segment.value, false);
   if (separator === ' ' && (!segment.category || segment.isTentative)) {
-    return previousCategory === 'cpu' && !previous.category;
+    return false;
   }
   if (segment.category && !segment.isTentative) {
     return true;
@@ -35,7 +39,11 @@ function startsProduct(segment, previous, separator, matchProduct) {
     return false;
   }
   const category = segment.category ?? guessCategory(name);
-  if (previous.category && !segment.category) {
+  if (
+    previous.category &&
+    !segment.category &&
+    !(previous.isTentative && category && category !== previous.category && SPECIFIC_CATEGORIES.includes(category))
+  ) {
     const isAnotherDrive =
       previous.category === 'storage' &&
       CAPACITY_PATTERN.test(name) &&
@@ -68,13 +76,19 @@ export function getNewestText(value, category, matchProduct) {
 
 /** Splits a line that `splitLabel` has read into one such line for each product that it names. */
 export function splitProducts(line, matchProduct) {
-  const [firstSegment, ...otherSegments] = splitSegments(line.value);
+  const [firstSegment, ...otherSegments] = splitSegments(
+    line.category ? line.value : line.value.replace(CPU_BEFORE_GPU_PATTERN, '$1、'),
+  );
   const products = [{ ...line, value: firstSegment.text }];
   for (const { separator, text } of otherSegments) {
     const previous = products.at(-1);
     const segment = splitLabel(text);
     if (startsProduct(segment, previous, separator, matchProduct)) {
-      products.push({ ...segment, category: segment.category ?? previous.category ?? null, remark: line.remark });
+      products.push({
+        ...segment,
+        category: segment.category ?? (previous.isTentative ? null : previous.category),
+        remark: line.remark,
+      });
     } else {
       previous.value += separator + text;
     }

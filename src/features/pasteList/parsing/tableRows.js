@@ -4,6 +4,7 @@ import { parseInteger, parseYen } from '../../../infrastructure/parseNumber';
 
 const CELL_SEPARATOR_PATTERN = /[\t|]/;
 const RULE_PATTERN = /^[\s|:=+-]*$/;
+const MAKER_PATTERN = /^[^\d ]+(?: [^\d ]+)?$/;
 const MIN_BARE_PRICE_JPY = 100;
 
 /** The roles of columns, by their headings. The first that matches counts. */
@@ -47,8 +48,13 @@ function inferRole(cell, index) {
   return number !== null || findPrice(cell).textBefore === '' ? 'price' : 'other';
 }
 
+/** Without headings, the name ends with the first cell that is more than a maker. */
+function takeNameCells(cells) {
+  return cells.slice(0, MAKER_PATTERN.test(cells[0]) ? 2 : 1);
+}
+
 function readPriceCell(cell) {
-  return cell === undefined ? null : (parseYen(cell) ?? findPrice(cell).priceJpy);
+  return cell === undefined ? null : (parseYen(cell.replace(/\(.*/, '')) ?? findPrice(cell).priceJpy);
 }
 
 /** Returns a row as `splitLabel` does a line, with the `remark`, `quantity` and price that its columns hold. */
@@ -64,13 +70,14 @@ export function readRow(cells, columnRoles) {
     }
   });
   const { name, other = [], remark = [], quantity = [], unitPrice = [], price = [], lineTotal = [] } = cellsByRole;
-  const value = name ? name.join(' ') : other.join(', ');
+  const value = (name ?? takeNameCells(other)).join(' ');
   const priceCell = unitPrice[0] ?? price[0] ?? lineTotal[0];
 
   return {
     ...(labelIndex === -1
       ? splitLabel(value)
       : { label: stripBullet(cells[labelIndex]), category: getLabelCategory(cells[labelIndex]), value }),
+    isRow: Boolean(name),
     remark: [...remark, ...other, ...price, ...unitPrice].join(' '),
     quantity: parseInteger(quantity[0]?.replace(/\D/g, '') ?? ''),
     priceJpy: readPriceCell(priceCell),
