@@ -7,10 +7,9 @@ const NOTATIONS = [
   // Memory kits: also "2 x 16 GB" and "2x16GB". "VENTUS 2X 12G" is none.
   [MEMORY_KIT_PATTERN, ' $1GBx$2$3 '],
   [/\b([1248])(?:x|[×*] ?| [x×*] ?)(\d\d?) ?gi?b?\b/gi, ' $2GBx$1 '],
-  // Graphics cards: "1660s", "4070TiS", "O12G", "16GO", "GV-N3060GAMING OC-12GD"
-  [/((?:\b|[gr]tx)(?:16|20|40)[5-8]0(?: ?ti)?) ?s\b/gi, '$1 SUPER'],
-  [/\bO(\d\d?)G\b|\b(\d\d?)GO\b/gi, 'OC $1$2G'],
-  [/\bGV-[NR]X?(\d+)([a-z\d ]*)-(\d\d?)G[DL]\b/gi, 'GIGABYTE $1 $2 $3G'],
+  // Graphics cards: "1660s", "4070TiS", and "16GO" for an overclocked card of 16 GB
+  [/((?:\b|[gr]tx)(?:16|20|40)[5-8]0(?: ?ti)?) ?s\b(?!-)/gi, '$1 SUPER'],
+  [/\b(\d\d?)GO\b/gi, 'OC $1G'],
   [/\bwi[ -]fi/gi, 'WiFi'],
   // Revisions: "MarkII", "MK2"
   [/(?:mark|\bmk)[ .-]?(iv|iii|ii|\d)\b/gi, ' Mark $1'],

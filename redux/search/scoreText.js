@@ -60,12 +60,7 @@ function createRules(text, { isWholeWord, isExact }) {
 }
 
 function scoreField({ kind, spacedText }, rulesByKind) {
-  for (const { score, pattern } of rulesByKind[kind]) {
-    if (pattern.test(spacedText)) {
-      return score;
-    }
-  }
-  return NO_MATCH;
+  return rulesByKind[kind].find(({ pattern }) => pattern.test(spacedText))?.score ?? NO_MATCH;
 }
 
 /**
@@ -74,23 +69,27 @@ function scoreField({ kind, spacedText }, rulesByKind) {
  */
 export function scoreText(searchIndex, text, { isWholeWord, isExact, entries }) {
   const rulesByKind = createRules(text, { isWholeWord, isExact });
+  const containsText = ({ compactText }) => compactText.includes(text);
+  // Most fields contain any one character, and few have a word that starts with it.
+  const initial = ` ${text}`;
+  const mayMatch = text.length === 1 ? ({ spacedText }) => spacedText.includes(initial) : containsText;
   const scores = new Map();
 
-  function recordMatches(fields, matchedEntries) {
-    for (const field of fields) {
-      const score = field.compactText.includes(text) ? scoreField(field, rulesByKind) : NO_MATCH;
-      if (score !== NO_MATCH) {
-        (matchedEntries ?? field.entries).forEach((entry) =>
-          scores.set(entry, Math.max(score, scores.get(entry) ?? score)),
-        );
-      }
+  function recordScore(entry, score) {
+    if (score > (scores.get(entry) ?? NO_MATCH)) {
+      scores.set(entry, score);
     }
   }
 
   if (entries) {
-    entries.forEach((entry) => recordMatches(entry.fields, [entry]));
+    for (const entry of entries) {
+      entry.fields.filter(mayMatch).forEach((field) => recordScore(entry, scoreField(field, rulesByKind)));
+    }
   } else {
-    recordMatches(searchIndex.fields);
+    for (const field of searchIndex.blocks.filter(containsText).flatMap((block) => block.fields.filter(mayMatch))) {
+      const score = scoreField(field, rulesByKind);
+      field.entries.forEach((entry) => recordScore(entry, score));
+    }
   }
   return scores;
 }

@@ -1,29 +1,29 @@
+import chunk from 'lodash/chunk';
 import range from 'lodash/range';
 
 import { getNormalizedWords, normalizeText } from './normalizeText';
 import { getSearchFields } from './searchFields';
 
-// An entry is `{ part, rank, nameField, fields }`, where `rank` is the part's index in the order that breaks ties.
-// A field is a distinct text that parts are found by, with the entries of those parts:
+// An entry is `{ part, rank, fields }`, where `rank` is the part's index in the order that breaks ties.
+// A field is a text that parts are found by, with the entries of those parts:
 //   { kind: 'primary', compactText: 'amdryzen79800x3d', spacedText: ' amd ryzen 7 9800x3d ', entries }
+// A block is a few fields with their joined `compactText`, so that one test skips them all.
 
+const FIELDS_PER_BLOCK = 16;
 // Shops add or drop the suffix of a part number that names its sales region or packaging.
-const MODEL_SUFFIX_PATTERN = /(?:[-/](?:am|ec|eu|it|kr|na|uk|us|ww)|[-/]?(?:jp|box|wof))$/i;
+const MODEL_SUFFIX_PATTERN = /(?: (?:am|ec|eu|it|kr|na|uk|us|ww)|jp|box|wof) $/;
 
-export function getModelKey(model) {
-  return normalizeText(model.replace(MODEL_SUFFIX_PATTERN, ''));
+function createField(kind, words) {
+  return { kind, compactText: words.join(''), spacedText: ` ${words.join(' ')} `, entries: [] };
 }
 
-function createEmptyIndex(parts) {
-  return {
-    parts,
-    fields: [],
-    keywordFields: { primary: new Map(), secondary: new Map() },
-    entriesByNameWord: new Map(),
-    entriesByModel: new Map(),
-    vocabulary: new Set(),
-    makers: new Map(),
-  };
+function getFieldModelKey({ spacedText }) {
+  return spacedText.replace(MODEL_SUFFIX_PATTERN, '').replaceAll(' ', '');
+}
+
+/** Returns the key of the part number `model` in `entriesByModel`. */
+export function getModelKey(model) {
+  return getFieldModelKey(createField('model', getNormalizedWords(model)));
 }
 
 function appendValue(listsByKey, key, value) {
@@ -35,46 +35,65 @@ function appendValue(listsByKey, key, value) {
   }
 }
 
-function addField(searchIndex, kind, words) {
-  const field = { kind, compactText: words.join(''), spacedText: ` ${words.join(' ')} `, entries: [] };
-  searchIndex.fields.push(field);
-  return field;
-}
+function createIndexBuilder(parts) {
+  const fields = [];
+  const keywordFields = { primary: new Map(), secondary: new Map() };
+  const keywordWords = [];
+  const entriesByNameWord = new Map();
+  const entriesByModel = new Map();
+  const makers = new Set();
 
-function getKeywordField(searchIndex, kind, keyword) {
-  let field = searchIndex.keywordFields[kind].get(keyword);
-  if (!field) {
+  function addField(kind, words) {
+    const field = createField(kind, words);
+    fields.push(field);
+    return field;
+  }
+
+  function addKeywordField(kind, keyword) {
     const words = getNormalizedWords(keyword);
-    field = addField(searchIndex, kind, words);
-    searchIndex.keywordFields[kind].set(keyword, field);
-    words.forEach((word) => searchIndex.vocabulary.add(word));
+    const field = addField(kind, words);
+    keywordFields[kind].set(keyword, field);
+    keywordWords.push(...words);
+    return field;
   }
-  return field;
-}
 
-function addPart(searchIndex, part, rank) {
-  const { name, model, primary, secondary } = getSearchFields(part);
-  const nameWords = getNormalizedWords(name);
-  const nameField = addField(searchIndex, 'primary', nameWords);
-  const fields = [
-    nameField,
-    ...primary.map((keyword) => getKeywordField(searchIndex, 'primary', keyword)),
-    ...secondary.map((keyword) => getKeywordField(searchIndex, 'secondary', keyword)),
-  ];
-  const entry = { part, rank, nameField, fields };
+  function addPart(rank) {
+    const part = parts[rank];
+    const { name, model, primary, secondary } = getSearchFields(part);
+    const nameWords = getNormalizedWords(name);
+    const entry = { part, rank, fields: [addField('primary', nameWords)] };
 
-  if (model) {
-    fields.push(addField(searchIndex, 'model', getNormalizedWords(model)));
-    appendValue(searchIndex.entriesByModel, getModelKey(model), entry);
+    primary.forEach((keyword) =>
+      entry.fields.push(keywordFields.primary.get(keyword) ?? addKeywordField('primary', keyword)),
+    );
+    secondary.forEach((keyword) =>
+      entry.fields.push(keywordFields.secondary.get(keyword) ?? addKeywordField('secondary', keyword)),
+    );
+    if (model) {
+      const modelField = addField('model', getNormalizedWords(model));
+      entry.fields.push(modelField);
+      appendValue(entriesByModel, getFieldModelKey(modelField), entry);
+    }
+    entry.fields.forEach((field) => field.entries.push(entry));
+    nameWords.forEach((word) => appendValue(entriesByNameWord, word, entry));
+    makers.add(part.maker);
   }
-  fields.forEach((field) => field.entries.push(entry));
-  nameWords.forEach((word) => {
-    appendValue(searchIndex.entriesByNameWord, word, entry);
-    searchIndex.vocabulary.add(word);
-  });
-  if (!searchIndex.makers.has(part.maker)) {
-    searchIndex.makers.set(part.maker, normalizeText(part.maker));
+
+  function buildIndex() {
+    return {
+      parts,
+      blocks: chunk(fields, FIELDS_PER_BLOCK).map((blockFields) => ({
+        fields: blockFields,
+        compactText: blockFields.map((field) => field.compactText).join(' '),
+      })),
+      entriesByNameWord,
+      entriesByModel,
+      vocabulary: new Set([...entriesByNameWord.keys(), ...keywordWords]),
+      makers: new Set([...makers].map(normalizeText)),
+    };
   }
+
+  return { addPart, buildIndex };
 }
 
 /**
@@ -83,14 +102,14 @@ function addPart(searchIndex, part, rank) {
  * @param {import('../../src/infrastructure/api/generated/types').components['schemas']['Part'][]} parts
  */
 export function createSearchIndex(parts) {
-  const searchIndex = createEmptyIndex(parts);
-  parts.forEach((part, rank) => addPart(searchIndex, part, rank));
-  return searchIndex;
+  const { addPart, buildIndex } = createIndexBuilder(parts);
+  range(parts.length).forEach(addPart);
+  return buildIndex();
 }
 
 /** Resolves to `createSearchIndex(parts)`, and yields to the event loop between frames. */
 export async function createSearchIndexInTimeSlices(parts, scheduler) {
-  const searchIndex = createEmptyIndex(parts);
-  await scheduler.mapInTimeSlices(range(parts.length), (rank) => addPart(searchIndex, parts[rank], rank));
-  return searchIndex;
+  const { addPart, buildIndex } = createIndexBuilder(parts);
+  await scheduler.mapInTimeSlices(range(parts.length), addPart);
+  return buildIndex();
 }

@@ -13,7 +13,8 @@ const MAX_JOINED_WORD_COUNT = 3;
 function findSpans({ spansByText }, text) {
   const spans = spansByText.get(text) ?? [];
   const wholeSpans = spans.filter((span) => span.isWhole);
-  return wholeSpans.length > 0 ? wholeSpans : spans.slice(0, 1);
+  // The X of 5700X is not that of GAMING X.
+  return wholeSpans.length > 0 || /^[a-z]$/.test(text) ? wholeSpans : spans.slice(0, 1);
 }
 
 /** Returns the tokens of `productText` that spell `words`, and the words that none spells. */

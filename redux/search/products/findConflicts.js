@@ -1,9 +1,11 @@
-import { isColorWord, VARIANT_WORDS, YEAR_PATTERN } from './productWords';
+import { getColor, isColorWord, isSeriesWord, VARIANT_WORDS, YEAR_PATTERN } from './productWords';
 import { getMainFigure } from './statedSpecs';
 import { hasDigit, normalizeText } from '../normalizeText';
 import { CARD_BRANDINGS } from '../searchFields';
 
-const MIN_PART_NUMBER_LENGTH = 6;
+// SN7100 is a name, and NE750G the part number of a power supply.
+const MIN_PART_NUMBER_LENGTH = 7;
+const MIN_PSU_PART_NUMBER_LENGTH = 6;
 // "AF" after Ryzen 5 1600 is another CPU, and "Coffee Lake" after Core i7-8700 is not.
 const MAX_CPU_SUFFIX_LENGTH = 3;
 
@@ -20,59 +22,62 @@ function getImpliedWords(part) {
 }
 
 /** Tells whether `token` is in a part number that stands apart from the name: "BX8071512400F". */
-export function isInPartNumber(token, { nameTokens }) {
-  const chunkText = token.chunk
-    .filter(({ isNoise }) => !isNoise)
-    .map(({ text }) => text)
-    .join('');
+export function isInPartNumber({ chunk }, { part, nameTokens }) {
+  const text = chunk.map((token) => (token.isNoise ? '' : token.text)).join('');
   const isRepeated = ({ word }) =>
-    [...nameTokens].some((nameToken) => nameToken.word === word && nameToken.chunk !== token.chunk);
-  const isInName = token.chunk.some((chunkToken) => nameTokens.has(chunkToken) && !isRepeated(chunkToken));
-  return chunkText.length >= MIN_PART_NUMBER_LENGTH && hasDigit(chunkText) && !isInName;
+    [...nameTokens].some((token) => token.word.text === word.text && token.chunk !== chunk);
+  const isInName = chunk.some((token) => nameTokens.has(token) && !isRepeated(token));
+  return (
+    text.length >= (part.category === 'psu' ? MIN_PSU_PART_NUMBER_LENGTH : MIN_PART_NUMBER_LENGTH) &&
+    hasDigit(text) &&
+    !isInName
+  );
 }
 
-function isAdjacentToName(token, tokens, { nameTokens, makerTokens }) {
-  const [previousToken, nextToken] = [tokens[token.index - 1], tokens[token.index + 1]];
-  const followsName = !token.followsBreak && (nameTokens.has(previousToken) || makerTokens.has(previousToken));
-  const precedesName = nameTokens.has(nextToken) && !nextToken.followsBreak && !makerTokens.has(nextToken);
-  return followsName || precedesName;
+function followsName(token, tokens, { part, nameTokens, makerTokens }) {
+  const isInName = (candidate) => nameTokens.has(candidate) || makerTokens.has(candidate);
+  const previousToken = tokens.findLast(
+    (candidate) =>
+      candidate.index < token.index &&
+      (isInName(candidate) || !(candidate.text === 'gaming' || isColorWord(candidate.text, part.category))),
+  );
+  return !token.followsBreak && isInName(previousToken);
+}
+
+function precedesName(token, tokens, { nameTokens, makerTokens }) {
+  const nextToken = tokens[token.index + 1];
+  return nameTokens.has(nextToken) && !nextToken.followsBreak && !makerTokens.has(nextToken);
 }
 
 function isConflict(token, tokens, alignment) {
   const { part, modelSpan, nameTokens } = alignment;
-  const isInNameChunk = token.chunk.some((chunkToken) => nameTokens.has(chunkToken));
-  if (modelSpan) {
-    return (
-      (token.chunk === modelSpan.tokens[0].chunk && !['cpu', 'storage'].includes(part.category)) ||
-      (VARIANT_WORDS.has(token.text) && isAdjacentToName(token, tokens, alignment))
-    );
+  if (modelSpan && modelSpan.tokens[0].chunk === modelSpan.tokens.at(-1).chunk) {
+    // The suffix of a CPU's or a drive's part number only names its packaging.
+    const extendsModel = token.chunk === modelSpan.tokens[0].chunk && !['cpu', 'storage'].includes(part.category);
+    return extendsModel || (VARIANT_WORDS.has(token.text) && followsName(token, tokens, alignment));
   }
-  if (token.isJapanese || isInPartNumber(token, alignment)) {
+  if (token.word.isJapanese || isInPartNumber(token, alignment)) {
     return false;
   }
+  if (token.chunk.some((chunkToken) => nameTokens.has(chunkToken))) {
+    return true;
+  }
   if (part.category === 'cpu') {
-    const isSuffix =
-      token.text.length <= MAX_CPU_SUFFIX_LENGTH && nameTokens.has(tokens[token.index - 1]) && !token.followsBreak;
-    return isInNameChunk || isSuffix;
+    return token.text.length <= MAX_CPU_SUFFIX_LENGTH && followsName(token, tokens, alignment);
   }
   return (
-    isInNameChunk ||
     VARIANT_WORDS.has(token.text) ||
-    (YEAR_PATTERN.test(token.word) && nameTokens.has(tokens[token.index - 1])) ||
-    isAdjacentToName(token, tokens, alignment)
+    (YEAR_PATTERN.test(token.word.text) && nameTokens.has(tokens[token.index - 1])) ||
+    followsName(token, tokens, alignment) ||
+    precedesName(token, tokens, alignment)
   );
 }
 
-function hasOtherColor({ spansByText }, { part, nameWords }) {
-  const statedColors = ['black', 'white'].filter(
-    (color) => spansByText.has(color) && isColorWord(color, part.category),
-  );
-  return (
-    part.color !== null &&
-    statedColors.length === 1 &&
-    statedColors[0] !== part.color &&
-    !nameWords.includes(statedColors[0])
-  );
+function hasOtherColor({ colorWords }, { part, nameWords }) {
+  const getColors = (words) => words.filter((word) => isColorWord(word, part.category)).map(getColor);
+  const statedColors = getColors(colorWords);
+  const partColors = [...getColors(nameWords), ...(part.color && part.color !== 'other' ? [part.color] : [])];
+  return statedColors.length > 0 && partColors.length > 0 && !statedColors.some((color) => partColors.includes(color));
 }
 
 /**
@@ -83,10 +88,10 @@ export function findConflictingTokens({ tokens }, alignment) {
   const { part, nameTokens, makerTokens } = alignment;
   const impliedWords = getImpliedWords(part);
   const isExplained = (token) =>
-    token.isNoise ||
+    (token.isNoise && !isSeriesWord(token.text, part.category)) ||
     nameTokens.has(token) ||
     makerTokens.has(token) ||
-    impliedWords.includes(token.word) ||
+    impliedWords.includes(token.word.text) ||
     isColorWord(token.text, part.category);
   return tokens.filter((token) => !isExplained(token) && isConflict(token, tokens, alignment));
 }

@@ -2,7 +2,7 @@ import orderBy from 'lodash/orderBy';
 
 import { alignPart } from './alignPart';
 import { findConflictingTokens, hasOtherMakerOrColor } from './findConflicts';
-import { isColorWord } from './productWords';
+import { getColor, isColorWord } from './productWords';
 import { matchesStatedSpecs } from './statedSpecs';
 import { hasReferencePrice } from '../../builds/itemPrice';
 import { hasDigit } from '../normalizeText';
@@ -20,7 +20,7 @@ function findModelSpans(searchIndex, { spansByText }) {
   const spansByEntry = new Map();
   spansByText.forEach((spans, text) => {
     const entries = text.length >= MIN_MODEL_LENGTH && hasDigit(text) && searchIndex.entriesByModel.get(text);
-    const span = entries && spans.find(({ tokens }) => tokens[0].wordIndex === tokens[0].index);
+    const span = entries && spans.find(({ startsWord }) => startsWord);
     if (span) {
       entries.forEach((entry) => spansByEntry.set(entry, span));
     }
@@ -68,7 +68,7 @@ function compareEntry(productText, { part, rank }, modelSpan) {
   const conflictingTokens = findConflictingTokens(productText, alignment);
   // "5600" does not count towards a match of "5600X".
   const matchedTokens = [...new Set([...alignment.nameTokens, ...alignment.makerTokens])].filter(
-    (token) => !conflictingTokens.some(({ wordIndex }) => wordIndex === token.wordIndex),
+    (token) => !conflictingTokens.some(({ word }) => word === token.word),
   );
   const significantTokens = matchedTokens.filter(({ isNoise, text }) => !isNoise && !isColorWord(text, part.category));
   return {
@@ -86,10 +86,12 @@ export function findProductMatches(searchIndex, productText, category) {
   const isInCategory = (part) => !category || part.category === category;
   const isEligible = (part) => isInCategory(part) && matchesStatedSpecs(productText.specs, part);
   const modelSpans = findModelSpans(searchIndex, productText);
-  // A memory's part number states a module's size, and not the kit's.
-  const modelEntries = [...modelSpans.keys()].filter(({ part }) =>
-    part.category === 'memory' ? isInCategory(part) : isEligible(part),
-  );
+  // A part number may hold what reads as a size, and that of a memory module is sold in kits of any size.
+  const modelEntries = [...modelSpans]
+    .filter(([{ part }, span]) =>
+      part.category === 'memory' || span.tokens.some(({ specs }) => specs) ? isInCategory(part) : isEligible(part),
+    )
+    .map(([entry]) => entry);
   const entries = new Set([...modelEntries, ...findSimilarEntries(searchIndex, productText, isEligible)]);
 
   return orderBy(
@@ -102,7 +104,8 @@ export function findProductMatches(searchIndex, productText, category) {
       (match) => !match.modelSpan,
       (match) => match.part.name.includes('+') !== productText.text.includes('+'),
       (match) => match.part.specs.casLatency !== productText.specs.casLatency && Boolean(productText.specs.casLatency),
-      (match) => match.omittedWords.some((word) => word !== 'black' && isColorWord(word, match.part.category)),
+      (match) =>
+        match.omittedWords.some((word) => getColor(word) !== 'black' && isColorWord(word, match.part.category)),
       (match) => !hasReferencePrice(match.part),
       (match) => match.missingWords.length + match.omittedWords.length,
       (match) => match.rank,

@@ -17,6 +17,7 @@ const CORSAIR_SERIES = { K4: 'LPX', W4: 'RGB PRO', H4: 'RGB PRO SL', K5: '', H5:
 const CRUCIAL_SPEEDS = { '32A': 3200, 266: 2666, '24A': 2400 };
 const SAMSUNG_SERIES = { '76E': '860 EVO', V7E: '970 EVO', V7S: '970 EVO Plus', V8V: '980', V8P: '980 PRO' };
 const WD_SERIES = { '2B0A': 'Blue SATA', '2B0C': 'Blue SN550', '3X0C': 'Black SN750', '1X0E': 'Black SN850' };
+const GIGABYTE_CHIP_SUFFIXES = { 0: '', T: 'Ti', S: 'SUPER', TS: 'Ti SUPER' };
 
 function describeGskillSeries(code) {
   const series = GSKILL_SERIES.find(([prefix]) => code.startsWith(prefix))?.[1];
@@ -48,6 +49,11 @@ const SCHEMES = [
     source: `CT(?:(\\d)K)?(\\d+)G4DF[A-Z\\d]{2}(${joinKeys(CRUCIAL_SPEEDS)})`,
     describe: (count = 1, moduleGb, speed) => `Crucial DDR4-${CRUCIAL_SPEEDS[speed]} ${moduleGb}GBx${count}`,
   },
+  {
+    source: 'C([TP])(?:(\\d)K)?(\\d+)G(\\d\\d)C(\\d\\d)U5(W?)',
+    describe: (series, count = 1, moduleGb, speed, latency, white) =>
+      `Crucial ${series === 'P' ? 'Pro' : ''} DDR5-${speed}00 CL${latency} ${moduleGb}GBx${count} ${white && 'White'}`,
+  },
   { source: 'CT(\\d{3,4})(MX500|P[125])SSD[18]', describe: (sizeGb, series) => `Crucial ${series} ${sizeGb}GB` },
   {
     source: `MZ-(${joinKeys(SAMSUNG_SERIES)})(?:(\\d)T0|(\\d{3}))B`,
@@ -58,6 +64,16 @@ const SCHEMES = [
     describe: (size, unit, series) => `WD ${WD_SERIES[series]} ${unit === 'T' ? size * 10 : size}GB SSD`,
   },
   { source: 'SSD-CK(\\d\\.0|\\d{3})N', describe: (size) => `KIOXIA ${size < 10 ? size * 1000 : size}GB` },
+  {
+    source: '((?:[A-Z]+-){1,3}(?:[GR]TX?|RX)\\d{3,4}[A-Z]*)-([AO]?)(\\d\\d?)G((?:-\\w+)*)',
+    describe: (name, tuning, vramGb, suffix) =>
+      `ASUS ${`${name}${suffix.replace('-GAMING', '')}`.replaceAll('-', ' ')} ${tuning === 'O' ? 'OC' : ''} ${vramGb}GB`,
+  },
+  {
+    source: 'GV-N(\\d{3})(0|TS|T|S)([A-Z\\d ]*)-(\\d\\d?)G[DL]',
+    describe: (chip, suffix, series, vramGb) =>
+      `GIGABYTE ${chip}0 ${GIGABYTE_CHIP_SUFFIXES[suffix]} ${series.replace(/^WF\d/, 'WINDFORCE ')} ${vramGb}GB`,
+  },
   { source: 'ST(\\d{4,5})VN\\d{3}', describe: (sizeGb) => `Seagate IronWolf ${sizeGb}GB HDD` },
 ].map(({ source, describe }) => ({ pattern: new RegExp(`\\b${source}[\\w/-]*`, 'i'), describe }));
 

@@ -20,6 +20,7 @@ export const DESCRIPTION_PATTERNS = [
   /\d{3}[ -]?pin\b/,
   /with (?:wraith \w+|radeon(?: vega)? graphics)\b|radeon graphics\b/,
   /rev\.? ?1\.[\dx]\b|\(ms-\w{4}\)|w\/o?(?= )/,
+  /co\.,? ltd\b/,
   // The stock numbers that end Amazon Japan's titles
   /(?:mb|vd|cs|ps|fn|mm|hd|sp)\d{4}$/,
 ];
@@ -31,18 +32,28 @@ export const NOISE_WORDS = createWordSet(`
   hdd nvme sata drive disk hard internal nas tlc qlc cmr smr psu unit modular full fully semi non certified cybenetics
   bronze gold platinum titanium atx itx sfx case chassis tower computer pc cooler cooling liquid water air aio fan
   bearing sleeve rifle ball fluid dynamic gaming series edition version model type xmp expo ecc unbuffered unlocked
-  box boxed bulk tray oem retail tg tempered glass window compact htpc inc co ltd corp corporation technology international
-  mpk wof jp ec csm casefan compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
+  box boxed bulk tray oem retail tg tempered glass window htpc inc corp corporation
+  technology international mpk wof jp ec eu kr na uk us ww csm casefan compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
   micron the with for and from at in on of by to or is my it was
 `);
 
-const COLOR_WORDS = createWordSet(`
+export const COLOR_WORDS = createWordSet(`
   black white gray silver red blue green purple pink yellow orange brown beige gold snow charcoal chalk
 `);
 
-const OPTIONAL_WORDS = createWordSet('edition with series matte geforce radeon');
+const COLORS_BY_SHADE = { snow: 'white', chalk: 'white', charcoal: 'black' };
+
+/** The noise words that name a series in some categories: Pop Air, O11 Dynamic, DOMINATOR PLATINUM. */
+const SERIES_WORDS_BY_CATEGORY = {
+  case: createWordSet('air dynamic'),
+  gpu: createWordSet('itx'),
+  memory: createWordSet('platinum titanium'),
+  motherboard: createWordSet('titanium'),
+};
+
+const OPTIONAL_WORDS = createWordSet('edition with series matte chromax geforce radeon');
 const OPTIONAL_WORDS_BY_CATEGORY = {
-  case: createWordSet('tg solid light dark tint window'),
+  case: createWordSet('tg solid light dark tint window clear'),
   psu: createWordSet('80 85 88 90'),
   storage: createWordSet('ssd hdd sata nvme 5400rpm 7200rpm'),
 };
@@ -51,8 +62,8 @@ const OPTIONAL_WORDS_BY_CATEGORY = {
 export const VARIANT_WORDS = createWordSet(`
   ti super xt xtx gre oc pro plus max evo se ii iii wifi rgb argb elite mini nano ultra lite slim xl digital heatsink
 `);
-const SHORT_BRAND_WORDS = createWordSet('rog tuf rtx gtx rx xpg wd fan');
-const MAX_SHORT_WORD_LENGTH = 3;
+/** Words within a name that builders leave out, and that follow from its other words. */
+export const BRAND_WORDS = createWordSet('gaming rog strix tuf rtx gtx rx speedster overclocking triple fan icue');
 export const YEAR_PATTERN = /^20[12]\d$/;
 
 /** The words that follow the number of a graphics chip. */
@@ -71,10 +82,16 @@ export function isOptionalWord(word, category) {
   );
 }
 
-/** Tells whether a name with `word` may be another product than the name without it. */
-export function isVariantWord(word) {
-  const isShort = word.length <= MAX_SHORT_WORD_LENGTH && !SHORT_BRAND_WORDS.has(word);
-  return isShort || VARIANT_WORDS.has(word) || (/\d/.test(word) && !YEAR_PATTERN.test(word));
+export function isModelNumber(word) {
+  return /\d{3}/.test(word);
+}
+
+export function getColor(colorWord) {
+  return COLORS_BY_SHADE[colorWord] ?? colorWord;
+}
+
+export function isSeriesWord(noiseWord, category) {
+  return Boolean(SERIES_WORDS_BY_CATEGORY[category]?.has(noiseWord));
 }
 
 /** Spellings that are equivalent within a product's name, and too ambiguous to be aliases of the search. */

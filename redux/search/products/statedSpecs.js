@@ -12,7 +12,7 @@ export const SPEC_NOTATIONS = [
   { pattern: /(\d+) ?gi?b\b|(\d{1,3})g\b/, readSpecs: (gb, shortGb) => ({ sizeGb: Number(gb ?? shortGb) }) },
   { pattern: /(\d{3,4}) ?(?:w|watts?)\b/, readSpecs: (wattage) => ({ wattage: Number(wattage) }) },
   {
-    pattern: /ddr([345])-?(\d{4})(?: ?mhz)?/,
+    pattern: /ddr([345])-?(\d{4})(?: ?mhz|mt\/s)?/,
     readSpecs: (generation, speedMts) => ({ memoryType: `DDR${generation}`, speedMts: Number(speedMts) }),
   },
   { pattern: /ddr([345])/, readSpecs: (generation) => ({ memoryType: `DDR${generation}` }) },
@@ -37,7 +37,7 @@ export function getStatedSpecs(tokens) {
   const hasWord = (...words) => tokens.some(({ text }) => words.some((word) => text.startsWith(word)));
   return {
     bareSpeedMts: tokens
-      .map((token) => token.isWholeWord && Number(token.text))
+      .map((token) => Number(token.word.text))
       .find((value) => value >= MIN_SPEED_MTS && value < 10_000),
     wattage: tokens.map(({ text }) => Number(text)).find((value) => value >= 400 && value <= 1650 && value % 50 === 0),
     ...Object.assign({}, ...tokenSpecs.reverse()),

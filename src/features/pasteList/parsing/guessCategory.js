@@ -1,4 +1,4 @@
-import { EXTRA, EXTRA_SOURCE } from './labels';
+import { EXTRA, findExtraWord } from './labels';
 
 /** What only the name of one kind of part has. The first that matches counts. */
 const PART_PATTERNS = Object.entries({
@@ -11,10 +11,9 @@ const PART_PATTERNS = Object.entries({
   cooler: /クーラー(?! ?マスター)|水冷|空冷|cpu cooler/i,
   case: /ケース(?!ファン)|タワー|\btower\b/i,
 });
-const EXTRA_PATTERN = new RegExp(EXTRA_SOURCE, 'i');
 
 /** Returns the category that the wording of an unlabelled `text` suggests, or null. */
 export function guessCategory(text) {
   const partCategory = PART_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
-  return partCategory ?? (EXTRA_PATTERN.test(text) ? EXTRA : null);
+  return partCategory ?? (findExtraWord(text) ? EXTRA : null);
 }

@@ -1,12 +1,13 @@
+import { guessCategory } from './guessCategory';
 import { findPrice } from './prices';
 import { MEMORY_KIT_PATTERN } from '../../../../redux/search/expandNotations';
 
 const OWNED_PATTERN =
-  /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])品?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+  /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
 // The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
 const QUANTITY_PATTERNS = [
   /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)(?:(?<!\d)|(?=. ?\d(?!\d)))[×✕✖*] ?([1-9]\d?)(?![\d.a-z×])[個台本枚]?/i,
-  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円)])[xX] ?|(?<=[GT]B) X)([1-9])(?= *(?:$|[(,、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
+  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円)])[xX] ?|(?<=[GT]B) X)([1-9])(?!\d)(?= *(?:$|[(,、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
   /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
   /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
   /^([1-9]) ?[x×] (?=\D)/,
@@ -20,7 +21,8 @@ export function isOwnedText(text) {
   return OWNED_PATTERN.test(text);
 }
 
-function findQuantity(text, isMemory) {
+function findQuantity(text, category) {
+  const isMemory = (category ?? guessCategory(text)) === 'memory';
   // The 2 of "16GB×2" counts the modules of one kit.
   const searchedText = isMemory ? text.replace(MEMORY_KIT_PATTERN, (kit) => '_'.repeat(kit.length)) : text;
   return QUANTITY_PATTERNS.map((pattern) => searchedText.match(pattern)).find(Boolean);
@@ -36,9 +38,9 @@ function cleanName(text) {
     .replace(EDGE_PATTERN, '');
 }
 
-/** Takes the text of one item apart. `quantity` and `priceJpy` are null where it states none. */
-export function readItemText(text, isMemory) {
-  const quantityMatch = findQuantity(text, isMemory);
+/** Takes the text of one item apart. `category` is its label's. `quantity` and `priceJpy` are null where it states none. */
+export function readItemText(text, category = null) {
+  const quantityMatch = findQuantity(text, category);
   const remainingText = quantityMatch
     ? `${text.slice(0, quantityMatch.index)} ${text.slice(quantityMatch.index + quantityMatch[0].length)}`
     : text;

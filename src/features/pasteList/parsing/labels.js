@@ -3,12 +3,12 @@ export const IGNORED = 'ignored';
 export const TOTAL = 'total';
 export const EXTRA = 'extra';
 
-export const EXTRA_SOURCE =
+const EXTRA_SOURCE =
   '(?:ケース|case |chassis )?(?:ファン(?![レタ])|\\bfans?\\b)|\\bos\\b|operating system|windows|\\bwin ?1[01]|ubuntu|office|ソフト(?!マップ)|software|' +
-  'グリス|thermal (?:paste|compound|grease)|モニタ|ディスプレイ|monitor|display|キーボード|keyboard|マウス|mouse|' +
+  'グリス|thermal (?:paste|compound|grease)|モニター?|ディスプレイ|monitor|display|キーボード|keyboard|マウス|mouse|' +
   'スピーカー|speakers?|ヘッド(?:セット|ホン)|head(?:set|phones?)|ケーブル|cables?|光学|bdドライブ|ブルーレイ|optical|dvd|blu-?ray|\\bodd\\b|' +
   'サウンド|sound|audio|キャプチャ|capture|\\bnic\\b|\\blan\\b|ethernet|network|wi-?fi(?: ?カード| card)|無線|bluetooth|\\bups\\b|' +
-  '増設カード|拡張カード|ライザー|アダプタ|ステー|ヒートシンク|保証|工賃|組み?立て?(?:代|費)|送料|周辺機器|アクセサリ|accessor(?:y|ies)|その他|others?\\b|custom\\b|misc';
+  '増設カード|拡張カード|ライザー|アダプター?|ステー|ヒートシンク|保証|工賃|組み?立て?(?:代|費)|送料|周辺機器|アクセサリー?|accessor(?:y|ies)|その他|others?\\b|custom\\b|misc';
 
 /** What people call each kind of line. The first that a label contains counts. */
 const LABEL_SOURCES = [
@@ -62,6 +62,11 @@ export function getLabelCategory(labelText) {
   return MODEL_NUMBER_PATTERN.test(text) ? null : (LABELS.find(({ pattern }) => pattern.test(text))?.category ?? null);
 }
 
+/** Returns the word of `text` that names a kind of other item, or undefined. */
+export function findExtraWord(text) {
+  return text.match(LABELS.find(({ category }) => category === EXTRA).pattern)?.[0];
+}
+
 export function stripBullet(text) {
   return text.replace(BULLET_PATTERN, '').trim();
 }
@@ -82,7 +87,8 @@ export function splitLabel(line) {
     const match = text.match(leadingPattern);
     if (match) {
       const value = text.slice(match[0].length).trim();
-      const isPartOfName = category === EXTRA && /^(?:win|ubuntu|office)/i.test(text);
+      // "Windows 11" and "ケースファン 120mm" are whole names.
+      const isPartOfName = category === EXTRA && value !== '';
       return { label: match[1], category, value: isPartOfName ? text : value, isTentative: true };
     }
   }

@@ -1,9 +1,11 @@
 import { isSentence } from './chatter';
 import { readItemText } from './itemText';
-import { IGNORED, splitLabel, TOTAL } from './labels';
+import { EXTRA, findExtraWord, IGNORED, splitLabel } from './labels';
 import { getPlainLines } from './plainLines';
 import { isRuleLine, readColumnRoles, readRow, splitCells } from './tableRows';
 
+const SECTION_LABEL_PATTERN =
+  /^(?:その他|周辺機器|アクセサリ|ソフト|os$|other|misc|custom|accessor|software|operating|network)/i;
 const PRICE_LABEL_PATTERN = /^(?:購入)?(?:価格|金額|値段|単価|price|cost)[ :]*/i;
 
 function readLines(text) {
@@ -26,33 +28,53 @@ function readLines(text) {
 
 /** Tells whether `line` holds only the price or quantity of the line above it. */
 function isContinuation({ category, value }) {
-  const { name, priceJpy, quantity } = readItemText(value.replace(PRICE_LABEL_PATTERN, ''), false);
+  const { name, priceJpy, quantity } = readItemText(value.replace(PRICE_LABEL_PATTERN, ''));
   return !category && name === '' && (priceJpy !== null || quantity !== null);
+}
+
+function isLabelOnly({ category, value, priceJpy }) {
+  return Boolean(category) && value === '' && !priceJpy;
+}
+
+function isBareOtherItem({ category, label, isTentative }) {
+  return category === EXTRA && isTentative && !SECTION_LABEL_PATTERN.test(label);
+}
+
+/** Tells whether `labelLine` labels the next `line`. "グリス" above a CPU or above Windows is an item of its own. */
+function labelsLine(labelLine, line, matchProduct) {
+  if (!line || isLabelOnly(line) || labelLine.category === IGNORED || isSentence(line.value)) {
+    return false;
+  }
+  if (line.category && !(line.isTentative && line.category === labelLine.category)) {
+    return false;
+  }
+  if (labelLine.category !== EXTRA) {
+    return true;
+  }
+  const { category } = matchProduct(readItemText(line.value).name, null);
+  const isSameKind = !isBareOtherItem(labelLine) || labelLine.label.endsWith(findExtraWord(line.value));
+  return category === null || (category === EXTRA && isSameKind);
 }
 
 /**
  * Returns the lines of `text` that may hold items, as `{ text, label, category, value }` with what `readRow` adds.
  * A label on a line of its own goes to the next line, and a price to the previous one.
  */
-export function getListLines(text) {
+export function getListLines(text, matchProduct) {
+  const lines = readLines(text).filter((line) => line.text !== '');
   const listLines = [];
-  let pendingLabel = null;
-  for (const line of readLines(text).filter((candidate) => candidate.text !== '')) {
-    const isLabelOnly = line.category && line.value === '' && !line.priceJpy;
-    const previousLine = listLines.at(-1);
-    if (isLabelOnly) {
-      pendingLabel = line;
-      continue;
-    }
-    const takesLabel = pendingLabel && (!line.category || line.isTentative) && pendingLabel.category !== IGNORED;
-    if (takesLabel && (!line.category || line.category === pendingLabel.category) && !isSentence(line.value)) {
-      listLines.push({ ...line, label: pendingLabel.label, category: pendingLabel.category, isTentative: true });
-    } else if (previousLine && previousLine.category !== TOTAL && isContinuation(line)) {
+  for (let index = 0; index < lines.length; index += 1) {
+    const [line, nextLine, previousLine] = [lines[index], lines[index + 1], listLines.at(-1)];
+    if (previousLine && isContinuation(line)) {
       previousLine.continuation = `${previousLine.continuation ?? ''} ${line.value}`;
-    } else {
+    } else if (!isLabelOnly(line)) {
       listLines.push(line);
+    } else if (labelsLine(line, nextLine, matchProduct)) {
+      listLines.push({ ...nextLine, label: line.label, category: line.category, isTentative: true });
+      index += 1;
+    } else if (isBareOtherItem(line)) {
+      listLines.push({ ...line, value: line.label });
     }
-    pendingLabel = null;
   }
   return listLines.filter((line) => line.category !== IGNORED);
 }

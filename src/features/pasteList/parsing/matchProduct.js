@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 
 import { guessCategory } from './guessCategory';
 import { EXTRA } from './labels';
+import { hasDigit } from '../../../../redux/search/normalizeText';
 import { identifyProduct } from '../../../../redux/search/products/identifyProduct';
 
 const CANDIDATE_COUNT = 3;
@@ -11,36 +12,29 @@ const MIN_COVERAGE = 0.6;
 const SPECIFIC_TEXT_PATTERN = /[a-z]\d|\d[a-z]|\S \S|[^ -~]/i;
 
 function matchInCategory(searchIndex, name, category) {
-  const { variants, closestParts, coverage, namesMaker, statedSpecs } = identifyProduct(searchIndex, name, category);
-  return {
-    category,
-    part: variants[0] ?? null,
-    candidates: closestParts.slice(0, CANDIDATE_COUNT),
-    coverage,
-    statedSpecs,
-  };
+  const { variants, closestParts, ...evidence } = identifyProduct(searchIndex, name, category);
+  return { ...evidence, category, part: variants[0] ?? null, candidates: closestParts.slice(0, CANDIDATE_COUNT) };
+}
+
+function createEmptyMatch(category) {
+  return { category, part: null, candidates: [] };
+}
+
+function resemblesPart(name, { candidates, coverage, namesMaker }) {
+  return candidates.length > 0 && (coverage >= MIN_COVERAGE || (namesMaker && hasDigit(name)));
 }
 
 function matchUnlabelled(searchIndex, name) {
   const guessedCategory = guessCategory(name);
-  const guessedMatch =
-    guessedCategory && guessedCategory !== EXTRA && matchInCategory(searchIndex, name, guessedCategory);
-  if (guessedMatch && (guessedMatch.part || guessedMatch.coverage === 1)) {
+  const guessedMatch = [null, EXTRA].includes(guessedCategory)
+    ? createEmptyMatch(guessedCategory)
+    : matchInCategory(searchIndex, name, guessedCategory);
+  if (guessedMatch.part || !SPECIFIC_TEXT_PATTERN.test(name)) {
     return guessedMatch;
   }
-  const match = SPECIFIC_TEXT_PATTERN.test(name) && matchInCategory(searchIndex, name, null);
-  if (match?.part) {
-    return { ...match, category: match.part.category };
-  }
-  if (
-    !guessedCategory &&
-    match &&
-    (match.coverage >= MIN_COVERAGE || (match.namesMaker && /\d/.test(name))) &&
-    match.candidates.length > 0
-  ) {
-    return { ...match, category: match.candidates[0].category };
-  }
-  return guessedMatch || { category: guessedCategory, part: null, candidates: [] };
+  const match = matchInCategory(searchIndex, name, null);
+  const isBetter = match.part || (!guessedCategory && resemblesPart(name, match));
+  return isBetter ? { ...match, category: match.candidates[0].category } : guessedMatch;
 }
 
 /**
@@ -50,7 +44,7 @@ function matchUnlabelled(searchIndex, name) {
 export function createProductMatcher(searchIndex) {
   function matchProduct(name, category) {
     if (category === EXTRA) {
-      return { category, part: null, candidates: [] };
+      return createEmptyMatch(category);
     }
     return category ? matchInCategory(searchIndex, name, category) : matchUnlabelled(searchIndex, name);
   }

@@ -46,7 +46,7 @@ function convertLineTotals(entries, totalLines) {
 }
 
 function parseFreeText(text, matchProduct) {
-  const [totalLines, itemLines] = partition(getListLines(text), (line) => line.category === TOTAL);
+  const [totalLines, itemLines] = partition(getListLines(text, matchProduct), (line) => line.category === TOTAL);
   const entries = itemLines.flatMap((line) => readLineEntries(line, matchProduct));
   return convertLineTotals(dropMentions(entries), totalLines);
 }

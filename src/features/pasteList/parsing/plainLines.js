@@ -26,6 +26,8 @@ const INLINE_REPLACEMENTS = [
   [/&nbsp;/g, ' '],
   [/&yen;/g, '¥'],
   [/&times;/g, '×'],
+  // The time and sender of a message in an exported chat
+  [/^\d\d?:\d\d[\t ][^\t ]+[\t ]/, ''],
   [/[①-⑳]/g, '・'],
 ];
 

@@ -13,7 +13,7 @@ const YEN_SOURCE = [
 const FOREIGN_SOURCE =
   '(?:[a-z]{0,2}[$€£₩₹]|cn¥|\\b(?:usd|eur|gbp|cad|aud|rmb|cny) ?) ?\\d[\\d,.]*|\\d[\\d,.]{0,12} ?(?:[$€£元]|万?(?:ドル|ユーロ|ウォン)|(?:usd|eur|gbp|cad|aud|rmb|cny|kr|zł)\\b)';
 const PRICE_PATTERN = new RegExp(
-  `(?:purchased for |約|税[込抜別]:? ?|@ ?)?(?<![\\d,.])(?:${FOREIGN_SOURCE}|${YEN_SOURCE})`,
+  `(?:purchased for |約|各|税[込抜別]:? ?|@ ?)?(?<![\\d,.])(?:${FOREIGN_SOURCE}|${YEN_SOURCE})`,
   'gi',
 );
 const DISCOUNT_PATTERN = /^ ?(?:引|オフ|off|分|相当|還元)/i;

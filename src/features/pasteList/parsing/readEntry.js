@@ -4,12 +4,36 @@ import { deniesItem, isHeading, isSentence } from './chatter';
 import { guessCategory } from './guessCategory';
 import { isOwnedText, readItemText } from './itemText';
 import { EXTRA } from './labels';
-import { getNewestText } from './splitProducts';
 import { MAX_OTHER_ITEM_QUANTITY } from '../../../../redux/builds/limits';
+import { hasDigit } from '../../../../redux/search/normalizeText';
 
+const ARROW_PATTERN = / ?(?:[→⇒➡]|[-=]{1,2}>) ?(?![^()]*\))/;
+const SENTENCE_END_PATTERN = /(?<=[a-z\d]) ?[ぁ-ゖ][^a-z\d]*$/i;
+const BARE_PRICE_PATTERN = /^(.+) ([1-9]\d{3,4}0)$/;
 // A maker and a model number: "Pioneer BDR-211JBK"
 const PRODUCT_NAME_PATTERN = /^[^\s:ぁ-ゖ]+ [^:ぁ-ゖ]{0,30}\b[a-z]+-?\d{2}[^:]{0,20}$/i;
-const BARE_PRICE_PATTERN = /^(.+) ([1-9]\d{3,4}0)$/;
+
+/** Returns the `new` of "old → new". An arrow before a price or a remark replaces no product. */
+function getNewestText({ value, category }, matchProduct) {
+  const texts = value.split(ARROW_PATTERN);
+  const name = texts.length > 1 && readItemText(texts.at(-1), category).name;
+  const isProduct = name && (/[a-z\d]/i.test(name) || matchProduct(name, category).candidates.length > 0);
+  return isProduct ? texts.at(-1) : texts.join(' → ');
+}
+
+/** Returns what `line` states of its item, in its text, its label, its columns or the line below. */
+function readItem(line, matchProduct) {
+  const text = getNewestText(line, matchProduct);
+  const item = readItemText(text, line.category);
+  const surroundings = readItemText(`${line.label.match(/\(.*/) ?? ''} ${line.continuation ?? ''}`);
+  return {
+    text,
+    name: item.name,
+    quantity: clamp(line.quantity ?? item.quantity ?? surroundings.quantity ?? 1, 1, MAX_OTHER_ITEM_QUANTITY),
+    priceJpy: line.priceJpy ?? item.priceJpy ?? surroundings.priceJpy,
+    isOwned: item.isOwned || isOwnedText(`${line.label} ${line.remark ?? ''}`),
+  };
+}
 
 /** Returns the match of `name`. A number that ends it is its price, if the product is identified without it. */
 function matchName(name, { category, isTentative, label }, matchProduct) {
@@ -19,7 +43,30 @@ function matchName(name, { category, isTentative, label }, matchProduct) {
   }
   const match = matchProduct(name, category);
   const unlabelledMatch = !match.part && isTentative && matchProduct(`${label} ${name}`, null);
-  return { ...(unlabelledMatch?.part ? unlabelledMatch : match), name };
+  return unlabelledMatch?.part ? { ...unlabelledMatch, name: `${label} ${name}` } : { ...match, name };
+}
+
+function isProse(line, { text, name }) {
+  if (line.category && !line.isTentative) {
+    return false;
+  }
+  // A price in the middle of a sentence cuts its name short.
+  const isCutShort = /[ぁ-ゖ]$/.test(name);
+  return line.isInSentence || isSentence(isCutShort ? text : name) || (!line.category && isHeading(name));
+}
+
+function isItem(line, item, match) {
+  if (item.priceJpy === null && (deniesItem(item.name) || (item.name === '' && !item.isOwned))) {
+    return false;
+  }
+  if (isProse(line, item)) {
+    // "グラボはRTX 4060です"
+    const describesLabel = line.category && line.category !== EXTRA && guessCategory(item.name) === line.category;
+    return Boolean(match.part || (describesLabel && hasDigit(item.name)));
+  }
+  return Boolean(
+    match.category || item.priceJpy !== null || line.isUnderHeadings || PRODUCT_NAME_PATTERN.test(item.name),
+  );
 }
 
 /** "32GB×4" of a part number that is one module is four of them. */
@@ -34,48 +81,25 @@ function getKitCount({ part, statedSpecs }) {
  * a sentence or a heading names.
  */
 export function readEntry(line, matchProduct) {
-  const value = getNewestText(line.value, line.category, matchProduct);
-  const item = readItemText(value, (line.category ?? guessCategory(value)) === 'memory');
-  const continuation = readItemText(`${line.label.match(/\(.*/) ?? ''} ${line.continuation ?? ''}`, false);
-  const isOwned = item.isOwned || isOwnedText(`${line.label} ${line.remark ?? ''}`);
-  const statedPriceJpy = line.priceJpy ?? item.priceJpy ?? continuation.priceJpy;
-  if (statedPriceJpy === null && (deniesItem(item.name) || (item.name === '' && !isOwned))) {
-    return null;
-  }
-
+  const item = readItem(line, matchProduct);
   const match = matchName(item.name, line, matchProduct);
-  const isLabelled = Boolean(line.category) && !line.isTentative;
-  const isProse =
-    !isLabelled &&
-    (line.isInSentence ||
-      isSentence(/[ぁ-ゖ]$/.test(item.name) ? value : item.name) ||
-      (!line.category && isHeading(item.name)));
-  const namesLabelledKind =
-    line.category !== EXTRA &&
-    line.category !== null &&
-    guessCategory(item.name) === line.category &&
-    /\d/.test(item.name);
-  const name = match.name || line.label;
-  if (
-    name === '' ||
-    !(isProse
-      ? match.part || namesLabelledKind
-      : match.category || statedPriceJpy !== null || line.isRow || PRODUCT_NAME_PATTERN.test(name))
-  ) {
+  const isMention = isProse(line, item);
+  const name = (isMention ? match.name.replace(SENTENCE_END_PATTERN, '') : match.name) || line.label;
+  if (name === '' || !isItem(line, item, match)) {
     return null;
   }
 
-  const quantity = clamp(line.quantity ?? item.quantity ?? continuation.quantity ?? 1, 1, MAX_OTHER_ITEM_QUANTITY);
   const kitCount = getKitCount(match);
-  const priceJpy = statedPriceJpy ?? match.barePriceJpy ?? null;
+  const statedPriceJpy = item.priceJpy ?? match.barePriceJpy ?? null;
+  const pricedUnitCount = kitCount * (line.isLineTotal ? item.quantity : 1);
   return {
     text: line.text,
     name,
     category: match.category,
     part: match.part,
     candidates: match.candidates,
-    quantity: Math.min(quantity * kitCount, MAX_OTHER_ITEM_QUANTITY),
-    priceJpy: isOwned ? 0 : priceJpy && Math.round(priceJpy / kitCount / (line.isLineTotal ? quantity : 1)),
-    isMention: isProse,
+    quantity: Math.min(item.quantity * kitCount, MAX_OTHER_ITEM_QUANTITY),
+    priceJpy: item.isOwned ? 0 : statedPriceJpy && Math.round(statedPriceJpy / pricedUnitCount),
+    isMention,
   };
 }

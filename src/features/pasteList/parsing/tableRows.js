@@ -3,6 +3,8 @@ import { findPrice } from './prices';
 import { parseInteger, parseYen } from '../../../infrastructure/parseNumber';
 
 const CELL_SEPARATOR_PATTERN = /[\t|]/;
+const CSV_ROW_PATTERN = /^[^\s,|:\d]{1,12},[^\s|][^\t|]*,\S*$/;
+const CSV_SEPARATOR_PATTERN = /,(?!\d{3}(?:\D|$))/;
 const RULE_PATTERN = /^[\s|:=+-]*$/;
 const MAKER_PATTERN = /^[^\d ]+(?: [^\d ]+)?$/;
 const MIN_BARE_PRICE_JPY = 100;
@@ -24,7 +26,7 @@ const COLUMN_PATTERNS = Object.entries({
 export function splitCells(line) {
   const cells = line
     .replace(/^ *\||\| *$/g, '')
-    .split(CELL_SEPARATOR_PATTERN)
+    .split(CSV_ROW_PATTERN.test(line) ? CSV_SEPARATOR_PATTERN : CELL_SEPARATOR_PATTERN)
     .map((cell) => cell.trim());
   return cells.filter(Boolean).length > 1 ? cells : null;
 }
@@ -77,7 +79,7 @@ export function readRow(cells, columnRoles) {
     ...(labelIndex === -1
       ? splitLabel(value)
       : { label: stripBullet(cells[labelIndex]), category: getLabelCategory(cells[labelIndex]), value }),
-    isRow: Boolean(name),
+    isUnderHeadings: Boolean(name),
     remark: [...remark, ...other, ...price, ...unitPrice].join(' '),
     quantity: parseInteger(quantity[0]?.replace(/\D/g, '') ?? ''),
     priceJpy: readPriceCell(priceCell),

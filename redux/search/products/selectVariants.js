@@ -1,0 +1,81 @@
+import uniq from 'lodash/uniq';
+
+import { isInPartNumber } from './findConflicts';
+import { BRAND_WORDS, isModelNumber, isOptionalWord, YEAR_PATTERN } from './productWords';
+import { getIdentifyingSpecs, getMainFigure } from './statedSpecs';
+import { hasDigit, normalizeText } from '../normalizeText';
+
+/** Tells whether the text has a word of the name beyond its chip, which many products share. */
+function namesSeries({ part, nameTokens, significantTokens }) {
+  const chipText = `${normalizeText(part.specs.chipset ?? '')}oc`;
+  return [...nameTokens].some(
+    (token) => token.text === 'gaming' || (significantTokens.includes(token) && !chipText.includes(token.text)),
+  );
+}
+
+/** Tells whether the text says enough to mean one product, even if the catalog lacked that product. */
+function isSpecific({ tokens, specs, spansByText }, match) {
+  const { part, nameWords, makerTokens } = match;
+  const statesMainFigure = spansByText.has(String(getMainFigure(part)));
+  switch (part.category) {
+    case 'memory': {
+      // A maker's plain modules have no series, and an unknown part number may be that of one.
+      const namesPlainModule =
+        nameWords.length === 0 && makerTokens.size > 0 && !tokens.some((token) => isInPartNumber(token, match));
+      return Boolean(specs.sizeGb ?? specs.moduleGb) && (namesSeries(match) || namesPlainModule);
+    }
+    case 'storage':
+      return namesSeries(match) && (Boolean(specs.sizeGb) || statesMainFigure);
+    case 'psu':
+      return namesSeries(match) && (statesMainFigure || nameWords.some(hasDigit));
+    default:
+      return namesSeries(match);
+  }
+}
+
+/**
+ * Tells whether the words of a name that the text lacks follow from the others: every rival has them too, and they
+ * lead the name ("MAG", "Ryzen 5"), or are a brand ("GAMING") or a year.
+ */
+function hasOnlyImpliedMissingWords({ part, nameWords, missingWords, makerTokens }, rivals) {
+  const foundWords = nameWords.filter((word) => !missingWords.includes(word));
+  const isAnchored = foundWords.some(hasDigit) || (makerTokens.size > 0 && !missingWords.some(hasDigit));
+  // The number of a CPU or a drive is unique, whatever stands before it.
+  const hasUniqueNumber = ['cpu', 'storage'].includes(part.category) && foundWords.some(isModelNumber);
+  const firstIndex = nameWords.indexOf(hasUniqueNumber ? foundWords.find(isModelNumber) : foundWords[0]);
+  const isLeading = (word) => nameWords.indexOf(word) < firstIndex && !isModelNumber(word);
+  const isOmissible = (word) =>
+    isLeading(word) || BRAND_WORDS.has(word) || YEAR_PATTERN.test(word) || (part.category === 'cpu' && !hasDigit(word));
+  return missingWords.every(
+    (word) => isAnchored && isOmissible(word) && rivals.every((rival) => rival.nameWords.includes(word)),
+  );
+}
+
+function getProductKey({ part, nameWords }) {
+  const words = nameWords.filter((word) => !isOptionalWord(word, part.category)).sort();
+  return [part.maker, ...words, ...getIdentifyingSpecs(part)].join(' ');
+}
+
+function isEquallyGood(match, bestMatch) {
+  return (
+    match.matchedTokenCount === bestMatch.matchedTokenCount &&
+    (match.missingWords.length === 0 || bestMatch.missingWords.length > 0) &&
+    Boolean(match.modelSpan || !bestMatch.modelSpan)
+  );
+}
+
+/**
+ * Returns the parts of the one product that `productText` identifies among its ranked `matches`, or none. They differ
+ * only in color, finish or memory latency.
+ */
+export function selectVariants(productText, matches) {
+  const rivals = matches.filter(
+    (match) => !match.hasConflict && match.significantTokens.length === matches[0].significantTokens.length,
+  );
+  const eligibleMatches = rivals.filter((match) => hasOnlyImpliedMissingWords(match, rivals));
+  const bestMatches = eligibleMatches.filter((match) => isEquallyGood(match, eligibleMatches[0]));
+  const isIdentified =
+    uniq(bestMatches.map(getProductKey)).length === 1 &&
+    (bestMatches[0].modelSpan || isSpecific(productText, bestMatches[0]));
+  return isIdentified ? bestMatches.map(({ part }) => part) : [];
+}
