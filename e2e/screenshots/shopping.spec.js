@@ -28,6 +28,7 @@ test('a list in progress', async ({ app, page }) => {
   await page.getByRole('textbox').fill(app.language === 'ja' ? 'ツクモ 秋葉原' : 'Tsukumo Akihabara');
   await app.capture('shopping-note');
   await app.press(app.t('common.save'));
+  await app.capture('shopping-noted');
   await page
     .getByRole('button', { name: app.t('shopping.editPrice') })
     .first()
