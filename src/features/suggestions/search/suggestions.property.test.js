@@ -92,13 +92,18 @@ const requestArbitrary = fc.record({
   budgetsJpy: fc.array(between(0, 900_000), { minLength: 12, maxLength: 12 }),
 });
 
-// Each sample is searched once, and every test reads the results.
-const samples = [...fc.sample(requestArbitrary, { seed: PROPERTY_SEED, numRuns: 120 })].map((request) => {
+function runSearch(request) {
   const { partsByCategory, workloadName, preferences, keptSlots, budgetsJpy } = request;
   const workload = WORKLOADS[workloadName];
   const keptParts = keptSlots.map((slot) => partsByCategory[slot][0]);
   const suggestions = createSuggestions(partsByCategory, workload, { keptParts, preferences });
   return { ...request, workload, keptParts, suggestions, budgetsJpy: [...budgetsJpy].sort((a, b) => a - b) };
+}
+
+// Each sample is searched once, and every test reads the results.
+let samples;
+beforeAll(async () => {
+  samples = (await fc.sample(requestArbitrary, { seed: PROPERTY_SEED, numRuns: 120 })).map(runSearch);
 });
 
 const getCodes = (findings) => findings.map(({ code }) => code);
@@ -108,7 +113,10 @@ const sumPrices = (parts) => parts.reduce((sum, part) => sum + (part.priceJpy ??
 const listPairs = (list) => list.slice(1).map((element, index) => [list[index], element]);
 
 describe('a suggestion', () => {
-  const cases = samples.flatMap((sample) => sample.suggestions.map((suggestion) => ({ ...sample, suggestion })));
+  let cases;
+  beforeAll(() => {
+    cases = samples.flatMap((sample) => sample.suggestions.map((suggestion) => ({ ...sample, suggestion })));
+  });
 
   test('exists for most samples', () => {
     expect(samples.filter(({ suggestions }) => suggestions.length > 0).length).toBeGreaterThan(samples.length / 2);
@@ -182,16 +190,21 @@ describe('a suggestion', () => {
 });
 
 describe('an upgrade', () => {
+  let upgradeSamples;
+  let cases;
+
   // The cheapest suggestion of a sample is the current PC.
-  const upgradeSamples = samples
-    .filter(({ suggestions }) => suggestions.length > 0)
-    .map((sample) => {
-      const currentParts = sample.suggestions[0].parts;
-      const items = factories.createItems(currentParts);
-      const upgrades = createUpgrades(sample.partsByCategory, sample.workload, items);
-      return { ...sample, currentParts, current: getBuildParts(items), upgrades };
-    });
-  const cases = upgradeSamples.flatMap((sample) => sample.upgrades.map((upgrade) => ({ ...sample, upgrade })));
+  beforeAll(() => {
+    upgradeSamples = samples
+      .filter(({ suggestions }) => suggestions.length > 0)
+      .map((sample) => {
+        const currentParts = sample.suggestions[0].parts;
+        const items = factories.createItems(currentParts);
+        const upgrades = createUpgrades(sample.partsByCategory, sample.workload, items);
+        return { ...sample, currentParts, current: getBuildParts(items), upgrades };
+      });
+    cases = upgradeSamples.flatMap((sample) => sample.upgrades.map((upgrade) => ({ ...sample, upgrade })));
+  });
 
   test('of each kind exists for some sample', () => {
     expect(new Set(cases.map(({ upgrade }) => upgrade.kind))).toEqual(new Set(['gpu', 'cpu', 'both', 'platform']));

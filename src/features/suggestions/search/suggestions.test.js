@@ -130,7 +130,9 @@ describe('the other parts', () => {
   test('a high budget buys more memory for the same CPU and card', () => {
     const largeKit = createMemory({ capacityGb: 64, priceJpy: 150_000 });
 
-    expect(suggestFor(1_000_000, [createMemory(), largeKit, createStorage({ capacityGb: 2000 })]).memory).toBe(largeKit);
+    expect(suggestFor(1_000_000, [createMemory(), largeKit, createStorage({ capacityGb: 2000 })]).memory).toBe(
+      largeKit,
+    );
   });
 
   test('a tier that the catalog cannot supply does not withhold a faster card', () => {
