@@ -2,21 +2,17 @@ export const MAX_BUILD_COUNT = 2000;
 export const MAX_COMPARED_BUILD_COUNT = 4;
 export const MAX_DRIVE_COUNT = 4;
 export const MAX_OTHER_ITEM_COUNT = 20;
-
-export const MAX_MEMORY_QUANTITY = 8;
-export const MAX_GPU_QUANTITY = 2;
 export const MAX_OTHER_ITEM_QUANTITY = 99;
 
 /** Bounds an amount that the user enters: a unit price or a budget. */
 export const MAX_ENTERED_AMOUNT_JPY = 9_999_999;
-export const MAX_PRICE_JPY = MAX_ENTERED_AMOUNT_JPY;
 
 // Counted in code points.
 export const MAX_BUILD_NAME_LENGTH = 40;
 export const MAX_OTHER_ITEM_NAME_LENGTH = 80;
 export const MAX_SHOP_NOTE_LENGTH = 40;
 
-const MAX_QUANTITIES = { memory: MAX_MEMORY_QUANTITY, gpu: MAX_GPU_QUANTITY };
+const MAX_QUANTITIES = { memory: 8, gpu: 2 };
 
 export function getMaxQuantity(slot) {
   return MAX_QUANTITIES[slot] ?? 1;

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 
 import { findItem, getNextPosition, putItem, updateItem } from './buildItems';
@@ -31,22 +32,27 @@ export function putCatalogPart(items, part, position) {
 }
 
 /** A custom part has no reference price: its `priceJpy` is stored as the item's entered price. */
+export function changeCustomPart(item, customPart) {
+  const customItem = {
+    ...omit(item, ['partId', 'cachedPart']),
+    addedPriceJpy: null,
+    boughtPriceJpy: null,
+    customPart: { ...customPart, priceJpy: null },
+  };
+  return changePrice(customItem, customPart.priceJpy);
+}
+
 export function putCustomPart(items, customPart, position) {
   const address = resolveAddress(items, customPart.category, position);
   if (!address) {
     return items;
   }
-  const newItem = {
-    ...address,
-    ...NEW_LINE_FIELDS,
-    addedPriceJpy: null,
-    customPart: { ...customPart, priceJpy: null },
-  };
-  return updateItem(putItem(items, newItem), address, (item) => changePrice(item, customPart.priceJpy));
+  const nextItems = putItem(items, { ...address, ...NEW_LINE_FIELDS });
+  return updateItem(nextItems, address, (item) => changeCustomPart(item, customPart));
 }
 
 /** Returns `item` with the quantity, price, marks and note of `line`, as far as its slot allows. */
-export function copyLineFields(item, line) {
+function copyLineFields(item, line) {
   const copiedItem = { ...item, ...pick(line, Object.keys(NEW_LINE_FIELDS)) };
   return changeQuantity(copiedItem, Math.min(line.quantity, getMaxQuantity(item.slot)));
 }

@@ -6,7 +6,7 @@ import { MAX_BUILD_COUNT, MAX_COMPARED_BUILD_COUNT } from './limits';
 import { selectBuildById, selectBuildCount, selectComparedBuildIds, selectSavedBuilds } from './selectors';
 import {
   addItem,
-  copyLineFields,
+  changeCustomPart,
   createOtherItem,
   getItemPartId,
   mergeOtherItem,
@@ -14,7 +14,6 @@ import {
   putCustomPart,
   resolveAddress,
 } from './storedItems';
-import { changePrice } from './storedLines';
 import { zStoredPart } from './storedPart';
 
 /** Dispatches `createAction(build)` for a build with a new id. Returns the id, or null at the limit. */
@@ -122,13 +121,17 @@ export function setCustomPart({ buildId, customPart, position, otherItemId }) {
       return {};
     }
     const previousItem = findItem(items, address);
-    const editedItem = previousItem && getItemPartId(previousItem) === customPart.id ? previousItem : null;
-    const part = parseCustomPart(customPart, editedItem?.customPart?.id ?? idGenerator.generateId());
+    const isEdit = previousItem && getItemPartId(previousItem) === customPart.id;
+    const part = parseCustomPart(
+      customPart,
+      isEdit && previousItem.customPart ? customPart.id : idGenerator.generateId(),
+    );
 
-    const changes = mergeOtherItem({ items: putCustomPart(items, part, position), otherItems }, otherItemId, address);
-    const finishItem = (item) =>
-      changePrice({ ...copyLineFields(item, editedItem ?? item), boughtPriceJpy: null }, part.priceJpy);
-    return { ...changes, items: updateItem(changes.items, address, finishItem) };
+    const contents = isEdit
+      ? { items }
+      : mergeOtherItem({ items: putCustomPart(items, part, position), otherItems }, otherItemId, address);
+    // Applied last, so that `part.priceJpy` overrides the price of a merged other item.
+    return { ...contents, items: updateItem(contents.items, address, (item) => changeCustomPart(item, part)) };
   });
 }
 

@@ -1,13 +1,30 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pressMenuAction, renderEditor, replacePart } from '../../../test/editorActions';
-import { createCpu, createGpu, createMemory, createMotherboard, createStorage } from '../../../test/partFactories';
+import {
+  createCompleteParts,
+  createCpu,
+  createGpu,
+  createMemory,
+  createMotherboard,
+  createStorage,
+} from '../../../test/partFactories';
 import { pressControl } from '../../../test/renderApp';
 
 test('an empty build offers all eight slots', async () => {
   await renderEditor({ otherParts: [createCpu()] });
 
   expect(screen.getAllByRole('button', { name: /: Choose…$/ })).toHaveLength(8);
+});
+
+test.each([
+  ['an incomplete build', 'Fill the rest', [createCpu()]],
+  ['a complete build', 'Upgrade', createCompleteParts()],
+])('%s offers only "%s"', async (_, expectedTitle, parts) => {
+  await renderEditor({ parts });
+
+  expect(screen.getByRole('button', { name: /^(Fill the rest|Upgrade)$/ })).toHaveAccessibleName(expectedTitle);
 });
 
 test('an empty slot explains itself on request', async () => {
@@ -64,6 +81,14 @@ describe('memory quantity', () => {
     await pressControl('More memory kits');
 
     expect(screen.getByRole('button', { name: /^Memory: .*¥30,000$/ })).toBeOnTheScreen();
+  });
+
+  test('is announced to screen readers', async () => {
+    await renderEditor({ parts: [createMemory()] });
+
+    await pressControl('More memory kits');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 kits');
   });
 
   test.each([
