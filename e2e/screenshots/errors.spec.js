@@ -20,10 +20,10 @@ test('a screen that throws', async ({ app, page }) => {
   // Expo's development overlay would cover the error screen.
   await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
   await page.evaluate(() => {
-    // A search normalizes its query while the list renders.
-    delete String.prototype.normalize;
+    // Only Settings formats a time of day, which it does while it renders.
+    delete Date.prototype.getHours;
   });
-  await page.getByRole('searchbox').fill('ryzen');
+  await app.openTab('Settings');
 
   await page.getByText(app.t('common.crash.title')).waitFor();
   await app.capture('error-screen');
