@@ -2,7 +2,7 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 
 import { hasUserPrice } from '../../../redux/builds/itemPrice';
-import { getBuildParts, hasCoreParts } from '../../../redux/compatibility/buildParts';
+import { isBuildComplete } from '../../components/builds/isBuildComplete';
 import { getUnpricedText } from '../../components/builds/priceTexts';
 import { formatInteger, formatYen } from '../../infrastructure/formatters';
 
@@ -18,11 +18,8 @@ function hasUnpricedItems({ evaluation }) {
   return evaluation.unpricedItemCount > 0;
 }
 
-// The status cannot tell, because an error or a warning takes precedence over `incomplete`.
 function getIncompleteNote(t, { items, evaluation }) {
-  const isComplete =
-    hasCoreParts(getBuildParts(items)) && evaluation.advisories.every(({ severity }) => severity !== 'missing');
-  return !isComplete && t('compare.notes.incomplete');
+  return !isBuildComplete(items, evaluation) && t('compare.notes.incomplete');
 }
 
 /**
