@@ -18,13 +18,13 @@ export const FITS = ['fits', 'unconfirmed', 'problem'];
  * Returns `{ rule, previousOutcome }` for each rule that a change of `slot` can trigger, most severe first. A
  * missing-part rule that the replaced part satisfied is included even while core slots are empty.
  */
-function getAffectedRules(parts, slot) {
-  const filledSlots = getFilledSlots(parts);
+function getAffectedRules(partsBySlot, slot) {
+  const filledSlots = getFilledSlots(partsBySlot);
   const nextFilledSlots = [...filledSlots, slot];
   const affectedRules = [];
   for (const rule of RULES_BY_SLOT[slot]) {
     const hadRuleSlots = hasRuleSlots(rule, filledSlots);
-    const previousOutcome = hadRuleSlots ? getOutcome(rule, parts) : null;
+    const previousOutcome = hadRuleSlots ? getOutcome(rule, partsBySlot) : null;
     if (isRuleActive(rule, nextFilledSlots) || (hadRuleSlots && previousOutcome === null)) {
       affectedRules.push({ rule, previousOutcome });
     }
@@ -32,20 +32,23 @@ function getAffectedRules(parts, slot) {
   return affectedRules;
 }
 
-function getChangeOutcome({ rule, previousOutcome }, nextParts, part) {
-  const outcome = getOutcome(rule, nextParts);
-  return outcome !== null && (outcome !== previousOutcome || isPartInvolved(rule, nextParts, part)) ? outcome : null;
+function getChangeOutcome({ rule, previousOutcome }, nextPartsBySlot, part) {
+  const outcome = getOutcome(rule, nextPartsBySlot);
+  return outcome !== null && (outcome !== previousOutcome || isPartInvolved(rule, nextPartsBySlot, part))
+    ? outcome
+    : null;
 }
 
-/** Like `createFitClassifier`, for the result of `getBuildParts`. */
-export function createPartsFitClassifier(parts, address) {
-  const affectedRules = getAffectedRules(parts, address.slot).filter(({ rule }) => rule.severity !== 'info');
+/** Returns a function that gives only the `fit` of a part's assessment, fast enough for a whole category. */
+export function createFitClassifier(items, address, otherItems = []) {
+  const partsBySlot = getBuildParts(items, otherItems);
+  const affectedRules = getAffectedRules(partsBySlot, address.slot).filter(({ rule }) => rule.severity !== 'info');
 
   return function classifyFit(part) {
-    const nextParts = putPart(parts, address, part);
+    const nextPartsBySlot = putPart(partsBySlot, address, part);
     let fit = 'fits';
     for (const affectedRule of affectedRules) {
-      const outcome = getChangeOutcome(affectedRule, nextParts, part);
+      const outcome = getChangeOutcome(affectedRule, nextPartsBySlot, part);
       if (outcome === 'violated' && isProblemRule(affectedRule.rule)) {
         return 'problem';
       }
@@ -57,22 +60,17 @@ export function createPartsFitClassifier(parts, address) {
   };
 }
 
-/** Returns a function that gives only the `fit` of a part's assessment, fast enough for a whole category. */
-export function createFitClassifier(items, address) {
-  return createPartsFitClassifier(getBuildParts(items), address);
-}
-
 /** Returns a function that gives the `problems`, other `advisories` and `skippedFits` of putting a part at `address`. */
-export function createFindingsGetter(items, address) {
-  const parts = getBuildParts(items);
-  const affectedRules = getAffectedRules(parts, address.slot);
+export function createFindingsGetter(items, address, otherItems = []) {
+  const partsBySlot = getBuildParts(items, otherItems);
+  const affectedRules = getAffectedRules(partsBySlot, address.slot);
 
   return function getFindings(part) {
-    const nextParts = putPart(parts, address, part);
+    const nextPartsBySlot = putPart(partsBySlot, address, part);
     const rules = affectedRules
-      .filter((affectedRule) => getChangeOutcome(affectedRule, nextParts, part))
+      .filter((affectedRule) => getChangeOutcome(affectedRule, nextPartsBySlot, part))
       .map(({ rule }) => rule);
-    const { problems, advisories, skippedFits } = findFindings(nextParts, rules);
+    const { problems, advisories, skippedFits } = findFindings(nextPartsBySlot, rules);
     return { problems, advisories: advisories.filter(({ severity }) => severity !== 'conflict'), skippedFits };
   };
 }
@@ -84,8 +82,8 @@ export function createFindingsGetter(items, address) {
 export function createChangeAssessor(items, address, otherItems = []) {
   const { slot, position } = address;
   const quantity = address.quantity ?? getReplacementQuantity(findItem(items, address));
-  const getFindings = createFindingsGetter(items, address);
-  const classifyFit = createFitClassifier(items, address);
+  const getFindings = createFindingsGetter(items, address, otherItems);
+  const classifyFit = createFitClassifier(items, address, otherItems);
 
   return function assessChange(part) {
     const nextItems = updateItem(putItem(items, { slot, position, part }), address, (item) => ({ ...item, quantity }));
@@ -108,16 +106,16 @@ export function hasFindings({ problems, advisories, skippedFits }) {
  * no other problem between the same slots remains or takes its place.
  */
 export function createSolutionPredicate(items, address, problemCode) {
-  const parts = getBuildParts(items);
+  const partsBySlot = getBuildParts(items);
   const problemRule = RULES_BY_CODE[problemCode];
-  const rules = getAffectedRules(parts, address.slot)
+  const rules = getAffectedRules(partsBySlot, address.slot)
     .map(({ rule }) => rule)
     .filter((rule) => isProblemRule(rule) && xor(rule.slots, problemRule.slots).length === 0);
 
   return function solvesProblem(part) {
-    const nextParts = putPart(parts, address, part);
+    const nextPartsBySlot = putPart(partsBySlot, address, part);
     return rules.every((rule) => {
-      const outcome = getOutcome(rule, nextParts);
+      const outcome = getOutcome(rule, nextPartsBySlot);
       return outcome === null || (outcome === 'skipped' && rule !== problemRule);
     });
   };

@@ -4,7 +4,7 @@ import differenceBy from 'lodash/differenceBy';
 import { createChangeAssessor } from './assessChange';
 import { getBuildParts, hasCoreParts } from './buildParts';
 import { evaluateBuild } from './evaluateBuild';
-import { isItemInvolved } from './itemProblems';
+import { getItemProblems } from './itemProblems';
 import { buildArbitrary, createPartArbitrary, PROPERTY_SEED } from '../../test/buildArbitraries';
 import { getNextPosition, putItem } from '../builds/buildItems';
 import { CATEGORIES } from '../catalog/categories';
@@ -30,6 +30,10 @@ function assertForEveryPick(verifyPick) {
 
 function listCaveats({ advisories, skippedFits }) {
   return [...advisories.filter(({ severity }) => severity !== 'conflict'), ...skippedFits];
+}
+
+function isItemInvolved(problem, item) {
+  return getItemProblems([problem], item).length > 0 || problem.contributingSlots?.includes(item.slot);
 }
 
 function isAboutMissingPart({ code }) {

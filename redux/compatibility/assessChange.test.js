@@ -83,6 +83,13 @@ test('rates a part as unconfirmed when its fit is skipped', () => {
   expect(assessPart(items, createCooler({ type: 'AIO', radiatorSizeMm: 420 })).fit).toBe('unconfirmed');
 });
 
+test('does not ask for a graphics card that an unchecked line already names', () => {
+  const otherItems = [{ priceJpy: null, quantity: 1, uncheckedCategory: 'gpu' }];
+  const assessChange = createChangeAssessor(createItems([createCpu()]), { slot: 'cpu', position: 0 }, otherItems);
+
+  expect(hasFindings(assessChange(createCpu({ hasIgpu: false })))).toBe(false);
+});
+
 describe('while a core slot is empty', () => {
   test.each([
     ['integrated graphics', { hasIgpu: false }, { advisories: [{ code: 'noVideoOutput' }] }],

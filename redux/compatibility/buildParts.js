@@ -3,9 +3,12 @@ import { CATEGORIES } from '../catalog/categories';
 const CORE_SLOTS = ['cpu', 'motherboard', 'memory', 'psu', 'case'];
 const QUANTITY_KEYS = { memory: 'memoryQuantity', gpu: 'gpuQuantity' };
 
-/** Returns the parts of `items` by slot, as every rule takes them. An empty slot is null. */
-export function getBuildParts(items) {
-  const parts = {
+/**
+ * Returns the parts of `items` by slot, as every rule takes them. An empty slot is null. `uncheckedSlots` are those for
+ * which one of `otherItems` names a part without specs.
+ */
+export function getBuildParts(items, otherItems = []) {
+  const partsBySlot = {
     cpu: null,
     motherboard: null,
     memory: null,
@@ -16,30 +19,31 @@ export function getBuildParts(items) {
     psu: null,
     case: null,
     cooler: null,
+    uncheckedSlots: otherItems.map(({ uncheckedCategory }) => uncheckedCategory).filter(Boolean),
   };
   for (const { slot, part, quantity } of items) {
     if (slot === 'storage') {
-      parts.drives.push(part);
+      partsBySlot.drives.push(part);
     } else {
-      parts[slot] = part;
+      partsBySlot[slot] = part;
     }
     if (slot in QUANTITY_KEYS) {
-      parts[QUANTITY_KEYS[slot]] = quantity;
+      partsBySlot[QUANTITY_KEYS[slot]] = quantity;
     }
   }
-  return parts;
+  return partsBySlot;
 }
 
-export function getFilledSlots(parts) {
-  return CATEGORIES.filter((slot) => (slot === 'storage' ? parts.drives.length > 0 : parts[slot]));
+export function getFilledSlots(partsBySlot) {
+  return CATEGORIES.filter((slot) => (slot === 'storage' ? partsBySlot.drives.length > 0 : partsBySlot[slot]));
 }
 
 export function hasCoreSlots(filledSlots) {
   return CORE_SLOTS.every((slot) => filledSlots.includes(slot));
 }
 
-export function hasCoreParts(parts) {
-  return CORE_SLOTS.every((slot) => parts[slot]);
+export function hasCoreParts(partsBySlot) {
+  return hasCoreSlots(getFilledSlots(partsBySlot));
 }
 
 export function countModules({ memory, memoryQuantity }) {
@@ -58,17 +62,17 @@ export function isHdd(drive) {
   return drive.specs.kind === 'HDD';
 }
 
-/** Returns `parts` with `part` at the address. Without a `quantity`, that of the replaced item carries over. */
-export function putPart(parts, { slot, position, quantity }, part) {
-  const nextParts = { ...parts };
+/** Returns `partsBySlot` with `part` at the address. Without a `quantity`, that of the replaced item carries over. */
+export function putPart(partsBySlot, { slot, position, quantity }, part) {
+  const nextPartsBySlot = { ...partsBySlot };
   if (slot === 'storage') {
-    nextParts.drives = [...parts.drives];
-    nextParts.drives[position] = part;
+    nextPartsBySlot.drives = [...partsBySlot.drives];
+    nextPartsBySlot.drives[position] = part;
   } else {
-    nextParts[slot] = part;
+    nextPartsBySlot[slot] = part;
   }
   if (quantity !== undefined && slot in QUANTITY_KEYS) {
-    nextParts[QUANTITY_KEYS[slot]] = quantity;
+    nextPartsBySlot[QUANTITY_KEYS[slot]] = quantity;
   }
-  return nextParts;
+  return nextPartsBySlot;
 }

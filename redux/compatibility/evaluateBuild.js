@@ -2,19 +2,19 @@ import { getBuildParts, hasCoreParts } from './buildParts';
 import { isFail } from './checks/checkResult';
 import { getCheckResults } from './checks/describeChecks';
 import { getSlotResults } from './itemProblems';
-import { getPeakPowerW, getPowerDraw, getRecommendedPsuW, sumPowerDraw } from './power';
+import { getEstimatedPowerW, getPeakPowerW, getPowerDraw, getRecommendedPsuW, isEstimatePartial } from './power';
 import { hasUncheckedConnectors } from './rules/powerRules';
 import { findFindings, getActiveRules } from './rules/runRules';
 import { countUnpricedItems, getTotalPriceJpy } from '../builds/itemPrice';
 
-function getStatus(items, parts, problems) {
+function getStatus(items, partsBySlot, problems) {
   if (items.length === 0) {
     return 'empty';
   }
   if (problems.length > 0) {
     return problems.some(isFail) ? 'error' : 'warning';
   }
-  return hasCoreParts(parts) ? 'ok' : 'incomplete';
+  return hasCoreParts(partsBySlot) ? 'ok' : 'incomplete';
 }
 
 function getPerformanceScore({ cpu, gpu }) {
@@ -32,40 +32,35 @@ function findUncheckedParts(otherItems) {
 }
 
 /**
- * Returns the status, totals, five checks and advisories of a build.
+ * Returns the status, totals, five checks, advisories and skipped fits of a build.
  *
  * @typedef {import('../../src/infrastructure/api/generated/types').components['schemas']['Part']} Part
  * @param {{ slot: string, part: Part, quantity: number, priceOverrideJpy?: number | null }[]} items
  */
 export function evaluateBuild(items, otherItems = []) {
   const lines = [...items, ...otherItems];
-  const parts = getBuildParts(items);
-  const { problems, advisories, skippedFits } = findFindings(parts, getActiveRules(parts));
-  const powerDraw = getPowerDraw(parts);
-  const estimatedPowerW = sumPowerDraw(powerDraw);
+  const partsBySlot = getBuildParts(items, otherItems);
+  const { problems, advisories, skippedFits } = findFindings(partsBySlot, getActiveRules(partsBySlot));
+  const estimatedPowerW = getEstimatedPowerW(partsBySlot);
+  const canRecommendPsu = (partsBySlot.cpu || partsBySlot.gpu) && !isEstimatePartial(partsBySlot);
 
   return {
-    status: getStatus(items, parts, problems),
+    status: getStatus(items, partsBySlot, problems),
     totalPriceJpy: getTotalPriceJpy(lines),
     unpricedItemCount: countUnpricedItems(lines),
     estimatedPowerW,
     power: {
-      ...powerDraw,
-      peakPowerW: getPeakPowerW(parts),
-      recommendedPsuW: parts.cpu || parts.gpu ? getRecommendedPsuW(estimatedPowerW) : null,
+      ...getPowerDraw(partsBySlot),
+      peakPowerW: getPeakPowerW(partsBySlot),
+      recommendedPsuW: canRecommendPsu ? getRecommendedPsuW(estimatedPowerW) : null,
     },
-    coreCount: parts.cpu?.specs.cores ?? null,
-    performanceScore: getPerformanceScore(parts),
-    checks: getCheckResults(parts, problems),
+    coreCount: partsBySlot.cpu?.specs.cores ?? null,
+    performanceScore: getPerformanceScore(partsBySlot),
+    checks: getCheckResults(partsBySlot, problems),
     problems,
     slotResults: getSlotResults(problems),
     advisories,
     skippedFits: [...skippedFits, ...findUncheckedParts(otherItems)],
-    hasUncheckedConnectors: hasUncheckedConnectors(parts),
+    hasUncheckedConnectors: hasUncheckedConnectors(partsBySlot),
   };
-}
-
-/** Returns whether nothing is left to do: the status is OK, no part is missing and no fit was skipped. */
-export function isReadyToBuild({ status, advisories, skippedFits }) {
-  return status === 'ok' && skippedFits.length === 0 && advisories.every(({ severity }) => severity !== 'missing');
 }

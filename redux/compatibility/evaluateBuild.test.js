@@ -92,6 +92,18 @@ test('only an other item that is a PC part counts as a skipped fit', () => {
   expect(evaluateBuild([], otherItems).skippedFits).toMatchObject([{ otherItem: { uncheckedCategory: 'cooler' } }]);
 });
 
+test.each([
+  ['gpu', { cpu: createCpu({ hasIgpu: false }), storage: createStorage() }],
+  ['cooler', { cpu: createCpu({ includesCooler: false }), storage: createStorage() }],
+  ['storage', {}],
+  ['storage', { storage: createStorage({ kind: 'HDD' }) }],
+  ['memory', { memory: createMemory({ modules: 1 }), storage: createStorage() }],
+])('no advisory assumes that an unchecked %s is absent', (uncheckedCategory, replacements) => {
+  const items = createItems(Object.values({ ...coreParts, ...replacements }));
+
+  expect(evaluateBuild(items, [{ priceJpy: null, quantity: 1, uncheckedCategory }]).advisories).toEqual([]);
+});
+
 describe('total price', () => {
   test('multiplies the price of a memory kit by its quantity', () => {
     const parts = [createCpu({ priceJpy: 30000 }), createMemory({ priceJpy: 8000 })];
@@ -127,6 +139,12 @@ describe('power', () => {
     [451, 700],
   ])('rounds the recommendation for a %i W GPU up to %i W', (boardPowerW, expectedW) => {
     expect(evaluateParts([createGpu({ boardPowerW })]).power.recommendedPsuW).toBe(expectedW);
+  });
+
+  test('has no recommendation while a graphics card is unchecked', () => {
+    const otherItems = [{ priceJpy: null, quantity: 1, uncheckedCategory: 'gpu' }];
+
+    expect(evaluateBuild(createItems([createCpu()]), otherItems).power.recommendedPsuW).toBeNull();
   });
 
   test('has no recommendation without a CPU or GPU', () => {

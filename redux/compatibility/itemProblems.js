@@ -4,15 +4,9 @@ function isRuleAboutPart({ slots, concernsDrive }, part) {
   return slots.includes(part.category) && (part.category !== 'storage' || !concernsDrive || concernsDrive(part));
 }
 
-/** Returns whether `rule` is about `part`, or `part` contributes to its outcome for `parts`. */
-export function isPartInvolved(rule, parts, part) {
-  return isRuleAboutPart(rule, part) || (rule.getContributingSlots?.(parts).includes(part.category) ?? false);
-}
-
-export function isItemInvolved(problem, item) {
-  return (
-    isRuleAboutPart(RULES_BY_CODE[problem.code], item.part) || (problem.contributingSlots?.includes(item.slot) ?? false)
-  );
+/** Returns whether `rule` is about `part`, or `part` contributes to its outcome for `partsBySlot`. */
+export function isPartInvolved(rule, partsBySlot, part) {
+  return isRuleAboutPart(rule, part) || (rule.getContributingSlots?.(partsBySlot).includes(part.category) ?? false);
 }
 
 /** Returns the problems that belong on the row of `item`. */

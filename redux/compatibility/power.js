@@ -11,26 +11,31 @@ export const PSU_WATTAGE_STEP_W = 50;
 /** The slots that `getPowerDraw` reads. */
 export const POWER_SLOTS = ['cpu', 'gpu', 'memory', 'storage'];
 
-export function getPowerDraw(parts) {
+export function getPowerDraw(partsBySlot) {
   return {
-    cpuW: parts.cpu?.specs.tdpW ?? 0,
-    gpuW: (parts.gpu?.specs.boardPowerW ?? 0) * parts.gpuQuantity,
-    otherW: BASE_POWER_W + parts.drives.length * DRIVE_POWER_W + countModules(parts) * MODULE_POWER_W,
+    cpuW: partsBySlot.cpu?.specs.tdpW ?? 0,
+    gpuW: (partsBySlot.gpu?.specs.boardPowerW ?? 0) * partsBySlot.gpuQuantity,
+    otherW: BASE_POWER_W + partsBySlot.drives.length * DRIVE_POWER_W + countModules(partsBySlot) * MODULE_POWER_W,
   };
 }
 
-export function sumPowerDraw({ cpuW, gpuW, otherW }) {
+function sumPowerDraw({ cpuW, gpuW, otherW }) {
   return cpuW + gpuW + otherW;
 }
 
-export function getEstimatedPowerW(parts) {
-  return sumPowerDraw(getPowerDraw(parts));
+/** Returns whether the estimate leaves out a CPU or graphics card whose specs are unknown. */
+export function isEstimatePartial({ uncheckedSlots }) {
+  return uncheckedSlots.includes('cpu') || uncheckedSlots.includes('gpu');
+}
+
+export function getEstimatedPowerW(partsBySlot) {
+  return sumPowerDraw(getPowerDraw(partsBySlot));
 }
 
 /** Returns the estimate with the CPU at its `maxPowerW`, or null if that is unknown. */
-export function getPeakPowerW(parts) {
-  const maxPowerW = parts.cpu?.specs.maxPowerW ?? null;
-  return maxPowerW === null ? null : sumPowerDraw({ ...getPowerDraw(parts), cpuW: maxPowerW });
+export function getPeakPowerW(partsBySlot) {
+  const maxPowerW = partsBySlot.cpu?.specs.maxPowerW ?? null;
+  return maxPowerW === null ? null : sumPowerDraw({ ...getPowerDraw(partsBySlot), cpuW: maxPowerW });
 }
 
 /** Returns the lowest wattage that passes the PSU check. */

@@ -1,14 +1,6 @@
 // A finding is { code, result, slots, messageParams }. A problem is a finding whose result is 'fail' or 'warn';
 // its `slots` hold the parts that do not go together, starting with the one that is usually changed.
 
-export function createFail(code, slots, messageParams) {
-  return { code, result: 'fail', slots, messageParams };
-}
-
-export function createWarn(code, slots, messageParams) {
-  return { code, result: 'warn', slots, messageParams };
-}
-
 export function isFail(finding) {
   return finding.result === 'fail';
 }

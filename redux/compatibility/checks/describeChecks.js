@@ -2,7 +2,7 @@ import mapValues from 'lodash/mapValues';
 
 import { createNotCheckedResult, createPartsMissingResult, createPassResult, createProblemResult } from './checkResult';
 import { countModules } from '../buildParts';
-import { getEstimatedPowerW, getRecommendedPsuW } from '../power';
+import { getEstimatedPowerW, getRecommendedPsuW, isEstimatePartial } from '../power';
 import { getGpuClearanceMm } from '../rules/caseRules';
 import { RULES_BY_CODE } from '../rules/rules';
 
@@ -15,31 +15,33 @@ function describeSocket({ cpu, motherboard }) {
   return createPassResult('socketMatch', { cpuSocket: cpu.specs.socket });
 }
 
-function describeMemory(parts) {
-  const { motherboard, memory } = parts;
+function describeMemory(partsBySlot) {
+  const { motherboard, memory } = partsBySlot;
   if (!motherboard || !memory) {
     return createPartsMissingResult({ motherboard, memory });
   }
   return createPassResult('memoryMatch', {
     memoryType: memory.specs.type,
-    moduleCount: countModules(parts),
+    moduleCount: countModules(partsBySlot),
     memorySlots: motherboard.specs.memorySlots,
   });
 }
 
-function describePsu(parts) {
-  const { cpu, gpu, psu } = parts;
+function describePsu(partsBySlot) {
+  const { cpu, gpu, psu } = partsBySlot;
   if (!cpu && !gpu) {
     return createPartsMissingResult({ psu, cpuOrGpu: null });
   }
-  const estimatedPowerW = getEstimatedPowerW(parts);
+  const estimatedPowerW = getEstimatedPowerW(partsBySlot);
+  const isPartial = isEstimatePartial(partsBySlot);
   if (!psu) {
     return createNotCheckedResult('psuMissing', {
       estimatedPowerW,
       recommendedPsuW: getRecommendedPsuW(estimatedPowerW),
+      isPartial,
     });
   }
-  return createPassResult('psuSufficient', { wattage: psu.specs.wattage, estimatedPowerW });
+  return createPassResult('psuSufficient', { wattage: psu.specs.wattage, estimatedPowerW, isPartial });
 }
 
 function describeCooler({ cpu, cooler }) {
@@ -75,9 +77,9 @@ export const CHECK_DESCRIBERS = {
 };
 
 /** Returns `{ result, findings }` of each check, given all `problems` of the build. */
-export function getCheckResults(parts, problems) {
+export function getCheckResults(partsBySlot, problems) {
   return mapValues(CHECK_DESCRIBERS, (describeCheck, checkName) => {
     const checkProblems = problems.filter(({ code }) => RULES_BY_CODE[code].checkName === checkName);
-    return checkProblems.length > 0 ? createProblemResult(checkProblems) : describeCheck(parts);
+    return checkProblems.length > 0 ? createProblemResult(checkProblems) : describeCheck(partsBySlot);
   });
 }

@@ -7,12 +7,15 @@ import { isCleanSwap } from './swapOrder';
 import { isOwned } from '../../builds/itemPrice';
 import { getLineKey } from '../../builds/lineIdentity';
 import { createSolutionPredicate } from '../assessChange';
+import { getBuildParts } from '../buildParts';
 import { evaluateBuild } from '../evaluateBuild';
-import { isItemInvolved } from '../itemProblems';
+import { isPartInvolved } from '../itemProblems';
+import { RULES_BY_CODE } from '../rules/rules';
 
 function getInvolvedItems(items, problem) {
   const slotOrder = [...problem.slots, ...(problem.contributingSlots ?? [])];
-  const involvedItems = items.filter((item) => isItemInvolved(problem, item));
+  const partsBySlot = getBuildParts(items);
+  const involvedItems = items.filter(({ part }) => isPartInvolved(RULES_BY_CODE[problem.code], partsBySlot, part));
   return sortBy(involvedItems, (item) => slotOrder.indexOf(item.slot));
 }
 

@@ -27,7 +27,7 @@ function getPriceDifferenceJpy(item, quantity) {
  * null. Its `assessment` has the notes that it adds.
  */
 export function findReduction({ items, otherItems, item, problem }) {
-  const before = evaluateBuild(items);
+  const before = evaluateBuild(items, otherItems);
   const otherProblems = differenceBy(before.problems, [problem], 'code');
 
   for (const quantity of getLowerQuantities(items, item)) {

@@ -18,9 +18,9 @@ function hasCode(findings, code) {
  * Returns a function that describes replacing `item` with a part, or gives null if that must not be offered.
  * `nextSlots` holds a slot to change for each problem or missing part that the swap adds.
  */
-function createSwapDescriber(items, item) {
-  const before = evaluateBuild(items);
-  const getFindings = createFindingsGetter(items, item);
+function createSwapDescriber(items, item, otherItems) {
+  const before = evaluateBuild(items, otherItems);
+  const getFindings = createFindingsGetter(items, item, otherItems);
 
   return function describeSwap(part) {
     const { problems, advisories, skippedFits } = getFindings(part);
@@ -69,7 +69,7 @@ export function findSwaps({ items, otherItems, item, problem, candidates }) {
   const swaps = candidates
     .filter((part) => hasReferencePrice(part) && isComparableReplacement(item.part, part))
     .filter(createSolutionPredicate(items, item, problem.code))
-    .map(createSwapDescriber(items, item))
+    .map(createSwapDescriber(items, item, otherItems))
     .filter(Boolean);
   const allowsFurtherChange = problem.slots.includes(item.slot) && !swaps.some(isCleanSwap);
   const offeredSwaps = allowsFurtherChange ? swaps : swaps.filter(isCleanSwap);

@@ -4,8 +4,8 @@ export function getGpuClearanceMm(gpu, pcCase) {
   return pcCase.specs.maxGpuLengthMm - gpu.specs.lengthMm;
 }
 
-function getPsuSizeValues(parts) {
-  return { formFactor: parts.psu.specs.formFactor, psuFormFactors: parts.case.specs.psuFormFactors };
+function getPsuSizeValues(partsBySlot) {
+  return { formFactor: partsBySlot.psu.specs.formFactor, psuFormFactors: partsBySlot.case.specs.psuFormFactors };
 }
 
 /** @type {import('./rules').Rule[]} */
@@ -15,9 +15,9 @@ export const CASE_RULES = [
     severity: 'fail',
     checkName: 'case',
     slots: ['case', 'motherboard'],
-    getValues: (parts) => ({
-      formFactor: parts.motherboard.specs.formFactor,
-      supportedFormFactors: parts.case.specs.supportedFormFactors,
+    getValues: (partsBySlot) => ({
+      formFactor: partsBySlot.motherboard.specs.formFactor,
+      supportedFormFactors: partsBySlot.case.specs.supportedFormFactors,
     }),
     isViolated: ({ formFactor, supportedFormFactors }) => !supportedFormFactors.includes(formFactor),
   },
@@ -26,7 +26,10 @@ export const CASE_RULES = [
     severity: 'warn',
     checkName: 'case',
     slots: ['case', 'gpu'],
-    getValues: (parts) => ({ lengthMm: parts.gpu.specs.lengthMm, maxGpuLengthMm: parts.case.specs.maxGpuLengthMm }),
+    getValues: (partsBySlot) => ({
+      lengthMm: partsBySlot.gpu.specs.lengthMm,
+      maxGpuLengthMm: partsBySlot.case.specs.maxGpuLengthMm,
+    }),
     isViolated: ({ lengthMm, maxGpuLengthMm }) => lengthMm > maxGpuLengthMm,
   },
   {
@@ -34,10 +37,11 @@ export const CASE_RULES = [
     severity: 'conflict',
     slots: ['case', 'gpu'],
     requiredSpecs: { case: 'expansionSlotCount', gpu: 'slotCount' },
-    isApplicable: (parts) => parts.case.specs.supportedFormFactors.every((formFactor) => formFactor === 'Mini-ITX'),
-    getValues: (parts) => ({
-      slotCount: parts.gpu.specs.slotCount,
-      expansionSlotCount: parts.case.specs.expansionSlotCount,
+    isApplicable: (partsBySlot) =>
+      partsBySlot.case.specs.supportedFormFactors.every((formFactor) => formFactor === 'Mini-ITX'),
+    getValues: (partsBySlot) => ({
+      slotCount: partsBySlot.gpu.specs.slotCount,
+      expansionSlotCount: partsBySlot.case.specs.expansionSlotCount,
     }),
     isViolated: ({ slotCount, expansionSlotCount }) => slotCount > expansionSlotCount,
   },
@@ -54,9 +58,9 @@ export const CASE_RULES = [
     slots: ['cooler', 'case'],
     requiredSpecs: { cooler: 'heightMm', case: 'maxCoolerHeightMm' },
     isApplicable: ({ cooler }) => cooler.specs.type === 'air',
-    getValues: (parts) => ({
-      heightMm: parts.cooler.specs.heightMm,
-      maxCoolerHeightMm: parts.case.specs.maxCoolerHeightMm,
+    getValues: (partsBySlot) => ({
+      heightMm: partsBySlot.cooler.specs.heightMm,
+      maxCoolerHeightMm: partsBySlot.case.specs.maxCoolerHeightMm,
     }),
     isViolated: ({ heightMm, maxCoolerHeightMm }) => heightMm > maxCoolerHeightMm,
   },
@@ -66,9 +70,9 @@ export const CASE_RULES = [
     slots: ['cooler', 'case'],
     requiredSpecs: { cooler: 'radiatorSizeMm', case: 'radiatorSizesMm' },
     isApplicable: ({ cooler }) => cooler.specs.type === 'AIO',
-    getValues: (parts) => ({
-      radiatorSizeMm: parts.cooler.specs.radiatorSizeMm,
-      radiatorSizesMm: parts.case.specs.radiatorSizesMm,
+    getValues: (partsBySlot) => ({
+      radiatorSizeMm: partsBySlot.cooler.specs.radiatorSizeMm,
+      radiatorSizesMm: partsBySlot.case.specs.radiatorSizesMm,
     }),
     isViolated: ({ radiatorSizeMm, radiatorSizesMm }) => !radiatorSizesMm.includes(radiatorSizeMm),
   },
@@ -85,7 +89,7 @@ export const CASE_RULES = [
     code: 'psuBracketRequired',
     severity: 'info',
     slots: ['psu', 'case'],
-    isApplicable: (parts) => parts.case.specs.psuFormFactors !== null,
+    isApplicable: (partsBySlot) => partsBySlot.case.specs.psuFormFactors !== null,
     getValues: getPsuSizeValues,
     isViolated: ({ formFactor, psuFormFactors }) =>
       formFactor !== 'ATX' && psuFormFactors.every((supportedFormFactor) => supportedFormFactor === 'ATX'),

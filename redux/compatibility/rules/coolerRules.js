@@ -14,9 +14,9 @@ function getRatingValues({ cpu, cooler }) {
   return { tdpW, maxTdpW, isTdpEstimated, warningLimitW: tdpW + MAX_WARNING_MARGIN_W };
 }
 
-function passesCoolerCheck(parts) {
-  const { maxTdpW, warningLimitW } = getRatingValues(parts);
-  return maxTdpW > warningLimitW && !lacksMount(getSocketValues(parts));
+function passesCoolerCheck(partsBySlot) {
+  const { maxTdpW, warningLimitW } = getRatingValues(partsBySlot);
+  return maxTdpW > warningLimitW && !lacksMount(getSocketValues(partsBySlot));
 }
 
 /** @type {import('./rules').Rule[]} */

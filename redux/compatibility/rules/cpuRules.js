@@ -27,7 +27,8 @@ export const CPU_RULES = [
     severity: 'conflict',
     slots: ['motherboard', 'cpu'],
     requiredSpecs: { motherboard: 'chipset', cpu: 'generation' },
-    isApplicable: (parts) => hasSameSocket(parts) && SOCKETS_WITH_CHIPSET_LIMITS.includes(parts.cpu.specs.socket),
+    isApplicable: (partsBySlot) =>
+      hasSameSocket(partsBySlot) && SOCKETS_WITH_CHIPSET_LIMITS.includes(partsBySlot.cpu.specs.socket),
     getValues: ({ cpu, motherboard }) => ({
       chipset: motherboard.specs.chipset,
       generation: cpu.specs.generation,

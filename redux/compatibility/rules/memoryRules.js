@@ -26,14 +26,18 @@ export const MEMORY_RULES = [
     severity: 'warn',
     checkName: 'memory',
     slots: ['memory', 'motherboard'],
-    getValues: (parts) => ({ moduleCount: countModules(parts), memorySlots: parts.motherboard.specs.memorySlots }),
+    getValues: (partsBySlot) => ({
+      moduleCount: countModules(partsBySlot),
+      memorySlots: partsBySlot.motherboard.specs.memorySlots,
+    }),
     isViolated: ({ moduleCount, memorySlots }) => moduleCount > memorySlots,
   },
   {
     code: 'singleChannelMemory',
     severity: 'info',
     slots: ['memory'],
-    getValues: (parts) => ({ moduleCount: countModules(parts) }),
+    isApplicable: ({ uncheckedSlots }) => !uncheckedSlots.includes('memory'),
+    getValues: (partsBySlot) => ({ moduleCount: countModules(partsBySlot) }),
     isViolated: ({ moduleCount }) => moduleCount === 1,
   },
 ];

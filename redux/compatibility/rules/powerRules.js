@@ -14,19 +14,23 @@ function hasCpuOrGpu({ cpu, gpu }) {
   return cpu !== null || gpu !== null;
 }
 
-function getWattageValues(parts) {
-  const estimatedPowerW = getEstimatedPowerW(parts);
-  return { wattage: parts.psu.specs.wattage, estimatedPowerW, recommendedPsuW: getRecommendedPsuW(estimatedPowerW) };
+function getWattageValues(partsBySlot) {
+  const estimatedPowerW = getEstimatedPowerW(partsBySlot);
+  return {
+    wattage: partsBySlot.psu.specs.wattage,
+    estimatedPowerW,
+    recommendedPsuW: getRecommendedPsuW(estimatedPowerW),
+  };
 }
 
-function passesPsuCheck(parts) {
-  return rateWattage(parts.psu.specs.wattage, getEstimatedPowerW(parts)) === 'pass';
+function passesPsuCheck(partsBySlot) {
+  return rateWattage(partsBySlot.psu.specs.wattage, getEstimatedPowerW(partsBySlot)) === 'pass';
 }
 
 /** Returns the GPU's and the CPU's slot, each only if the PSU check would do better without its draw. */
-function getContributingSlots(parts) {
-  const { wattage } = parts.psu.specs;
-  const { cpuW, gpuW, otherW } = getPowerDraw(parts);
+function getContributingSlots(partsBySlot) {
+  const { wattage } = partsBySlot.psu.specs;
+  const { cpuW, gpuW, otherW } = getPowerDraw(partsBySlot);
   const result = rateWattage(wattage, cpuW + gpuW + otherW);
   const slots = [];
   if (rateWattage(wattage, cpuW + otherW) !== result) {
@@ -106,11 +110,11 @@ export const POWER_RULES = [
     severity: 'info',
     slots: ['psu', 'cpu'],
     otherInputSlots: POWER_SLOTS,
-    isApplicable: (parts) => parts.cpu.specs.maxPowerW !== null && passesPsuCheck(parts),
-    getValues: (parts) => ({
-      wattage: parts.psu.specs.wattage,
-      peakPowerW: getPeakPowerW(parts),
-      maxPowerW: parts.cpu.specs.maxPowerW,
+    isApplicable: (partsBySlot) => partsBySlot.cpu.specs.maxPowerW !== null && passesPsuCheck(partsBySlot),
+    getValues: (partsBySlot) => ({
+      wattage: partsBySlot.psu.specs.wattage,
+      peakPowerW: getPeakPowerW(partsBySlot),
+      maxPowerW: partsBySlot.cpu.specs.maxPowerW,
     }),
     isViolated: ({ wattage, peakPowerW }) => wattage * 100 < peakPowerW * PEAK_PSU_PERCENT,
   },

@@ -22,10 +22,10 @@ import { CATEGORIES } from '../../catalog/categories';
  * @property {string} [missingSlot] It runs only while this slot is empty and the core slots are filled.
  * @property {Record<string, string>} [requiredSpecs] By slot, the nullable spec without which it is a skipped fit.
  * @property {(drive: object) => boolean} [concernsDrive] The drives that it is about. Default: all.
- * @property {(parts: object) => boolean} [isApplicable] Default: true.
- * @property {(parts: object) => object} getValues The values that `isViolated` compares and its texts show.
+ * @property {(partsBySlot: object) => boolean} [isApplicable] Default: true.
+ * @property {(partsBySlot: object) => object} getValues The values that `isViolated` compares and its texts show.
  * @property {(values: object) => boolean} [isViolated]
- * @property {(parts: object) => string[]} [getContributingSlots] Further slots whose replacement can solve it.
+ * @property {(partsBySlot: object) => string[]} [getContributingSlots] Further slots whose replacement can solve it.
  */
 
 const PROBLEM_SEVERITIES = ['fail', 'warn', 'conflict'];

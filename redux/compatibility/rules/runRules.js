@@ -12,35 +12,35 @@ export function isRuleActive(rule, filledSlots) {
   return hasRuleSlots(rule, filledSlots) && (!rule.missingSlot || hasCoreSlots(filledSlots));
 }
 
-export function getActiveRules(parts) {
-  const filledSlots = getFilledSlots(parts);
+export function getActiveRules(partsBySlot) {
+  const filledSlots = getFilledSlots(partsBySlot);
   return RULES.filter((rule) => isRuleActive(rule, filledSlots));
 }
 
-function getUnknownSlots({ requiredSpecs }, parts) {
+function getUnknownSlots({ requiredSpecs }, partsBySlot) {
   const unknownSlots = [];
   for (const slot in requiredSpecs) {
-    if (parts[slot].specs[requiredSpecs[slot]] === null) {
+    if (partsBySlot[slot].specs[requiredSpecs[slot]] === null) {
       unknownSlots.push(slot);
     }
   }
   return unknownSlots;
 }
 
-/** The slots that `rule` is about must be filled in `parts`. */
-export function getOutcome(rule, parts) {
-  if (rule.isApplicable && !rule.isApplicable(parts)) {
+/** The slots that `rule` is about must be filled in `partsBySlot`. */
+export function getOutcome(rule, partsBySlot) {
+  if (rule.isApplicable && !rule.isApplicable(partsBySlot)) {
     return null;
   }
-  if (rule.severity === null || (rule.requiredSpecs && getUnknownSlots(rule, parts).length > 0)) {
+  if (rule.severity === null || (rule.requiredSpecs && getUnknownSlots(rule, partsBySlot).length > 0)) {
     return 'skipped';
   }
-  return rule.isViolated(rule.getValues(parts)) ? 'violated' : null;
+  return rule.isViolated(rule.getValues(partsBySlot)) ? 'violated' : null;
 }
 
-export function isRuleViolated(code, parts) {
+export function isRuleViolated(code, partsBySlot) {
   const rule = RULES_BY_CODE[code];
-  return isRuleActive(rule, getFilledSlots(parts)) && getOutcome(rule, parts) === 'violated';
+  return isRuleActive(rule, getFilledSlots(partsBySlot)) && getOutcome(rule, partsBySlot) === 'violated';
 }
 
 /** Returns the specs that `skippedFits` lack of the part in `slot`. */
@@ -50,41 +50,41 @@ export function getUnknownSpecNames(skippedFits, slot) {
     .map(({ code }) => RULES_BY_CODE[code].requiredSpecs[slot]);
 }
 
-function createProblem(rule, parts) {
+function createProblem(rule, partsBySlot) {
   return {
     code: rule.code,
     result: rule.severity === 'fail' ? 'fail' : 'warn',
     slots: rule.slots,
-    messageParams: rule.getValues(parts),
-    ...(rule.getContributingSlots && { contributingSlots: rule.getContributingSlots(parts) }),
+    messageParams: rule.getValues(partsBySlot),
+    ...(rule.getContributingSlots && { contributingSlots: rule.getContributingSlots(partsBySlot) }),
   };
 }
 
-function createAdvisory({ code, severity, slots, missingSlot, getValues }, parts) {
-  return { code, severity, slots: missingSlot ? [missingSlot] : slots, messageParams: getValues(parts) };
+function createAdvisory({ code, severity, slots, missingSlot, getValues }, partsBySlot) {
+  return { code, severity, slots: missingSlot ? [missingSlot] : slots, messageParams: getValues(partsBySlot) };
 }
 
-function createSkippedFit(rule, parts) {
+function createSkippedFit(rule, partsBySlot) {
   const { code, slots, getValues } = rule;
-  return { code, slots, unknownSlots: getUnknownSlots(rule, parts), messageParams: getValues(parts) };
+  return { code, slots, unknownSlots: getUnknownSlots(rule, partsBySlot), messageParams: getValues(partsBySlot) };
 }
 
 /**
  * Returns the findings of `rules`, each list most severe first. A conflict is both a problem, whose `result` is 'warn',
  * and an advisory. The `slots` of a missing-part advisory hold the slot to fill.
  */
-export function findFindings(parts, rules) {
+export function findFindings(partsBySlot, rules) {
   const findings = { problems: [], advisories: [], skippedFits: [] };
   for (const rule of rules) {
-    const outcome = getOutcome(rule, parts);
+    const outcome = getOutcome(rule, partsBySlot);
     if (outcome === 'skipped') {
-      findings.skippedFits.push(createSkippedFit(rule, parts));
+      findings.skippedFits.push(createSkippedFit(rule, partsBySlot));
     }
     if (outcome === 'violated' && isProblemRule(rule)) {
-      findings.problems.push(createProblem(rule, parts));
+      findings.problems.push(createProblem(rule, partsBySlot));
     }
     if (outcome === 'violated' && !rule.checkName) {
-      findings.advisories.push(createAdvisory(rule, parts));
+      findings.advisories.push(createAdvisory(rule, partsBySlot));
     }
   }
   return findings;

@@ -32,6 +32,7 @@ export const STORAGE_RULES = [
     code: 'noSsd',
     severity: 'info',
     slots: ['storage'],
+    isApplicable: ({ uncheckedSlots }) => !uncheckedSlots.includes('storage'),
     getValues: ({ drives }) => ({ driveCount: drives.length, hddCount: drives.filter(isHdd).length }),
     isViolated: ({ driveCount, hddCount }) => hddCount === driveCount,
   },

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { ChangeBadges } from './ChangeBadges';
 import { RESULT_APPEARANCE } from './resultAppearance';
 import { hasFindings } from '../../../redux/compatibility/assessChange';
-import { isReadyToBuild } from '../../../redux/compatibility/evaluateBuild';
 import { colors, spacing } from '../../infrastructure/theme';
 import { StatusBadge } from '../builds/StatusBadge';
+import { getVerdict } from '../builds/statusText';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 
@@ -14,8 +14,9 @@ import { Text } from '../ui/Text';
 export function ChangeSummary({ assessment, style }) {
   const { t } = useTranslation();
   const { evaluation } = assessment;
+  const isNothingLeftToDo = evaluation.status === 'ok' && getVerdict(t, evaluation).detail === null;
 
-  if (!hasFindings(assessment) && isReadyToBuild(evaluation)) {
+  if (!hasFindings(assessment) && isNothingLeftToDo) {
     return <Badge text={t('compatibility.change.fits')} {...RESULT_APPEARANCE.pass} style={style} />;
   }
   return (

@@ -4,6 +4,8 @@ import { formatSpecValue } from '../parts/specValue';
 
 // Selects the plural form (`count`) or the variant (`context`) of the texts that have several.
 const TEXT_SELECTORS = {
+  psuMissing: ({ isPartial }) => isPartial && { context: 'partial' },
+  psuSufficient: ({ isPartial }) => isPartial && { context: 'partial' },
   memoryMatch: ({ memorySlots }) => ({ count: memorySlots }),
   memorySlotsExceeded: ({ memorySlots }) => ({ count: memorySlots }),
   caseFitsMotherboardAndGpu: ({ clearanceMm }) => clearanceMm === 0 && { context: 'noClearance' },

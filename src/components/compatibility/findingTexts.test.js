@@ -1,5 +1,5 @@
 import { getExplanation, getPlainExplanation, getUncheckedText } from './findingTexts';
-import { evaluateParts } from '../../../test/createEvaluatedBuild';
+import { createEvaluatedBuild, evaluateParts } from '../../../test/createEvaluatedBuild';
 import {
   createCase,
   createCooler,
@@ -47,6 +47,16 @@ describe('an explanation', () => {
     const parts = [createCpu({ tdpW: 125, maxPowerW: 250 }), createCooler({ maxTdpW, isTdpEstimated: true })];
 
     expect(explainFinding(code, parts)).toContain(`${maxTdpW} W (Kumiki’s estimate)`);
+  });
+
+  test.each([
+    ['with a PSU', [createCpu(), createPsu()]],
+    ['without a PSU', [createCpu()]],
+  ])('of the PSU check %s says that the estimate leaves out an unchecked card', (_, parts) => {
+    const otherItems = [{ priceJpy: null, quantity: 1, uncheckedCategory: 'gpu' }];
+    const { evaluation } = createEvaluatedBuild(parts, { otherItems });
+
+    expect(getPlainExplanation(t, evaluation.checks.psu.findings[0])).toContain('leaves out');
   });
 
   test('does not call a published rating an estimate', () => {

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   titleRow: { minHeight: 22, flexDirection: 'row', alignItems: 'center', marginBottom: -spacing.xs },
   title: { flexShrink: 1 },
-  result: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.sm },
+  result: { flexShrink: 0, marginLeft: 'auto', paddingLeft: spacing.xs },
 });

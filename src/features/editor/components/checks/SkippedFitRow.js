@@ -1,4 +1,3 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,14 +14,20 @@ import { Button } from '../../../../components/ui/Button';
 import { RichText } from '../../../../components/ui/RichText';
 import { Text } from '../../../../components/ui/Text';
 
-function PartExplanation({ name, explanation }) {
+/** `action` is `{ title, icon, onPress }`, or null. */
+function PartDetails({ name, explanations, action }) {
   return (
-    <View>
-      <Text variant="explanation" weight="semibold">
-        {name}
-      </Text>
-      <RichText>{explanation}</RichText>
-    </View>
+    <>
+      <View>
+        <Text variant="explanation" weight="semibold">
+          {name}
+        </Text>
+        {explanations.filter(Boolean).map((explanation) => (
+          <RichText key={explanation}>{explanation}</RichText>
+        ))}
+      </View>
+      {action && <Button isCompact variant="tinted" label={`${action.title}: ${name}`} {...action} />}
+    </>
   );
 }
 
@@ -30,8 +35,30 @@ function PartExplanation({ name, explanation }) {
 export function SkippedFitRow({ skippedFit, items, itemActions }) {
   const { t } = useTranslation();
   const { unknownSlots, otherItem } = skippedFit;
-  const unknownItems = unknownSlots.map((slot) => findItem(items, { slot, position: 0 }));
   const knownText = getKnownFigureText(t, skippedFit);
+
+  function renderUnknownPart(slot) {
+    const item = findItem(items, { slot, position: 0 });
+    const action = {
+      title: t('checks.advisories.correctSpecs'),
+      icon: 'pencil-outline',
+      onPress: () => itemActions.openCustomPartForm(item),
+    };
+    const explanations = [getUnknownFigureText(t, skippedFit, slot), knownText];
+    return <PartDetails key={slot} name={item.part.name} explanations={explanations} action={action} />;
+  }
+
+  function renderDetails() {
+    if (otherItem) {
+      const action = resolveAddress(items, otherItem.uncheckedCategory) && {
+        title: t('checks.advisories.findPart'),
+        icon: 'magnify',
+        onPress: () => itemActions.choosePartForOtherItem(otherItem, items),
+      };
+      return <PartDetails name={otherItem.name} explanations={[knownText]} action={action} />;
+    }
+    return unknownSlots.length > 0 ? unknownSlots.map(renderUnknownPart) : <RichText>{knownText}</RichText>;
+  }
 
   return (
     <FindingRow
@@ -39,36 +66,7 @@ export function SkippedFitRow({ skippedFit, items, itemActions }) {
       title={getSkippedFitTitle(t, skippedFit)}
       resultText={t('checks.advisories.severities.skipped')}
     >
-      {otherItem && <PartExplanation name={otherItem.name} explanation={knownText} />}
-      {otherItem && resolveAddress(items, otherItem.uncheckedCategory) && (
-        <Button
-          isCompact
-          variant="tinted"
-          icon="magnify"
-          title={t('checks.advisories.findPart')}
-          label={`${t('checks.advisories.findPart')}: ${otherItem.name}`}
-          onPress={() => itemActions.choosePartForOtherItem(otherItem, items)}
-        />
-      )}
-      {!otherItem && unknownItems.length === 0 && <RichText>{knownText}</RichText>}
-      {unknownItems.map((item) => (
-        <Fragment key={item.slot}>
-          <PartExplanation
-            name={item.part.name}
-            explanation={[getUnknownFigureText(t, skippedFit, item.slot), knownText]
-              .filter(Boolean)
-              .join(t('compatibility.sentenceSeparator'))}
-          />
-          <Button
-            isCompact
-            variant="tinted"
-            icon="pencil-outline"
-            title={t('checks.advisories.correctSpecs')}
-            label={`${t('checks.advisories.correctSpecs')}: ${item.part.name}`}
-            onPress={() => itemActions.openCustomPartForm(item)}
-          />
-        </Fragment>
-      ))}
+      {renderDetails()}
     </FindingRow>
   );
 }

@@ -23,7 +23,7 @@ function getHint(t, field, isNeeded) {
     field.hasHint && t(`customPart.specHints.${field.name}`),
     field.isMultiple && t('customPart.multipleHint'),
   ];
-  return hints.filter(Boolean).join(t('compatibility.sentenceSeparator')) || null;
+  return hints.filter(Boolean).join('\n') || null;
 }
 
 function SpecField({ category, field, socket, isNeeded, onChange }) {
