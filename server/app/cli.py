@@ -19,11 +19,7 @@ from app.cli_support import (
     print_summary,
     report_errors,
 )
-from app.config import (
-    JAN_TABLE_PATH,
-    SNAPSHOT_PATH,
-    load_yahoo_settings,
-)
+from app.config import JAN_TABLE_PATH, SNAPSHOT_PATH, load_yahoo_settings
 from app.price_feed import fetch
 from app.price_feed.jan_table import read_jan_table
 from app.price_feed.yahoo_client import open_yahoo_client
@@ -45,9 +41,9 @@ cli = typer.Typer(
 def seed(path: InputPath = SNAPSHOT_PATH, dry_run: DryRun = False) -> None:
     """Load a snapshot into an empty database, keeping its version and timestamps."""
     with open_transaction(dry_run) as session:
-        catalog = read_snapshot_file(path)
-        service.seed_catalog(session, catalog)
-    print_summary(f"{len(catalog.parts)} added; version {catalog.version}.", dry_run)
+        snapshot = read_snapshot_file(path)
+        service.seed_catalog(session, snapshot)
+    print_summary(f"{len(snapshot.parts)} added; version {snapshot.version}.", dry_run)
 
 
 @cli.command()

@@ -22,11 +22,16 @@ def database_url():
         yield temporary_url
 
 
-@pytest.fixture
-def empty_engine(database_url):
+@pytest.fixture(scope="session")
+def shared_engine(database_url):
     with open_engine(database_url) as engine:
-        delete_all_rows(engine)
         yield engine
+
+
+@pytest.fixture
+def empty_engine(shared_engine):
+    delete_all_rows(shared_engine)
+    return shared_engine
 
 
 @pytest.fixture

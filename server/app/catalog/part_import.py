@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date
 from enum import StrEnum
 
 from sqlalchemy import select
@@ -64,13 +64,13 @@ def should_keep_price(entry: Part, stored_part: Part, mode: ImportMode) -> bool:
     return mode is ImportMode.KEEP_PRICES_AND_REMOVALS and stored_part.price_jpy is not None
 
 
-def is_outdated(entry: Part, stored_time: datetime) -> bool:
-    return entry.updated_at != UNKNOWN_UPDATE_TIME and entry.updated_at < stored_time
+def is_outdated(entry: Part, stored_part: Part) -> bool:
+    return entry.updated_at != UNKNOWN_UPDATE_TIME and entry.updated_at < stored_part.updated_at
 
 
 def resolve_update(revision: Revision, entry: Part, stored_part: Part, mode: ImportMode) -> Part:
     """Return the part to store, and record what of `entry` it leaves out."""
-    if mode is ImportMode.KEEP_NEWER and is_outdated(entry, stored_part.updated_at):
+    if mode is ImportMode.KEEP_NEWER and is_outdated(entry, stored_part):
         if describe_differences(stored_part, merge_parts(entry, stored_part)):
             revision.skip_reasons[entry.id] = "the stored part is newer than the entry's updatedAt"
         return stored_part

@@ -60,7 +60,10 @@ def read_feed_rows(path: Path) -> list[list[str]]:
         header, *rows = list(csv.reader(io.StringIO(text, newline=""))) or [HEADER]
         if header == HEADER:
             return rows
-    raise CatalogError(f"{path} was not written by fetch-prices. Name a new file.")
+    raise CatalogError(
+        f"{path} lacks the header {','.join(HEADER)}, so it cannot be resumed. "
+        "Delete it, or name a new file."
+    )
 
 
 def is_complete_row_of(row: list[str], today: date) -> bool:

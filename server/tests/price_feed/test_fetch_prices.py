@@ -168,7 +168,7 @@ def test_replaces_an_unusable_row(fetch_prices, yahoo, price_path, row):
 def test_refuses_to_overwrite_another_file(fetch_prices, price_path):
     price_path.write_text("id,price,date\n")
 
-    assert "was not written by fetch-prices" in fetch_prices().stderr
+    assert "cannot be resumed" in fetch_prices().stderr
     assert price_path.read_text() == "id,price,date\n"
 
 
