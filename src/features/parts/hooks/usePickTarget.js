@@ -8,7 +8,7 @@ import { selectBuildItems, selectOtherItems } from '../../../../redux/builds/sel
 import { createChangeAssessor } from '../../../../redux/compatibility/assessChange';
 
 /**
- * Describes where a picked part would go: the build's `items`, the `address` with the quantity that the part gets,
+ * Describes where a picked part would go: the build's `items` and `otherItems`, the `address` with the quantity that the part gets,
  * the `currentItem` there, and `assess(part)`. `otherItemId` names an unchecked line that the part takes over.
  */
 export function usePickTarget({ buildId, slot, position, otherItemId }) {
@@ -22,7 +22,8 @@ export function usePickTarget({ buildId, slot, position, otherItemId }) {
       ? Math.min(otherItem.quantity, getMaxQuantity(slot))
       : getReplacementQuantity(currentItem);
     const address = { slot, position, quantity };
-    const assess = createChangeAssessor(items, address, without(otherItems, otherItem));
-    return { items, address, currentItem, otherItem, assess };
+    const remainingOtherItems = without(otherItems, otherItem);
+    const assess = createChangeAssessor(items, address, remainingOtherItems);
+    return { items, otherItems: remainingOtherItems, address, currentItem, otherItem, assess };
   }, [items, otherItems, slot, position, otherItemId]);
 }

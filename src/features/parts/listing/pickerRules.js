@@ -5,8 +5,8 @@ import { COMMON_TOGGLES } from './toggles';
 import { createFitClassifier, createSolutionPredicate } from '../../../../redux/compatibility/assessChange';
 
 /** Returns the picker's `toggles` and `reorderParts` for usePartListing. They classify each part at most once. */
-export function createPickerRules({ items, address, currentItem }, solvesProblemCode) {
-  const getFit = memoize(createFitClassifier(items, address));
+export function createPickerRules({ items, otherItems = [], address, currentItem }, solvesProblemCode) {
+  const getFit = memoize(createFitClassifier(items, address, otherItems));
   const currentPartId = currentItem?.part.id;
 
   return {
