@@ -31,6 +31,15 @@ test.each(['Save', 'Delete', 'White'])('the second tap on Save is discarded when
   expect(getPressedLabels()).toEqual(['Save']);
 });
 
+test('the second tap on a stepper is discarded when a button has moved under it', async () => {
+  const getPressedLabels = await renderControls();
+
+  await tapAt('Increase', 100);
+  await tapAt('Delete', 100);
+
+  expect(getPressedLabels()).toEqual(['Increase']);
+});
+
 test('a quick tap on the adjacent control counts', async () => {
   const getPressedLabels = await renderControls();
 

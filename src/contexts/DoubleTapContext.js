@@ -8,26 +8,27 @@ const DOUBLE_TAP_SLOP = 28;
 
 const DoubleTapContext = createContext(() => true);
 
-function isWithinSlop(tap, firstTap) {
-  return Math.abs(tap.x - firstTap.x) < DOUBLE_TAP_SLOP && Math.abs(tap.y - firstTap.y) < DOUBLE_TAP_SLOP;
+function isDiscarded(tap, firstTap) {
+  const isWithinSlop = Math.abs(tap.x - firstTap.x) < DOUBLE_TAP_SLOP && Math.abs(tap.y - firstTap.y) < DOUBLE_TAP_SLOP;
+  return isWithinSlop && !(firstTap.isRepeatable && tap.isRepeatable);
 }
 
 /**
  * Discards the second tap of a double tap, whichever control is under the finger by then.
- * A transparent view over the first tap blocks it, also for inputs and the tab bar.
- * `acceptPress` rejects one that was dispatched before that view was mounted.
+ * A transparent view over the first tap blocks it, also for inputs and the tab bar. `acceptPress` rejects one that
+ * was dispatched before that view was mounted, or that follows a tap on a repeatable control, which gets no view.
  */
 export function DoubleTapProvider({ children }) {
   const [firstTap, setFirstTap] = useState(null);
   const firstTapRef = useRef(null);
 
   const acceptPress = useCallback(({ nativeEvent }, isRepeatable) => {
-    const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    if (firstTapRef.current && isWithinSlop(tap, firstTapRef.current)) {
+    const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, isRepeatable };
+    if (firstTapRef.current && isDiscarded(tap, firstTapRef.current)) {
       return false;
     }
     // A press from a keyboard or a screen reader has no coordinates.
-    if (!isRepeatable && tap.x !== undefined) {
+    if (tap.x !== undefined) {
       firstTapRef.current = tap;
       setFirstTap(tap);
     }
@@ -50,7 +51,9 @@ export function DoubleTapProvider({ children }) {
     <DoubleTapContext value={acceptPress}>
       {children}
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
-        {firstTap && <View collapsable={false} style={[styles.blocker, { left: firstTap.x, top: firstTap.y }]} />}
+        {firstTap && !firstTap.isRepeatable && (
+          <View collapsable={false} style={[styles.blocker, { left: firstTap.x, top: firstTap.y }]} />
+        )}
       </View>
     </DoubleTapContext>
   );

@@ -17,7 +17,7 @@ export function Field({ label, hint, error, style, children }) {
       {children}
       {error && (
         <View style={styles.error}>
-          <Icon name="alert-circle" size={16} color={colors.fail} />
+          <Icon name="alert-circle" size={16} color={colors.fail} style={styles.errorIcon} />
           <Text role="alert" variant="detail" color={colors.fail} style={styles.errorText}>
             {error}
           </Text>
@@ -35,5 +35,6 @@ export function Field({ label, hint, error, style, children }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: spacing.xs },
+  errorIcon: { marginTop: spacing.xxs },
   errorText: { flex: 1 },
 });

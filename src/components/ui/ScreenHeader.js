@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   stackHeader: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
 });

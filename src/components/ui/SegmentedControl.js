@@ -31,8 +31,10 @@ export function SegmentedControl({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', padding: spacing.xxs, borderRadius: radii.control, backgroundColor: colors.input },
+  // A longer title gets a wider segment, so that it does not wrap on a narrow screen.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

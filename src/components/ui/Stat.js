@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { UNKNOWN_VALUE_TEXT } from '../../infrastructure/formatters';
@@ -11,10 +11,15 @@ export function Stat({ title, value, unit }) {
       <Text variant="caption" color={colors.textMuted}>
         {title}
       </Text>
-      <Text variant="figure">
+      <Text variant="figure" style={styles.value}>
         {value ?? UNKNOWN_VALUE_TEXT}
         {value !== null && unit && <Text variant="caption" color={colors.textMuted}>{` ${unit}`}</Text>}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The line height of Japanese text, so that a date and a number side by side share their baseline.
+  value: { lineHeight: 28, marginVertical: -2 },
+});
