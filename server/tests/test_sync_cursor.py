@@ -124,6 +124,9 @@ class SyncMachine(RuleBasedStateMachine):
         priced_parts_by_id = {part["id"]: part for part in parts if part["priceJpy"]}
         assert self.cursor_client.parts_by_id == priced_parts_by_id
 
+    def teardown(self):
+        self.sync_and_compare()
+
 
 def test_one_sync_gives_each_client_the_servers_catalog(empty_engine, client):
     @seed(1)
