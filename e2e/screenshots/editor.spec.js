@@ -1,4 +1,4 @@
-import { getLongestBuild, getOldPcBuild } from './extremeBuilds';
+import { BUILD_WITH_MISSING_PARTS, getLongestBuild, getOldPcBuild } from './extremeBuilds';
 import { test } from './fixtures';
 import { getCatalogPart, getSampleBuilds } from '../../dev/sampleBuilds';
 import { createCatalogResponse } from '../support/catalogResponse';
@@ -60,6 +60,16 @@ test('longest texts', async ({ app, page }) => {
   await app.capture('editor-longest');
   await captureSection(app, page, 'slots', 'editor-longest-slots');
   await captureSection(app, page, 'otherItems', 'editor-longest-other-items');
+});
+
+test('longest verdict', async ({ app, page }) => {
+  const otherItems = [{ name: 'SSD 1TB', uncheckedCategory: 'storage' }];
+  await openEditor(app, page, { ...BUILD_WITH_MISSING_PARTS, otherItems });
+  await app.capture('editor-longest-verdict');
+  await captureSection(app, page, 'slots', 'editor-longest-verdict-pinned');
+
+  await app.press(app.t('common.back'));
+  await app.capture('builds-longest-verdict');
 });
 
 test('other items and purchases', async ({ app, page }) => {

@@ -70,7 +70,7 @@ export const BuildSummaryCard = memo(function BuildSummaryCard({ items, otherIte
           accessibilityLabel={describeDiagram(t, items, slotResults)}
         />
         <View style={styles.figures}>
-          <StatusBadge evaluation={evaluation} style={styles.status} />
+          <StatusBadge isStacked evaluation={evaluation} style={styles.status} />
           <View accessible>
             <Text variant="caption" color={colors.textMuted}>
               {t(

@@ -14,7 +14,7 @@ function getPartActions(t, item, itemActions) {
     { icon: 'swap-horizontal', title: t('editor.menu.replace'), onPress: () => itemActions.openPicker(item) },
     {
       icon: 'pencil-outline',
-      title: t(item.isCustom ? 'customPart.editTitle' : 'editor.menu.correctSpecs'),
+      title: t(item.isCustom ? 'customPart.modes.edit.title' : 'editor.menu.correctSpecs'),
       onPress: () => itemActions.openCustomPartForm(item),
     },
     item.slot === 'gpu' &&
