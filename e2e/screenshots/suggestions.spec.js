@@ -97,7 +97,7 @@ test('preferences', async ({ app, page }) => {
   await enterBudget(page, '210000');
   await app.capture('suggestions-obstacles');
 
-  await page.getByText(app.t('suggestions.preferences.gpuMakerChip'), { exact: true }).click();
+  await page.getByRole('button', { name: app.t('suggestions.preferences.names.gpuMaker') }).click();
   await app.capture('suggestions-gpu-maker');
   await app.press(app.t('suggestions.preferences.gpuMakers.intel'), 'radio');
   await app.capture('suggestions-impossible-preferences');

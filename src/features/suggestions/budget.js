@@ -1,6 +1,8 @@
 import range from 'lodash/range';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 
+import { sumReferencePrices } from './search/draft';
+import { keepsUpWithGpu } from './search/processors';
 import { MAX_ENTERED_AMOUNT_JPY } from '../../../redux/builds/limits';
 import { parseYen } from '../../infrastructure/parseNumber';
 
@@ -28,9 +30,13 @@ export function getSliderPosition(sliderBudgetsJpy, budgetJpy) {
   return Math.max(1, sortedLastIndex(sliderBudgetsJpy, budgetJpy));
 }
 
-/** Returns the slider budget that brings a build to `DEFAULT_BUDGET_JPY`, or a higher one if `minTotalJpy` needs it. */
-export function getDefaultFillBudgetJpy(keptPriceJpy, minTotalJpy) {
-  const budgetJpy = Math.max(DEFAULT_BUDGET_JPY - keptPriceJpy, minTotalJpy);
+/**
+ * Returns the slider budget that brings `keptParts` to `DEFAULT_BUDGET_JPY`, or a higher one if the first of `suggestions`
+ * whose CPU keeps up with the card needs it.
+ */
+export function getDefaultFillBudgetJpy(keptParts, suggestions, workload) {
+  const suggestion = suggestions.find(({ partsBySlot }) => keepsUpWithGpu(partsBySlot, workload)) ?? suggestions[0];
+  const budgetJpy = Math.max(DEFAULT_BUDGET_JPY - sumReferencePrices(keptParts), suggestion?.totalPriceJpy ?? 0);
   return PART_BUDGETS_JPY.find((sliderBudgetJpy) => sliderBudgetJpy >= budgetJpy) ?? budgetJpy;
 }
 

@@ -5,6 +5,8 @@ import {
   getSliderPosition,
   parseAmount,
 } from './budget';
+import { WORKLOADS } from './search/suggestionRules';
+import { createCpu, createGpu } from '../../../test/partFactories';
 
 test.each(['250000', '¥250,000', '２５００００円', '25万'])('parses %s as ¥250,000', (text) => {
   expect(parseAmount(text)).toEqual({ amountJpy: 250000 });
@@ -30,9 +32,20 @@ test.each([
   expect(getSliderBudgetJpy(BUILD_BUDGETS_JPY, getSliderPosition(BUILD_BUDGETS_JPY, budgetJpy))).toBe(expectedJpy);
 });
 
-test.each([
-  [100_000, 60_000, 150_000],
-  [400_000, 61_000, 65_000],
-])('fills a build of ¥%i whose rest starts at ¥%i for ¥%i', (keptPriceJpy, minTotalJpy, expectedJpy) => {
-  expect(getDefaultFillBudgetJpy(keptPriceJpy, minTotalJpy)).toBe(expectedJpy);
+describe('the default budget for the rest of a build', () => {
+  function getBudgetJpy(gpu) {
+    const suggestions = [
+      { totalPriceJpy: 61_000, partsBySlot: { gpu, cpu: createCpu({ perfScore: 50 }) } },
+      { totalPriceJpy: 81_000, partsBySlot: { gpu, cpu: createCpu({ perfScore: 70 }) } },
+    ];
+    return getDefaultFillBudgetJpy([gpu], suggestions, WORKLOADS.gaming);
+  }
+
+  test('brings the build to ¥250,000', () => {
+    expect(getBudgetJpy(createGpu({ priceJpy: 100_000 }))).toBe(150_000);
+  });
+
+  test('buys at least a CPU that keeps up with the kept card', () => {
+    expect(getBudgetJpy(createGpu({ priceJpy: 300_000, perfScore: 65 }))).toBe(85_000);
+  });
 });

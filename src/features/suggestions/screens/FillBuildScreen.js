@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import sumBy from 'lodash/sumBy';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -31,8 +30,9 @@ function FillBuildContent({ header, build, items, otherItems }) {
 
   const keptParts = useMemo(() => listParts(items), [items]);
   const search = useSuggestions(workloadName, preferences, keptParts);
-  const keptPriceJpy = sumBy(keptParts, (part) => part.priceJpy ?? 0);
-  const budget = useBudget(getDefaultFillBudgetJpy(keptPriceJpy, search?.suggestions[0]?.totalPriceJpy ?? 0));
+  const budget = useBudget(
+    search && getDefaultFillBudgetJpy(keptParts, search.suggestions, WORKLOADS[search.workloadName]),
+  );
   const result = useSuggestionResult(search, budget.budgetJpy);
   const preferenceNames = getApplicablePreferenceNames(
     WORKLOADS[workloadName],
@@ -63,7 +63,7 @@ function FillBuildContent({ header, build, items, otherItems }) {
       footer={<SuggestionAction title={actionTitle} result={result} budget={budget} onAccept={addSuggestedParts} />}
     >
       {search && (
-        <ScreenScrollView>
+        <ScreenScrollView keyboardDismissMode="interactive">
           <BudgetCard
             label={t('suggestions.fill.budget')}
             budget={budget}

@@ -60,7 +60,7 @@ export function SuggestionScreen({ navigation }) {
         <SuggestionAction title={t('suggestions.save')} result={result} budget={budget} onAccept={saveSuggestion} />
       }
     >
-      <ScreenScrollView>
+      <ScreenScrollView keyboardDismissMode="interactive">
         <BudgetCard
           label={t('suggestions.budget.label')}
           budget={budget}
@@ -74,7 +74,8 @@ export function SuggestionScreen({ navigation }) {
           onChange={setPreferences}
         >
           <Chip
-            title={t('suggestions.windows.title')}
+            title={t('suggestions.windows.chip')}
+            label={t('suggestions.windows.title')}
             isSelected={hasWindows}
             onPress={() => setHasWindows(!hasWindows)}
           />

@@ -137,7 +137,7 @@ test('names the preference in the way, and drops it', async () => {
 test('the amount for Windows comes out of the budget and is saved as a line', async () => {
   await openSuggestion();
   await pressControl('Leave room for Windows', 'checkbox');
-  await pressControl(/^For Windows/);
+  await pressControl(/^Room for Windows/);
   await typeText('Amount', '17,000');
   await pressControl('Save');
 

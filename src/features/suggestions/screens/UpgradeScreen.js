@@ -22,7 +22,7 @@ function UpgradeContent({ header, build, items, otherItems }) {
 
   return (
     <Screen header={header}>
-      <ScreenScrollView>
+      <ScreenScrollView keyboardDismissMode="interactive">
         <CurrentPc name={build.name} items={items} />
         <BudgetCard
           label={t('suggestions.budget.label')}

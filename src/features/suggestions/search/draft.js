@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 
 import { getTotalPriceJpy, isOwned } from '../../../../redux/builds/itemPrice';
 import { getBuildParts, putPart } from '../../../../redux/compatibility/buildParts';
@@ -30,6 +31,11 @@ export function createKeptItems(keptParts) {
       ? parts.map((part, position) => createKeptItem({ slot, position, part, quantity: 1 }))
       : createKeptItem({ slot, position: 0, part: parts[0], quantity: parts.length }),
   );
+}
+
+/** Sums the known reference prices, which indicate the class of a PC whoever pays them. */
+export function sumReferencePrices(parts) {
+  return sumBy(parts, (part) => part?.priceJpy ?? 0);
 }
 
 export function addNewPart({ items, partsBySlot, newSlots, totalPriceJpy }, part) {

@@ -10,6 +10,8 @@ import { MAX_BUNDLED_COOLER_CPU_PEAK_W } from './suggestionRules';
 // `search` is `{ workload, preferences, tier, candidateLists, reusableItems }`. An upgrade lists in `reusableItems` the
 // user's items that stay if they suit the new parts.
 
+const acceptAny = () => true;
+
 /** Returns the cheapest acceptable part from `minPriceJpy` upward, or else the costliest one below. */
 function findNearestPart(sortedParts, minPriceJpy, isAcceptable) {
   const startIndex = sortedIndexBy(sortedParts, { priceJpy: minPriceJpy }, (part) => part.priceJpy);
@@ -17,16 +19,18 @@ function findNearestPart(sortedParts, minPriceJpy, isAcceptable) {
 }
 
 /** Returns `draft` with a new part in `slot`, or null if none is acceptable. */
-export function buyPart(draft, slot, search, isEligible = () => true) {
-  const suitsBuild = SLOT_CRITERIA[slot].createBuildTest?.(draft.partsBySlot) ?? (() => true);
+export function buyPart(draft, slot, search, isEligible = acceptAny) {
+  const buildTests = SLOT_CRITERIA[slot].createBuildTests?.(draft.partsBySlot) ?? [acceptAny];
   const isCompatible = createPurchaseCheck(draft, slot);
-  const isAcceptable = (part) => isEligible(part) && suitsBuild(part) && isCompatible(part);
   const minPriceJpy = getMinPriceJpy(slot, draft.partsBySlot, search.tier);
 
-  for (const parts of search.candidateLists[slot]) {
-    const part = findNearestPart(parts, minPriceJpy, isAcceptable);
-    if (part) {
-      return addNewPart(draft, part);
+  for (const suitsBuild of buildTests) {
+    const isAcceptable = (part) => isEligible(part) && suitsBuild(part) && isCompatible(part);
+    for (const parts of search.candidateLists[slot]) {
+      const part = findNearestPart(parts, minPriceJpy, isAcceptable);
+      if (part) {
+        return addNewPart(draft, part);
+      }
     }
   }
   return null;
@@ -35,7 +39,7 @@ export function buyPart(draft, slot, search, isEligible = () => true) {
 /** Returns `draft` with the user's own item in `slot`, or null if there is none or it does not suit. */
 export function reuseItem(draft, slot, { reusableItems }) {
   const item = reusableItems.find((reusableItem) => reusableItem.slot === slot);
-  return item && canKeepItem(draft, item) ? createDraft([...draft.items, item]) : null;
+  return item && canKeepItem(draft, item, reusableItems) ? createDraft([...draft.items, item]) : null;
 }
 
 function canUseBundledCooler({ cpu }, { tier, preferences }) {

@@ -12,8 +12,11 @@ const getSlotRules = memoize(
   (slot, filledSlots) => `${slot}:${filledSlots}`,
 );
 
-/** Returns a test of the parts of `draft` with `slot` filled. `newSlots` are the slots whose parts are then bought. */
-function createCheck(draft, slot, newSlots) {
+/**
+ * Returns a test of the parts of `draft` with `slot` filled. `newSlots` hold the parts that are then bought, and
+ * `wasViolated(rule)` tells whether the user's own parts violate a rule already.
+ */
+function createCheck(draft, slot, newSlots, wasViolated) {
   const rules = getSlotRules(
     slot,
     draft.items.map((item) => item.slot),
@@ -27,7 +30,7 @@ function createCheck(draft, slot, newSlots) {
   function isAcceptedViolation(rule, partsBySlot) {
     const isCausedByNewPart =
       newSlots.some((newSlot) => RULES_BY_SLOT[newSlot].includes(rule)) &&
-      (rule.slots.includes(slot) || !isRuleViolated(rule.code, draft.partsBySlot));
+      (rule.slots.some((ruleSlot) => newSlots.includes(ruleSlot)) || !wasViolated(rule));
     return !isCausedByNewPart || Boolean(ACCEPTED_NOTES[rule.code]?.(partsBySlot, newSlots));
   }
 
@@ -47,12 +50,14 @@ function createCheck(draft, slot, newSlots) {
  * may cause no problem or note, and a fit may stay unconfirmed only where a kept part lacks the figure.
  */
 export function createPurchaseCheck(draft, slot) {
-  const acceptsParts = createCheck(draft, slot, [...draft.newSlots, slot]);
+  const wasViolated = (rule) => isRuleViolated(rule.code, draft.partsBySlot);
+  const acceptsParts = createCheck(draft, slot, [...draft.newSlots, slot], wasViolated);
   const address = { slot, position: 0 };
   return (part) => acceptsParts(putPart(draft.partsBySlot, address, part));
 }
 
-/** Returns whether the user's own `item` suits the parts of `draft`, by the same standard. */
-export function canKeepItem(draft, item) {
-  return createCheck(draft, item.slot, draft.newSlots)(getBuildParts([...draft.items, item]));
+/** Returns whether `item` of the PC `currentItems` suits the parts of `draft`. A note that the PC has may remain. */
+export function canKeepItem(draft, item, currentItems) {
+  const wasViolated = (rule) => rule.severity === 'info' && isRuleViolated(rule.code, getBuildParts(currentItems));
+  return createCheck(draft, item.slot, draft.newSlots, wasViolated)(getBuildParts([...draft.items, item]));
 }

@@ -43,5 +43,7 @@ export function clearPreferences(preferences, names) {
 /** Returns the preferences that concern a part which is still to be chosen. */
 export function getApplicablePreferenceNames(workload, keptSlots = []) {
   const isOpenSlot = (slot) => !keptSlots.includes(slot) && (slot !== 'gpu' || workload.gpu !== null);
-  return Object.keys(PREFERENCE_TESTS).filter((name) => Object.keys(PREFERENCE_TESTS[name]).some(isOpenSlot));
+  // A kept case settles the size, whatever the board.
+  const getSlots = (name) => (name === 'isCompact' ? ['case'] : Object.keys(PREFERENCE_TESTS[name]));
+  return Object.keys(PREFERENCE_TESTS).filter((name) => getSlots(name).some(isOpenSlot));
 }

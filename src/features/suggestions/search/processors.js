@@ -61,11 +61,14 @@ function hasDriverBottleneck(cpu, gpu, workload) {
   );
 }
 
-export function keepsUpWithGpu(cpu, gpu, workload) {
-  return gpu.perfScore !== null && getCpuIndex(cpu, workload) >= gpu.perfScore * workload.gpu.minCpuRatio;
+/** Returns whether the CPU is known to be as fast as a new build's would be beside the card. */
+export function keepsUpWithGpu({ cpu, gpu }, workload) {
+  return (
+    Boolean(workload.gpu && gpu?.perfScore) && getCpuIndex(cpu, workload) >= gpu.perfScore * workload.gpu.minCpuRatio
+  );
 }
 
-/** Returns whether the CPU of `draft` keeps up with `gpu`. Without both scores there is no reason to doubt it. */
+/** Returns whether the CPU of `draft` is fast enough to pair with `gpu`. Without both scores there is no reason to doubt it. */
 export function isBalanced(draft, gpu, workload) {
   const { cpu } = draft.partsBySlot;
   const cpuIndex = getCpuIndex(cpu, workload);

@@ -1,5 +1,4 @@
-import sumBy from 'lodash/sumBy';
-
+import { sumReferencePrices } from './draft';
 import { isWhite } from './preferences';
 import * as rules from './suggestionRules';
 import { getPsuGrade, PSU_GRADES } from '../../../../redux/catalog/derivedSpecs';
@@ -20,7 +19,8 @@ function hasPsuGrade(psu, minGrade) {
  * How the rules of thumb select the part of each slot but the CPU and the graphics card:
  * - `isRequired(part, tier)` holds for every part that is offered;
  * - `isPreferred(part, tier, preferences)` gives way when no such part fits;
- * - `createBuildTest(partsBySlot)` returns a further requirement, which depends on the parts chosen so far.
+ * - `createBuildTests(partsBySlot)` returns further requirements from the parts chosen so far. Each one after the first
+ *   is a fallback.
  */
 export const SLOT_CRITERIA = {
   storage: {
@@ -37,6 +37,9 @@ export const SLOT_CRITERIA = {
       (isCompact ? specs.formFactor === 'microATX' : tier.motherboardFormFactors.includes(specs.formFactor)) &&
       (isCompact || (tier.chipsetPattern.test(specs.chipset) && specs.m2Slots >= tier.minM2Slots)) &&
       specs.memorySlots >= tier.minMemorySlots,
+    createBuildTests({ gpuQuantity }) {
+      return [({ specs }) => gpuQuantity === 1 || rules.DUAL_GPU_FORM_FACTORS.includes(specs.formFactor)];
+    },
   },
   cooler: {
     // The case is chosen later, and none could be confirmed to fit a cooler of unknown size.
@@ -44,10 +47,16 @@ export const SLOT_CRITERIA = {
     isPreferred: (cooler, tier, preferences) =>
       (preferences.isWhite || !isWhite(cooler)) &&
       (cooler.specs.type === 'air' || rules.RADIATOR_SIZES_MM.includes(cooler.specs.radiatorSizeMm)),
-    createBuildTest({ cpu, case: pcCase }) {
+    createBuildTests({ cpu, case: pcCase }) {
       const minRatingW = getPeakPowerW(cpu) * rules.MIN_COOLER_RATING_TO_CPU_PEAK;
-      const maxRadiatorMm = pcCase?.specs.radiatorSizesMm === null ? rules.MAX_UNCONFIRMED_RADIATOR_MM : Infinity;
-      return ({ specs }) => specs.maxTdpW >= minRatingW && (specs.radiatorSizeMm ?? 0) <= maxRadiatorMm;
+      const isRated = ({ specs }) => specs.maxTdpW >= minRatingW;
+      if (pcCase?.specs.radiatorSizesMm !== null) {
+        return [isRated];
+      }
+      return [
+        (cooler) => isRated(cooler) && cooler.specs.type === 'air',
+        (cooler) => isRated(cooler) && cooler.specs.radiatorSizeMm <= rules.MAX_UNCONFIRMED_RADIATOR_MM,
+      ];
     },
   },
   psu: {
@@ -57,9 +66,9 @@ export const SLOT_CRITERIA = {
       psu.specs.pcie8PinCount !== null &&
       psu.specs.wattage >= tier.psu.minWattage &&
       hasPsuGrade(psu, tier.psu.minGrade),
-    createBuildTest(partsBySlot) {
+    createBuildTests(partsBySlot) {
       const isHighPower = getEstimatedPowerW(partsBySlot) >= rules.HIGH_POWER_PSU.minEstimatedPowerW;
-      return (psu) => !isHighPower || hasPsuGrade(psu, rules.HIGH_POWER_PSU.minGrade);
+      return [(psu) => !isHighPower || hasPsuGrade(psu, rules.HIGH_POWER_PSU.minGrade)];
     },
   },
   case: {
@@ -67,8 +76,8 @@ export const SLOT_CRITERIA = {
     isPreferred: ({ color, specs }, tier, preferences) =>
       (preferences.isWhite || color === rules.DEFAULT_CASE_COLOR) &&
       (preferences.isCompact || specs.supportedFormFactors.includes(tier.caseFormFactor)),
-    createBuildTest({ gpu }) {
-      return (pcCase) => !gpu || getGpuClearanceMm(gpu, pcCase) >= rules.MIN_GPU_CLEARANCE_MM;
+    createBuildTests({ gpu }) {
+      return [(pcCase) => !gpu || getGpuClearanceMm(gpu, pcCase) >= rules.MIN_GPU_CLEARANCE_MM];
     },
   },
 };
@@ -79,6 +88,6 @@ export function getMinPriceJpy(slot, partsBySlot, tier) {
   if (!share) {
     return 0;
   }
-  const basePriceJpy = sumBy(share.slots, (baseSlot) => partsBySlot[baseSlot]?.priceJpy ?? 0);
+  const basePriceJpy = sumReferencePrices(share.slots.map((baseSlot) => partsBySlot[baseSlot]));
   return Math.max(tier.minPricesJpy[slot], Math.min(basePriceJpy * share.ratio, share.maxJpy));
 }

@@ -94,6 +94,9 @@ export const WORKLOADS = {
   },
 };
 
+/** Kept parts count toward a tier's total with their reference prices, up to this much. */
+export const MAX_COUNTED_KEPT_PRICE_JPY = 150_000;
+
 export const MIN_CPU_CORE_COUNT = 6;
 /** These have at most 8 PCIe lanes for a graphics card. */
 export const CPU_GENERATIONS_UNSUITED_TO_GPU = ['Ryzen 8000'];
@@ -110,12 +113,13 @@ export const AMPLE_MEMORY_GB = { gaming: 32, creative: 64, everyday: 32 };
 export const MAX_BUNDLED_COOLER_CPU_PEAK_W = 125;
 export const MIN_COOLER_RATING_TO_CPU_PEAK = 1.1;
 export const RADIATOR_SIZES_MM = [240, 280, 360];
-/** The largest radiator for a kept case whose mounts are unknown. */
+/** A kept case whose mounts are unknown gets an air cooler, or else a radiator up to this size. */
 export const MAX_UNCONFIRMED_RADIATOR_MM = 240;
 export const MIN_PSU_GRADE = 'Bronze';
 export const HIGH_POWER_PSU = { minEstimatedPowerW: 330, minGrade: 'Gold' };
 export const MIN_GPU_CLEARANCE_MM = 20;
 export const DEFAULT_CASE_COLOR = 'black';
+export const DUAL_GPU_FORM_FACTORS = ['E-ATX', 'ATX'];
 export const COMPACT_FORM_FACTORS = ['microATX', 'Mini-ITX'];
 
 /** A part costs at least `ratio` × the reference price of the parts in `slots`, though no more than `maxJpy` is asked. */

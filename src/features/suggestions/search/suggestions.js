@@ -4,12 +4,13 @@ import times from 'lodash/times';
 
 import { getCandidateLists, getOfferedParts } from './candidates';
 import { completePlatform, createPlatforms, prunePlatforms } from './completeDrafts';
-import { addNewPart, createDraft, createKeptItems } from './draft';
+import { addNewPart, createDraft, createKeptItems, sumReferencePrices } from './draft';
 import { fillSlots } from './fillSlots';
 import { NO_PREFERENCES } from './preferences';
 import { findCpus, findGpus, isBalanced } from './processors';
 import { getCpuIndex } from './scores';
 import { findSuccessors, selectSteps } from './selectSteps';
+import { MAX_COUNTED_KEPT_PRICE_JPY } from './suggestionRules';
 import { CATEGORIES } from '../../../../redux/catalog/categories';
 
 /** Returns the CPUs and the cards to choose from. Null stands for buying none. */
@@ -54,6 +55,15 @@ function createTierBuilds(keptDraft, { cpus, gpus }, search) {
     .filter(Boolean);
 }
 
+/** Returns the builds of the tier that may follow `lastStep`, which is undefined before the first step. */
+function createBuildsAfter(lastStep, keptDraft, processors, search) {
+  if (!lastStep) {
+    return createTierBuilds(keptDraft, processors, search);
+  }
+  const builds = createTierBuilds(keptDraft, omitSlowerProcessors(processors, lastStep, search.workload), search);
+  return findSuccessors(builds, lastStep, search.workload);
+}
+
 export function listParts(items) {
   return items.flatMap(({ part, quantity }) => times(quantity, () => part));
 }
@@ -71,20 +81,16 @@ export function createSuggestions(partsByCategory, workload, { keptParts = [], p
   const offeredParts = getOfferedParts(partsByCategory, preferences);
   const keptDraft = createDraft(createKeptItems(keptParts));
   const processors = findProcessors(offeredParts, keptDraft, workload);
+  const keptPriceJpy = Math.min(sumReferencePrices(keptParts), MAX_COUNTED_KEPT_PRICE_JPY);
   let steps = [];
 
   for (const tier of workload.tiers) {
     const candidateLists = getCandidateLists(offeredParts, tier, preferences);
     const search = { workload, preferences, tier, candidateLists, reusableItems: [] };
-    const lowerSteps = steps.filter((step, index) => index === 0 || step.totalPriceJpy < tier.minTotalJpy);
-    const lastStep = lowerSteps.at(-1);
-    const builds = lastStep
-      ? findSuccessors(
-          createTierBuilds(keptDraft, omitSlowerProcessors(processors, lastStep, workload), search),
-          lastStep,
-          workload,
-        )
-      : createTierBuilds(keptDraft, processors, search);
+    const lowerSteps = steps.filter(
+      (step, index) => index === 0 || step.totalPriceJpy + keptPriceJpy < tier.minTotalJpy,
+    );
+    const builds = createBuildsAfter(lowerSteps.at(-1), keptDraft, processors, search);
 
     // A tier that the catalog cannot supply leaves the steps of the tier below in place.
     if (builds.length > 0) {

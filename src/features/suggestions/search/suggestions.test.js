@@ -157,6 +157,14 @@ describe('kept parts', () => {
     expect(suggestCheapest([createPsu(), psu], { keptParts: [gpu, gpu] }).psu).toBe(psu);
   });
 
+  test('two cards get an ATX board', () => {
+    const gpu = createGpu();
+    const motherboard = createMotherboard({ priceJpy: 20_000 });
+    const parts = [createMotherboard({ formFactor: 'microATX' }), motherboard];
+
+    expect(suggestCheapest(parts, { keptParts: [gpu, gpu] }).motherboard).toBe(motherboard);
+  });
+
   test('two kits get a board with four slots', () => {
     const kit = createMemory();
     const motherboard = createMotherboard({ priceJpy: 20_000 });

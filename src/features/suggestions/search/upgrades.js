@@ -34,7 +34,10 @@ function isWorthNewBoard({ partsBySlot: { cpu, memory } }) {
   return memory.specs.type !== 'DDR4' || cpu.priceJpy <= rules.MAX_DDR4_PLATFORM_CPU_PRICE_JPY;
 }
 
-/** Returns the platforms with a faster CPU: on the current board, and on a new one where that buys more. */
+/**
+ * Returns the platforms with a faster CPU: on the current board, and on a new one where that buys more speed or another
+ * type of memory.
+ */
 function findFasterPlatforms(currentDraft, search) {
   const { workload, offeredParts } = search;
   const currentScore = getCpuScore(currentDraft.partsBySlot.cpu, workload);
@@ -48,14 +51,13 @@ function findFasterPlatforms(currentDraft, search) {
   }
 
   const currentBoardPlatforms = prunePlatforms(replaceSlots([]), search);
-  const newBoardPlatforms = prunePlatforms(
-    [...currentBoardPlatforms, ...replaceSlots(['motherboard', 'memory']).filter(isWorthNewBoard)],
-    search,
-  );
-  return [...currentBoardPlatforms, ...newBoardPlatforms.filter((platform) => !isKept(platform, 'motherboard'))];
+  const platforms = [...currentBoardPlatforms, ...replaceSlots(['motherboard', 'memory']).filter(isWorthNewBoard)];
+  const newBoardPlatforms = Object.values(groupBy(platforms, ({ partsBySlot }) => partsBySlot.memory.specs.type))
+    .flatMap((sameTypePlatforms) => prunePlatforms(sameTypePlatforms, search))
+    .filter((platform) => !isKept(platform, 'motherboard'));
+  return [...currentBoardPlatforms, ...newBoardPlatforms];
 }
 
-/** Returns the builds of `platform` with each faster card that has no less VRAM. */
 function addFasterGpus(platform, fasterGpus, search) {
   const draft = omitSlots(platform, ['gpu']);
   return fasterGpus
@@ -63,6 +65,7 @@ function addFasterGpus(platform, fasterGpus, search) {
     .map((gpu) => completePlatform(draft, gpu, search));
 }
 
+/** Returns the cards that are clearly faster, have no less VRAM, and fit the PC without `omittedSlots`. */
 function findFasterGpus(currentDraft, omittedSlots, { workload, offeredParts }) {
   const { gpu: currentGpu } = currentDraft.partsBySlot;
   const gpus = offeredParts.gpu.filter(

@@ -52,6 +52,21 @@ test('a CPU without a bundled cooler brings one', () => {
   expect(upgrade([cpu, createCooler()])).toMatchObject([{ kind: 'cpu', newSlots: ['cpu', 'cooler'] }]);
 });
 
+test('a CPU brings no PSU for a note that the PC has already', () => {
+  const items = createPc({ gpu: createGpu({ boardPowerW: 125, recommendedPsuW: 650 }) });
+
+  expect(upgrade([fasterCpu, createPsu()], { items })).toMatchObject([{ newSlots: ['cpu'] }]);
+});
+
+test('a case whose radiator mounts are unknown gets an air cooler', () => {
+  const cpu = createCpu({ ...AM4, perfScore: 90, includesCooler: false });
+  const airCooler = createCooler({ priceJpy: 12_000 });
+  const liquidCooler = createCooler({ type: 'AIO', heightMm: null, radiatorSizeMm: 240 });
+  const items = createPc({ case: createCase({ radiatorSizesMm: null }) });
+
+  expect(upgrade([cpu, liquidCooler, airCooler], { items })[0].parts).toContain(airCooler);
+});
+
 test('a new platform brings a board and memory', () => {
   expect(upgrade(am5Parts)).toMatchObject([{ kind: 'platform', newSlots: ['cpu', 'memory', 'motherboard'] }]);
 });

@@ -61,6 +61,18 @@ export function getDifferenceTexts(t, from, to, workload) {
   return [t('suggestions.neighbors.sameSpeed'), ...(capacityTexts.length > 0 ? capacityTexts : [gradeText])];
 }
 
+/** Returns how much slower the new CPU is by the index that `workload` ignores, or null if it is not. */
+export function getCpuLossText(t, from, to, workload) {
+  const cpuIndex = workload.cpuIndex === 'cpuGaming' ? 'cpuMultiCore' : 'cpuGaming';
+  const [fromIndex, toIndex] = [from.cpu, to.cpu].map((cpu) => getCpuIndex(cpu, { cpuIndex }));
+  const change = { fromIndex, toIndex };
+  if (toIndex === null || toIndex >= fromIndex || isTie(change)) {
+    return null;
+  }
+  const index = t(`suggestions.upgrade.indexes.${cpuIndex}`);
+  return t('suggestions.upgrade.loss', { index, percent: -getPercentChange(change) });
+}
+
 /** Returns "About 2.5× the graphics performance" for a change of `getIndexChanges`. */
 export function getGainText(t, change) {
   const { indexName, fromIndex, toIndex } = change;

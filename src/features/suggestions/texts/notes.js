@@ -44,7 +44,7 @@ export function getBudgetNotes(t, result, budgetJpy, workload) {
   return [getSameSpeedNote(t, result, workload), getUnspentNote(t, result, budgetJpy)].filter(Boolean);
 }
 
-/** Returns the notes on the new parts of a suggestion or an upgrade. */
+/** Returns the notes on the new parts of a suggestion or an upgrade, and on each fit that its verdict says to confirm. */
 export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skippedFits }, workloadName) {
   const concernsNewPart = ({ slots }) => slots.some((slot) => newSlots.includes(slot));
   const lacksGeForce =
@@ -57,7 +57,7 @@ export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skipped
       title: getAdvisoryTitle(t, advisory),
       text: getExplanation(t, advisory),
     })),
-    ...skippedFits.filter(concernsNewPart).flatMap((skippedFit) =>
+    ...skippedFits.flatMap((skippedFit) =>
       skippedFit.unknownSlots.map((slot) => ({
         ...ADVISORY_APPEARANCE.skipped,
         title: getSkippedFitTitle(t, skippedFit),

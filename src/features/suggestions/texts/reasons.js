@@ -14,7 +14,7 @@ function describeCpu({ cpu, gpu }, workloadName) {
   if (!gpu) {
     return ['cpuIntegrated'];
   }
-  const isMatched = workloadName === 'gaming' && keepsUpWithGpu(cpu, gpu, WORKLOADS.gaming);
+  const isMatched = keepsUpWithGpu({ cpu, gpu }, WORKLOADS[workloadName]);
   return [isMatched ? 'cpuMatched' : 'cpuIndex', { score: cpu.perfScore }];
 }
 

@@ -1,8 +1,8 @@
 import { getSuggestedBuildName } from './buildName';
-import { getDifferenceTexts, getGainText } from './differences';
+import { getCpuLossText, getDifferenceTexts, getGainText } from './differences';
 import { getBudgetNotes, getPartNotes } from './notes';
 import { evaluateBuild } from '../../../../redux/compatibility/evaluateBuild';
-import { createCompleteParts, createGpu, createItems, createMemory } from '../../../../test/partFactories';
+import { createCompleteParts, createCpu, createGpu, createItems, createMemory } from '../../../../test/partFactories';
 import { createI18n } from '../../../infrastructure/i18n/createI18n';
 import { createDraft } from '../search/draft';
 import { WORKLOADS } from '../search/suggestionRules';
@@ -40,6 +40,16 @@ test.each([
   [null, 'Adds a **graphics card**'],
 ])('words the gain from an index of %s to 40', (fromIndex, expectedText) => {
   expect(getGainText(t, { indexName: 'gpu', fromIndex, toIndex: 40 })).toBe(expectedText);
+});
+
+test.each([
+  [30, 'In exchange, about **25%** less multi-core performance'],
+  [39, null],
+  [null, null],
+])('words the loss of a gaming upgrade from a multi-core index of 40 to %s', (multiCoreScore, expectedText) => {
+  const [from, to] = [40, multiCoreScore].map((score) => ({ cpu: createCpu({ multiCoreScore: score }) }));
+
+  expect(getCpuLossText(t, from, to, WORKLOADS.gaming)).toBe(expectedText);
 });
 
 describe('the budget notes', () => {

@@ -7,12 +7,13 @@ import { evaluateBuild } from '../../../../../redux/compatibility/evaluateBuild'
 import { StatusBadge } from '../../../../components/builds/StatusBadge';
 import { Button } from '../../../../components/ui/Button';
 import { ListCard } from '../../../../components/ui/Card';
+import { RichText } from '../../../../components/ui/RichText';
 import { Text } from '../../../../components/ui/Text';
 import { formatYen } from '../../../../infrastructure/formatters';
 import { colors, getTint, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../../../infrastructure/theme';
 import { getNewItems } from '../../search/draft';
 import { WORKLOADS } from '../../search/suggestionRules';
-import { getIndexChanges } from '../../texts/differences';
+import { getCpuLossText, getIndexChanges } from '../../texts/differences';
 import { getPartNotes } from '../../texts/notes';
 import { getUpgradeReasonText } from '../../texts/reasons';
 import { NewPartRow } from '../NewPartRow';
@@ -30,6 +31,7 @@ export const UpgradeCard = memo(function UpgradeCard({
   const { t } = useTranslation();
   const { kind, partsBySlot, totalPriceJpy } = upgrade;
   const evaluation = evaluateBuild(upgrade.items, otherItems);
+  const lossText = getCpuLossText(t, currentPartsBySlot, partsBySlot, WORKLOADS[workloadName]);
   const title = t(`suggestions.upgrade.kinds.${kind}`);
 
   return (
@@ -51,6 +53,7 @@ export const UpgradeCard = memo(function UpgradeCard({
         {getIndexChanges(currentPartsBySlot, partsBySlot, WORKLOADS[workloadName]).map((change) => (
           <GainBar key={change.indexName} change={change} />
         ))}
+        {lossText && <RichText variant="detail">{lossText}</RichText>}
       </View>
       {getNewItems(upgrade).map(({ slot, part }) => (
         <NewPartRow
