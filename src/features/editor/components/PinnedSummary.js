@@ -20,7 +20,7 @@ export function PinnedSummary({ evaluation }) {
         </Text>
         <UnpricedNote totals={evaluation} />
       </View>
-      <StatusBadge isStacked evaluation={evaluation} style={styles.status} />
+      <StatusBadge evaluation={evaluation} style={styles.status} />
     </Animated.View>
   );
 }
