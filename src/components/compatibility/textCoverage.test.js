@@ -21,7 +21,7 @@ import { createI18n } from '../../infrastructure/i18n/createI18n';
 // A missing text appears as its key, and a missing value as its placeholder or as an empty bold span.
 const INCOMPLETE_TEXT_PATTERN = /compatibility\.|common\.|\{\{|\$t|undefined|null|NaN|\*{4}|\*\* mm/;
 
-const UNCHECKED_LINE = { name: 'Cooler', priceJpy: null, quantity: 1, uncheckedCategory: 'cooler' };
+const UNCHECKED_LINE = { name: 'Board', priceJpy: null, quantity: 1, uncheckedCategory: 'motherboard' };
 
 let findings;
 let skippedFits;

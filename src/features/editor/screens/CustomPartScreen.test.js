@@ -105,6 +105,18 @@ test('choosing another socket clears the chipset', async () => {
   expect(screen.queryByText('B850')).not.toBeOnTheScreen();
 });
 
+test('correcting a bought part keeps its quantity, price and mark', async () => {
+  await renderEditor({ parts: [createMemory({ name: 'Kit', priceJpy: 9000 })], memoryQuantity: 2, boughtLineCount: 1 });
+  await pressMenuAction('Kit', 'Correct the specs');
+
+  await pressControl('Memory type: DDR4', 'radio');
+  await pressControl('Save');
+
+  const itemRow = screen.getByRole('button', { name: /^Memory: Kit, .*¥18,000/ });
+  expect(itemRow).toHaveAccessibleName(/Bought/);
+  expect(itemRow).toHaveAccessibleName(/Custom/);
+});
+
 describe('"Correct the specs" of a case whose radiator mounts are unknown', () => {
   beforeEach(async () => {
     const pcCase = createCase({ name: 'Flat case', radiatorSizesMm: null });

@@ -42,13 +42,16 @@ export function PowerBar({ power, estimatedPowerW, wattage }) {
 
   return (
     <View accessible role="img" aria-label={summaries.filter(Boolean).join(' ')} style={styles.chart}>
-      <View>
-        <View style={styles.track}>
-          {segments.map(({ label, powerW, ...colorStyle }) => (
-            <View key={label} style={[styles.segment, { width: toPercent(powerW) }, colorStyle]} />
-          ))}
+      <View style={styles.barRow}>
+        <View style={styles.bar}>
+          <View style={styles.track}>
+            {segments.map(({ label, powerW, ...colorStyle }) => (
+              <View key={label} style={[styles.segment, { width: toPercent(powerW) }, colorStyle]} />
+            ))}
+          </View>
+          {maxPowerW > wattage && <View style={[styles.wattageMarker, { left: toPercent(wattage) }]} />}
         </View>
-        {maxPowerW > wattage && <View style={[styles.wattageMarker, { left: toPercent(wattage) }]} />}
+        <Text variant="caption" color={isOverloaded ? colors.fail : colors.textMuted}>{`${wattage} W`}</Text>
       </View>
       <View style={styles.legend}>
         {segments.map(({ label, backgroundColor, opacity }) => (
@@ -59,18 +62,15 @@ export function PowerBar({ power, estimatedPowerW, wattage }) {
             </Text>
           </View>
         ))}
-        <Text
-          variant="caption"
-          color={isOverloaded ? colors.fail : colors.textMuted}
-          style={styles.wattage}
-        >{`${wattage} W`}</Text>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 6, marginTop: spacing.xxs },
+  chart: { gap: spacing.xxs },
+  barRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  bar: { flex: 1 },
   track: {
     height: 10,
     flexDirection: 'row',
@@ -93,5 +93,4 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legendDot: { width: 7, height: 7, borderRadius: radii.pill },
-  wattage: { marginLeft: 'auto' },
 });
