@@ -2,7 +2,7 @@ import { isHiddenFromAccessibility, screen, within } from '@testing-library/reac
 
 import { pressMenuAction } from './editorActions';
 import { createCompleteParts, createCpu, createMotherboard } from './partFactories';
-import { openBuild, openTab, pressControl, renderApp } from './renderApp';
+import { openBuild, openTab, pressControl, renderApp, typeText } from './renderApp';
 
 const CONTROL_PROP_NAMES = ['onClick', 'onPress', 'onChangeText'];
 
@@ -30,6 +30,13 @@ async function pressInEditor(...names) {
   }
 }
 
+async function pasteList() {
+  await openTab('Builds');
+  await pressControl('Paste a list');
+  await typeText('Part list', 'CPU: Chip\nGPU: Unknown card');
+  expect(screen.getByText('2 items found')).toBeOnTheScreen();
+}
+
 test.each([
   ['Parts', () => {}],
   ['the filters', () => pressControl(/^Filter/)],
@@ -44,6 +51,9 @@ test.each([
   ['the custom part form', () => pressInEditor('Actions for Chip', 'Replace', 'Custom')],
   ['Part detail', () => pressInEditor(/^CPU: Chip/)],
   ['the fixes', () => pressInEditor('See fixes')],
+  ['the shopping list', () => pressInEditor(/^Shopping list/)],
+  ['Upgrade', () => pressInEditor('Upgrade')],
+  ['a pasted list', pasteList],
   ['Share', () => pressInEditor('Share')],
 ])('every control of %s has a role and a label', async (title, openScreen) => {
   const builds = ['PC 1', 'PC 2'].map((name) => ({ name, parts, inCompare: true }));

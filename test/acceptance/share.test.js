@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createCompleteParts } from '../partFactories';
-import { advanceTime, openBuild, pressControl, renderApp } from '../renderApp';
+import { advanceTime, doubleTap, openBuild, pressControl, renderApp } from '../renderApp';
 
 const parts = createCompleteParts();
 
@@ -94,6 +94,17 @@ test('Share works again after a dialog whose promise never settles', async () =>
   await pressControl('Share as text');
 
   expect(sharing.shareText).toHaveBeenCalledTimes(2);
+});
+
+test('a double tap on the editor’s Share does not press the button that slides under it', async () => {
+  const { sharing } = await renderApp({ parts, builds: [{ name: 'Desk', parts }] });
+  await openBuild('Desk');
+
+  await doubleTap(screen.getByRole('button', { name: 'Share' }), () =>
+    screen.getByRole('button', { name: 'Share as text' }),
+  );
+
+  expect(sharing.shareText).not.toHaveBeenCalled();
 });
 
 test('the sheet hides the editor from screen readers', async () => {

@@ -1,4 +1,5 @@
 import { isOwned } from '../../../../redux/builds/itemPrice';
+import { getLineName } from '../../../../redux/builds/lineIdentity';
 
 // A line is a part's item or an other item. Its name is concatenated, because i18next would interpret `{{` in it.
 
@@ -13,12 +14,8 @@ export function getLabelPrefix(t, line) {
   return t('share.text.labelPrefix', { label: getLabel(t, line) });
 }
 
-export function getName(line) {
-  return line.part ? line.part.name : line.name;
-}
-
 export function getNameWithMaker(line) {
-  return [line.part?.maker, getName(line)].filter(Boolean).join(' ');
+  return [line.part?.maker, getLineName(line)].filter(Boolean).join(' ');
 }
 
 export function getDiscontinuedSuffix(t, line) {

@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
-import { getLabelPrefix, getName, getOwnedSuffix, getQuantitySuffix } from './lineTexts';
+import { getLabelPrefix, getOwnedSuffix, getQuantitySuffix } from './lineTexts';
 import { getStatusLine, getTotalLine } from './summaryLines';
 import { getWeightedLength, MAX_POST_LENGTH, truncateToWeightedLength } from './weightedLength';
+import { getLineName } from '../../../../redux/builds/lineIdentity';
 
 const HASHTAG = '#自作PC';
 const SLOTS_BY_PRIORITY = ['cpu', 'gpu', 'memory', 'motherboard', 'storage', 'case', 'psu', 'cooler'];
@@ -19,7 +20,7 @@ function getListLength(textLines) {
 function getItemLine(t, line, maxLength) {
   const prefix = getLabelPrefix(t, line);
   const suffix = getQuantitySuffix(line) + getOwnedSuffix(t, line);
-  return prefix + truncateToWeightedLength(getName(line), maxLength - getWeightedLength(prefix + suffix)) + suffix;
+  return prefix + truncateToWeightedLength(getLineName(line), maxLength - getWeightedLength(prefix + suffix)) + suffix;
 }
 
 /** Returns as many of `lines` as fit in `maxLength`, and the count of the others. No line takes more than half. */

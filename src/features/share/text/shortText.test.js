@@ -36,7 +36,7 @@ test('lists the name, parts, total, status and hashtag', () => {
   expect(text.split('\n')).toEqual([
     '白いPC',
     '【CPU】Ryzen',
-    '【GPU】Radeon（手持ち）',
+    '【グラボ】Radeon（手持ち）',
     '【メモリ】DDR5 32GB ×2',
     '合計 ¥30,000（入力価格を含む）',
     '互換性：作成中',
@@ -47,7 +47,7 @@ test('lists the name, parts, total, status and hashtag', () => {
 test('truncates a long CPU name to leave room for the GPU', () => {
   const build = createEvaluatedBuild([createCpu({ name: '長'.repeat(120) }), createGpu({ name: 'Radeon' })]);
 
-  expect(createShortText(translators.ja, build)).toContain('長…\n【GPU】Radeon\n');
+  expect(createShortText(translators.ja, build)).toContain('長…\n【グラボ】Radeon\n');
 });
 
 test('counts the parts and other items that it omits', () => {
