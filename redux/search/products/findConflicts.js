@@ -1,4 +1,4 @@
-import { getColor, isColorWord, isSeriesWord, VARIANT_WORDS, YEAR_PATTERN } from './productWords';
+import { getColor, isColorWord, isSeriesWord, isVariantWord, YEAR_PATTERN } from './productWords';
 import { getMainFigure } from './statedSpecs';
 import { hasDigit, normalizeText } from '../normalizeText';
 import { CARD_BRANDINGS } from '../searchFields';
@@ -54,7 +54,7 @@ function isConflict(token, tokens, alignment) {
   if (modelSpan && modelSpan.tokens[0].chunk === modelSpan.tokens.at(-1).chunk) {
     // The suffix of a CPU's or a drive's part number only names its packaging.
     const extendsModel = token.chunk === modelSpan.tokens[0].chunk && !['cpu', 'storage'].includes(part.category);
-    return extendsModel || (VARIANT_WORDS.has(token.text) && followsName(token, tokens, alignment));
+    return extendsModel || (isVariantWord(token.text, part.category) && followsName(token, tokens, alignment));
   }
   if (token.word.isJapanese || isInPartNumber(token, alignment)) {
     return false;
@@ -63,10 +63,13 @@ function isConflict(token, tokens, alignment) {
     return true;
   }
   if (part.category === 'cpu') {
-    return token.text.length <= MAX_CPU_SUFFIX_LENGTH && followsName(token, tokens, alignment);
+    return (
+      isVariantWord(token.text, 'cpu') ||
+      (token.word.text.length <= MAX_CPU_SUFFIX_LENGTH && followsName(token, tokens, alignment))
+    );
   }
   return (
-    VARIANT_WORDS.has(token.text) ||
+    isVariantWord(token.text, part.category) ||
     (YEAR_PATTERN.test(token.word.text) && nameTokens.has(tokens[token.index - 1])) ||
     followsName(token, tokens, alignment) ||
     precedesName(token, tokens, alignment)

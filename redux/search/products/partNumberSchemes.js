@@ -74,6 +74,7 @@ const SCHEMES = [
     describe: (chip, suffix, series, vramGb) =>
       `GIGABYTE ${chip}0 ${GIGABYTE_CHIP_SUFFIXES[suffix]} ${series.replace(/^WF\d/, 'WINDFORCE ')} ${vramGb}GB`,
   },
+  { source: 'WD(\\d\\d?)[01]EF[AR]X', describe: (sizeTb) => `WD Red ${sizeTb}TB HDD` },
   { source: 'ST(\\d{4,5})VN\\d{3}', describe: (sizeGb) => `Seagate IronWolf ${sizeGb}GB HDD` },
 ].map(({ source, describe }) => ({ pattern: new RegExp(`\\b${source}[\\w/-]*`, 'i'), describe }));
 

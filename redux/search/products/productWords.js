@@ -58,16 +58,16 @@ const OPTIONAL_WORDS_BY_CATEGORY = {
   storage: createWordSet('ssd hdd sata nvme 5400rpm 7200rpm'),
 };
 
-/** Words that make another product of a name wherever they stand. */
-export const VARIANT_WORDS = createWordSet(`
-  ti super xt xtx gre oc pro plus max evo se ii iii wifi rgb argb elite mini nano ultra lite slim xl digital heatsink
-`);
-/** Words within a name that builders leave out, and that follow from its other words. */
-export const BRAND_WORDS = createWordSet('gaming rog strix tuf rtx gtx rx speedster overclocking triple fan icue');
-export const YEAR_PATTERN = /^20[12]\d$/;
-
 /** The words that follow the number of a graphics chip. */
 export const CHIP_SUFFIXES = createWordSet('ti super xt xtx gre');
+const CPU_VARIANT_WORDS = createWordSet('af plus pro');
+const VARIANT_WORDS = createWordSet(`
+  oc pro plus max evo se ii iii wifi rgb argb elite mini nano ultra lite slim xl digital heatsink
+`);
+
+/** Words within a name that builders leave out, and that follow from its other words. */
+export const BRAND_WORDS = createWordSet('gaming pg rog strix tuf rtx gtx rx speedster overclocking triple fan icue');
+export const YEAR_PATTERN = /^20[12]\d$/;
 
 /** WD Blue is a series of drives, and Gold and Silver are grades of power supplies. */
 export function isColorWord(word, category) {
@@ -80,6 +80,13 @@ export function isOptionalWord(word, category) {
   return (
     isColorWord(word, category) || OPTIONAL_WORDS.has(word) || Boolean(OPTIONAL_WORDS_BY_CATEGORY[category]?.has(word))
   );
+}
+
+/** Tells whether `word` makes another product of a name, wherever in the text it stands. */
+export function isVariantWord(word, category) {
+  return category === 'cpu'
+    ? CPU_VARIANT_WORDS.has(word)
+    : VARIANT_WORDS.has(word) || (category === 'gpu' && CHIP_SUFFIXES.has(word));
 }
 
 export function isModelNumber(word) {

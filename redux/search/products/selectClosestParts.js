@@ -24,6 +24,15 @@ function hasOtherModelNumber(productText, match) {
   );
 }
 
+/** Tells whether the match has a whole word of the text, and more than one character of it. */
+function sharesWord({ tokens }, { significantTokens }) {
+  return significantTokens.some(
+    ({ word }) =>
+      word.text.length > 1 &&
+      tokens.every((token) => token.word !== word || token.isNoise || significantTokens.includes(token)),
+  );
+}
+
 /** Tells whether the text has a spec and no model number, as "DDR4 16GB" does. */
 function statesOnlySpecs({ tokens, specs }) {
   const isModelToken = ({ isNoise, word }) =>
@@ -34,7 +43,7 @@ function statesOnlySpecs({ tokens, specs }) {
 /** Returns the parts that `productText` may mean, best first. None has another model number. */
 export function selectClosestParts(searchIndex, productText, matches, category) {
   const closeMatches = matches.filter(
-    (match) => match.significantTokens.length > 0 && !hasOtherModelNumber(productText, match),
+    (match) => sharesWord(productText, match) && !hasOtherModelNumber(productText, match),
   );
   if (closeMatches.length === 0 && hasSpecRules(category) && statesOnlySpecs(productText)) {
     return searchIndex.parts.filter(

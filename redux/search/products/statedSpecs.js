@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+
 const MIN_SPEED_MTS = 2133;
 const PSU_GRADES = ['bronze', 'gold', 'platinum', 'titanium'];
 const BYTES_PER_TRANSFER = 8;
@@ -30,7 +32,7 @@ export function readTokenSpecs(tokenText) {
   return notation?.readSpecs(...tokenText.match(notation.tokenPattern).slice(1));
 }
 
-/** Returns the specs that `tokens` state. Of two values of a spec the first counts, and of two sizes the larger. */
+/** Returns the specs that `tokens` state. Of two values of a spec, the first counts. */
 export function getStatedSpecs(tokens) {
   const tokenSpecs = tokens.map((token) => token.specs).filter(Boolean);
   const sizesGb = tokenSpecs.map(({ sizeGb }) => sizeGb).filter(Boolean);
@@ -41,7 +43,7 @@ export function getStatedSpecs(tokens) {
       .find((value) => value >= MIN_SPEED_MTS && value < 10_000),
     wattage: tokens.map(({ text }) => Number(text)).find((value) => value >= 400 && value <= 1650 && value % 50 === 0),
     ...Object.assign({}, ...tokenSpecs.reverse()),
-    sizeGb: sizesGb.length > 0 ? Math.max(...sizesGb) : undefined,
+    maxSizeGb: max(sizesGb),
     isSsd: hasWord('ssd', 'nvme', 'solidstate', 'm2'),
     grade: tokens.find(({ text }) => PSU_GRADES.includes(text))?.text,
     isNvme: hasWord('nvme'),
@@ -64,7 +66,7 @@ const SPEC_RULES = {
   memory: {
     matches: (stated, { type, capacityGb, modules, speedMts, casLatency }) =>
       isUnstatedOrEqual(stated.moduleCount, modules) &&
-      (stated.moduleGb ? stated.moduleGb * modules === capacityGb : isUnstatedOrEqual(stated.sizeGb, capacityGb)) &&
+      (stated.moduleGb ? stated.moduleGb * modules === capacityGb : isUnstatedOrEqual(stated.maxSizeGb, capacityGb)) &&
       isUnstatedOrEqual(stated.memoryType, type) &&
       isRoughly(stated.speedMts ?? stated.bareSpeedMts, speedMts, 10) &&
       isUnstatedOrEqual(stated.casLatency, casLatency),

@@ -7,10 +7,10 @@ const OWNED_PATTERN =
 // The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
 const QUANTITY_PATTERNS = [
   /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)(?:(?<!\d)|(?=. ?\d(?!\d)))[×✕✖*] ?([1-9]\d?)(?![\d.a-z×])[個台本枚]?/i,
-  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円)])[xX] ?|(?<=[GT]B) X)([1-9])(?!\d)(?= *(?:$|[(,、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
+  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円()])[xX] ?|(?<=[GT]B) X)([1-9])(?!\d| ?(?:スロット|レーン|接続))(?= *(?:$|[(),、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
   /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
   /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
-  /^([1-9]) ?[x×] (?=\D)/,
+  /^([1-9]) ?[x×](?: (?=\D)| ?(?=\d+ ?TB))/,
 ];
 const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
 const EMPTY_BRACKETS_PATTERN = /[([【] *[)\]】]/g;

@@ -4,11 +4,11 @@ export const TOTAL = 'total';
 export const EXTRA = 'extra';
 
 const EXTRA_SOURCE =
-  '(?:ケース|case |chassis )?(?:ファン(?![レタ])|\\bfans?\\b)|\\bos\\b|operating system|windows|\\bwin ?1[01]|ubuntu|office|ソフト(?!マップ)|software|' +
+  '(?:ケース|case |chassis )?(?:ファン(?![レタ])|\\bfans?\\b)|(?:\\bos\\b|windows|ubuntu)(?![ 用]*(?:drive|disk|ssd|ドライブ))|operating system|\\bwin ?1[01]|office|ソフト(?!マップ)|software|' +
   'グリス|thermal (?:paste|compound|grease)|モニター?|ディスプレイ|monitor|display|キーボード|keyboard|マウス|mouse|' +
   'スピーカー|speakers?|ヘッド(?:セット|ホン)|head(?:set|phones?)|ケーブル|cables?|光学|bdドライブ|ブルーレイ|optical|dvd|blu-?ray|\\bodd\\b|' +
   'サウンド|sound|audio|キャプチャ|capture|\\bnic\\b|\\blan\\b|ethernet|network|wi-?fi(?: ?カード| card)|無線|bluetooth|\\bups\\b|' +
-  '増設カード|拡張カード|ライザー|アダプター?|ステー|ヒートシンク|保証|工賃|組み?立て?(?:代|費)|送料|周辺機器|アクセサリー?|accessor(?:y|ies)|その他|others?\\b|custom\\b|misc';
+  '増設カード|拡張カード|ライザー|アダプター?|ステ[ーイ]|ヒートシンク|保証|工賃|組み?立て?(?:代|費)|送料|周辺機器|アクセサリー?|accessor(?:y|ies)|その他|others?\\b|custom\\b|misc';
 
 /** What people call each kind of line. The first that a label contains counts. */
 const LABEL_SOURCES = [
@@ -23,15 +23,15 @@ const LABEL_SOURCES = [
     '(?:cpu ?)?(?:クーラー?(?!ー?\\s?マスター)|cooler(?! ?master)|cooling)|cpu ?(?:ファン|fan)|簡易水冷|水冷|空冷|冷却|\\baio\\b',
   ],
   [EXTRA, EXTRA_SOURCE],
-  ['motherboard', 'マザーボード|マザボ|マザー|ママン|mother ?board|main ?board|mobo|\\bm/?b\\b'],
+  ['motherboard', 'マザーボード|マザボ|マザー|ママン|mother ?board|main ?board|^board|mobo|\\bm/?b\\b'],
   [
     'gpu',
-    'グラフィックス?(?:ボード|カード)?|グラボ|ビデオ(?:カード|ボード)|(?:graphics?|video) ?(?:card|board)|graphics|\\b(?:d?gpu|vga|gfx)(?![a-z])',
+    'グラフィックス?(?:ボード|カード)?|グラボ|ビデオ ?(?:カード|ボード)|(?:graphics?|video) ?(?:card|board)|graphics|\\b(?:d?gpu|vga|gfx)(?![a-z])',
   ],
   ['cpu', '\\bcpu(?![a-z])|プロセッサー?|processor'],
   [
     'storage',
-    'ストレージ|ハードディスク|ドライブ|ディスク|storage|(?:hard )?(?:drive|disk)s?|(?:m\\.2 ?|nvme |sata )*\\b(?:ssd|hdd|nvme|m\\.2)(?![a-z])',
+    'ストレージ|ハードディスク|ドライブ|ディスク|storage|(?:hard )?(?:drive|disk)s?|(?:m\\.2 ?|nvme |sata )*\\b(?:ssds?|hdds?|nvme|m\\.2)(?![a-z])',
   ],
   ['memory', '(?:メイン)?メモリー?|memory|\\b(?:ram|mem)(?![a-z])'],
   ['psu', '電源(?:ユニット)?|power(?: supply(?: unit)?)?\\b|\\bpsu'],

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { isSentence } from './chatter';
-import { TOTAL } from './labels';
+import { IGNORED, TOTAL } from './labels';
 import { getListLines } from './listLines';
 import { createProductMatcher } from './matchProduct';
 import { splitLines } from './plainLines';
@@ -13,7 +13,9 @@ import { readShareText } from './shareText';
 import { splitProducts } from './splitProducts';
 
 function readLineEntries(line, matchProduct) {
-  const products = splitProducts(line, matchProduct);
+  const products = splitProducts(line, matchProduct).filter(
+    ({ category }) => category !== IGNORED && category !== TOTAL,
+  );
   return products
     .map((product) =>
       products.length > 1

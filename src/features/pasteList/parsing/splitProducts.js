@@ -4,11 +4,12 @@ import { EXTRA, splitLabel } from './labels';
 import { hasDigit } from '../../../../redux/search/normalizeText';
 
 const UNSPLIT_SOURCE = '\\([^()]*\\)|\\[[^[\\]]*\\]|\\d,\\d{3}|m/b|/m\\.2';
-const PUNCTUATION_SOURCE = '[、,;/&。]|\\+(?! )|(?<= )\\+|(?<=[a-z\\d] ?)[とに](?= ?[a-z])';
+const PUNCTUATION_SOURCE = '[、,;/&。]|\\+(?! )|(?<= )\\+|(?<=[a-z\\d)] ?)[とに](?= ?[a-z])';
 const LABEL_START_SOURCE = '(?=【)| (?=\\S{2,12} ?:)';
 const BOUNDARY_PATTERN = new RegExp(`(${UNSPLIT_SOURCE})|${PUNCTUATION_SOURCE}|${LABEL_START_SOURCE}`, 'gi');
 // "5700X RTX4060"
 const CPU_BEFORE_GPU_PATTERN = /(\d{4,5}(?:x3d|[a-z]{0,2})) (?=(?:geforce |radeon )?(?:[gr]tx|rx) ?\d{4})/i;
+const CHIP_PATTERN = /(?:[gr]tx|rx) ?(\d{3,4})/i;
 const CAPACITY_PATTERN = /\d ?[gt]b/i;
 const MAX_SEGMENT_COUNT = 16;
 
@@ -36,10 +37,13 @@ function areTwoDrives(previous, segment) {
 
 /** Under a label, a segment describes the product before it unless it is plainly a second one. */
 function startsLabelledProduct(segment, previous, separator, matchProduct) {
-  if (previous.category === 'storage' && /[;+、]/.test(separator) && areTwoDrives(previous, segment)) {
+  if (previous.category === 'gpu' && CHIP_PATTERN.test(previous.value) && CHIP_PATTERN.test(segment.value)) {
+    return previous.value.match(CHIP_PATTERN)[1] !== segment.value.match(CHIP_PATTERN)[1];
+  }
+  const { part, namesMaker } = matchLine({ ...segment, category: previous.category }, matchProduct);
+  if (previous.category === 'storage' && (namesMaker || /[;+、]/.test(separator)) && areTwoDrives(previous, segment)) {
     return true;
   }
-  const { part } = matchLine({ ...segment, category: previous.category }, matchProduct);
   return part !== null && hasDigit(previous.value) && part !== matchLine(previous, matchProduct).part;
 }
 
