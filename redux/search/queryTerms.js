@@ -9,6 +9,9 @@ import { splitCompound } from './spelling';
 
 // A term is `{ alternatives, isWholeWord, isExact? }`. It matches a part that has every text of any one alternative.
 
+// A number, or a memory kit: "16gbx2" is not 16 GB in two modules.
+const UNSPLIT_WORD_PATTERN = /^\d+(gbx\d)?$/;
+
 function getAliasTargets(word) {
   const { targetsByAlias, words } = getAliasDictionary();
   if (targetsByAlias.has(word) || isAscii(word)) {
@@ -25,7 +28,7 @@ function createTerm(word, vocabulary) {
     const texts = isAscii(word) ? [...targets, word] : targets;
     return { alternatives: texts.map((text) => [text]), isWholeWord: true };
   }
-  const compoundWords = isNumber(word) ? undefined : splitCompound(word, vocabulary);
+  const compoundWords = UNSPLIT_WORD_PATTERN.test(word) ? undefined : splitCompound(word, vocabulary);
   return { alternatives: compoundWords?.length > 1 ? [[word], uniq(compoundWords)] : [[word]], isWholeWord: false };
 }
 

@@ -1,5 +1,7 @@
 import { ALIASES } from './aliases';
-import { createSearchIndex, searchParts } from './searchParts';
+import { createSearchIndexInTimeSlices } from './searchIndex';
+import { createSearchIndex, findClosestParts, searchParts } from './searchParts';
+import { scheduler } from '../../src/infrastructure/services/scheduler';
 import {
   createCase,
   createCooler,
@@ -142,6 +144,24 @@ describe.each(
       360: ['aio', 'whiteCase'],
       am5: ['ryzen7', 'ryzen5', 'atxBoard', 'microAtxBoard', 'airCooler'],
     },
+    'reads a kit as its modules': {
+      '16GB×2枚組': ['memory'],
+      '16GB x2': ['memory'],
+      '2 x 16 GB': ['memory'],
+      '32GB x2': [],
+    },
+    'takes 無印 for the model without a suffix': { '5070 無印': ['rtx5070'], '265K無印': ['ultra265k'] },
+    'corrects one typo in a word of five letters or more': {
+      ironwlof: ['hdd'],
+      'vemtus 5070': ['rtx5070ti'],
+      noctuua: ['airCooler'],
+      aeor: [],
+    },
+    'corrects no model number': { '9700x3d': [], sn7200: [] },
+    'finds a name among the words of a shop': {
+      'AMD Ryzen 7 9800X3D BOX (8-Core)': ['ryzen7'],
+      'RTX 5070 AERO 新品': ['rtx5070'],
+    },
     'requires every word': { 'rtx 4070': [], 'noctua 虎徹': [] },
   }),
 )('%s', (_, expectedKeysByQuery) => {
@@ -152,6 +172,23 @@ describe.each(
 
 test('lists every part for a blank query', () => {
   expect(searchKeys(' 　')).toEqual(Object.keys(PARTS));
+});
+
+test('takes 1660s for the SUPER', () => {
+  const parts = ['GTX 1660', 'GTX 1660 SUPER'].map((name) => createGpu({ name }));
+
+  expect(searchParts(createSearchIndex(parts), '1660s')).toEqual([parts[1]]);
+});
+
+test('offers the closest parts for a query without a match', () => {
+  expect(searchKeys('rtx 5070 eagle')).toEqual([]);
+  expect(findClosestParts(searchIndex, 'rtx 5070 eagle')).toEqual([PARTS.rtx5070]);
+});
+
+test('an index that is built in time slices finds the same parts', async () => {
+  const slicedIndex = await createSearchIndexInTimeSlices(Object.values(PARTS), scheduler);
+
+  expect(searchParts(slicedIndex, 'am5')).toEqual(searchParts(searchIndex, 'am5'));
 });
 
 test('every alias finds a part that is named after its target', () => {

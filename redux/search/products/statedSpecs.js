@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 
-const MIN_SPEED_MTS = 2133;
-const PSU_GRADES = ['bronze', 'gold', 'platinum', 'titanium'];
+import { getPsuGrade, PSU_GRADES } from '../../catalog/derivedSpecs';
+
 const BYTES_PER_TRANSFER = 8;
 
 /** The specs that a product's text can state, each with the token that states it and the reader of its values. */
@@ -32,20 +32,22 @@ export function readTokenSpecs(tokenText) {
   return notation?.readSpecs(...tokenText.match(notation.tokenPattern).slice(1));
 }
 
+// A number without a unit counts as a spec if memory or power supplies are sold with it.
+const isPlausibleSpeed = (number) => number >= 2133 && number < 10_000;
+const isPlausibleWattage = (number) => number >= 400 && number <= 1650 && number % 50 === 0;
+
 /** Returns the specs that `tokens` state. Of two values of a spec, the first counts. */
 export function getStatedSpecs(tokens) {
   const tokenSpecs = tokens.map((token) => token.specs).filter(Boolean);
   const sizesGb = tokenSpecs.map(({ sizeGb }) => sizeGb).filter(Boolean);
   const hasWord = (...words) => tokens.some(({ text }) => words.some((word) => text.startsWith(word)));
   return {
-    bareSpeedMts: tokens
-      .map((token) => Number(token.word.text))
-      .find((value) => value >= MIN_SPEED_MTS && value < 10_000),
-    wattage: tokens.map(({ text }) => Number(text)).find((value) => value >= 400 && value <= 1650 && value % 50 === 0),
+    bareSpeedMts: tokens.map(({ word }) => Number(word.text)).find(isPlausibleSpeed),
+    wattage: tokens.map(({ text }) => Number(text)).find(isPlausibleWattage),
     ...Object.assign({}, ...tokenSpecs.reverse()),
     maxSizeGb: max(sizesGb),
     isSsd: hasWord('ssd', 'nvme', 'solidstate', 'm2'),
-    grade: tokens.find(({ text }) => PSU_GRADES.includes(text))?.text,
+    grade: PSU_GRADES.findLast((grade) => tokens.some(({ text }) => text === grade.toLowerCase())),
     isNvme: hasWord('nvme'),
     isHdd: hasWord('hdd') || tokens.some(({ text }) => text.endsWith('rpm')),
   };
@@ -81,9 +83,8 @@ const SPEC_RULES = {
     identifyingSpecs: ['kind', 'capacityGb'],
   },
   psu: {
-    matches: (stated, { wattage, rating }) =>
-      isUnstatedOrEqual(stated.wattage, wattage) &&
-      (!stated.grade || !rating || rating.toLowerCase().endsWith(stated.grade)),
+    matches: (stated, specs) =>
+      isUnstatedOrEqual(stated.wattage, specs.wattage) && isUnstatedOrEqual(stated.grade, getPsuGrade(specs)),
     identifyingSpecs: ['wattage'],
   },
 };

@@ -12,10 +12,13 @@ const EXTRA_SOURCE =
 
 /** What people call each kind of line. The first that a label contains counts. */
 const LABEL_SOURCES = [
-  [TOTAL, '合計|総額|総計|小計|^計|(?:sub|grand |base )?total'],
+  [
+    TOTAL,
+    '(?:税込|総|商品|パーツ)?合計(?:金額|額|価格)?|お?支払い?(?:金額|額)|総額|総計|小計|^計|(?:sub|grand |base )?total',
+  ],
   [
     IGNORED,
-    '予算|用途|目的|消費税|値引|割引|クーポン|ポイント|消費電力|互換性|備考|日付|ソケット|チップセット|budget|purpose|\\btax|discount|promo|rebate|' +
+    '予算|用途|目的|消費税|値引|割引|クーポン|ポイント|(?:推定)?消費電力|互換性|備考|日付|ソケット|チップセット|budget|purpose|\\btax|discount|promo|rebate|' +
       'shipping|estimated|compatibility|pcpartpicker|generated|prices include|bios|socket|chipset|\\bnotes?\\b|vram',
   ],
   [

@@ -26,12 +26,16 @@ function readLineEntries(line, matchProduct) {
     .filter(Boolean);
 }
 
-/** A part that prose mentions is an item only if the list has no other of its category. */
+/** A product that prose mentions is an item only once, and only if the list has no other of its category. */
 function dropMentions(entries) {
-  const isFirstOfCategory = (entry) => entries.find(({ category }) => category === entry.category) === entry;
-  const hasListedItem = ({ category }) => entries.some((entry) => entry.category === category && !entry.isMention);
+  const isRedundant = (mention, index) =>
+    entries.some(
+      (entry, otherIndex) =>
+        entry.category === mention.category &&
+        (!entry.isMention || (otherIndex < index && entry.part && entry.part === mention.part)),
+    );
   return entries
-    .filter((entry) => !entry.isMention || (isFirstOfCategory(entry) && !hasListedItem(entry)))
+    .filter((entry, index) => !entry.isMention || !isRedundant(entry, index))
     .map((entry) => omit(entry, 'isMention'));
 }
 

@@ -1,14 +1,14 @@
 import clamp from 'lodash/clamp';
 
 import { deniesItem, isHeading, isSentence } from './chatter';
-import { guessCategory } from './guessCategory';
 import { isOwnedText, readItemText } from './itemText';
 import { EXTRA } from './labels';
 import { MAX_OTHER_ITEM_QUANTITY } from '../../../../redux/builds/limits';
-import { hasDigit } from '../../../../redux/search/normalizeText';
 
 const ARROW_PATTERN = / ?(?:[→⇒➡]|[-=]{1,2}>) ?(?![^()]*\))/;
 const SENTENCE_END_PATTERN = /(?<=[a-z\d]) ?[ぁ-ゖ][^a-z\d]*$/i;
+// A model number, a capacity or a wattage
+const FIGURE_PATTERN = /[a-z][ -]?\d|\d ?(?:[gt]b?|w)\b/i;
 const BARE_PRICE_PATTERN = /^(.+) ([1-9]\d{3,4}0)$/;
 // A maker and a model number: "Pioneer BDR-211JBK"
 const PRODUCT_NAME_PATTERN = /^[^\s:ぁ-ゖ]+ [^:ぁ-ゖ]{0,30}\b[a-z]+-?\d{2}[^:]{0,20}$/i;
@@ -60,9 +60,9 @@ function isItem(line, item, match) {
     return false;
   }
   if (isProse(line, item)) {
-    // "グラボはRTX 4060です"
-    const describesLabel = line.category && line.category !== EXTRA && guessCategory(item.name) === line.category;
-    return Boolean(match.part || (describesLabel && hasDigit(item.name)));
+    // "メモリは16GBです", and each product of a sentence that lists several
+    const isListed = (line.category || line.isInSentence) && ![null, EXTRA].includes(match.category);
+    return Boolean(match.part || (isListed && FIGURE_PATTERN.test(item.name)));
   }
   return Boolean(
     match.category || item.priceJpy !== null || line.isUnderHeadings || PRODUCT_NAME_PATTERN.test(item.name),
@@ -78,13 +78,13 @@ function getKitCount({ part, statedSpecs }) {
 
 /**
  * Returns the entry for a line with one product, or null if it is no item. An entry with `isMention` is a part that
- * a sentence or a heading names.
+ * a sentence or a heading names without a label or a price.
  */
 export function readEntry(line, matchProduct) {
   const item = readItem(line, matchProduct);
   const match = matchName(item.name, line, matchProduct);
-  const isMention = isProse(line, item);
-  const name = (isMention ? match.name.replace(SENTENCE_END_PATTERN, '') : match.name) || line.label;
+  const isInProse = isProse(line, item);
+  const name = (isInProse ? match.name.replace(SENTENCE_END_PATTERN, '') : match.name) || line.label;
   if (name === '' || !isItem(line, item, match)) {
     return null;
   }
@@ -100,6 +100,6 @@ export function readEntry(line, matchProduct) {
     candidates: match.candidates,
     quantity: Math.min(item.quantity * kitCount, MAX_OTHER_ITEM_QUANTITY),
     priceJpy: item.isOwned ? 0 : statedPriceJpy && Math.round(statedPriceJpy / pricedUnitCount),
-    isMention,
+    isMention: isInProse && !line.category && statedPriceJpy === null,
   };
 }

@@ -1,17 +1,21 @@
 import { EXTRA, getLabelCategory } from './labels';
+import { MAX_ENTERED_AMOUNT_JPY } from '../../../../redux/builds/limits';
 import { parseInteger } from '../../../infrastructure/parseNumber';
 
 // Kumiki's own texts, in both languages and of every release. Their names are read as they stand, and their prices
 // are line totals.
 
-const TOTAL_LINE_PATTERN = /^(?:合計 .*（(?:参考価格|入力価格を.{2})）|Total: .*\((?:reference|with my|includes).*\))$/;
+const TOTAL_LINE_PATTERN = /^(?:合計 .*（(?:参考価格|入力価格を.{2})）|Total: .*\((?:reference|with my) prices\))$/;
+const OWNED_SOURCE = '(?<owned>（手持ち）| \\(already owned\\))';
+const PARTLY_OWNED_SOURCE = '(?:(?:（うち| \\()(?<ownedQuantity>\\d+)(?:点は手持ち）| already owned\\)))?';
+const PRICE_SOURCE =
+  '(?: (?:– )?(?:¥(?<price>[\\d,]{1,13})(?:（入力価格）| \\(entered price\\))?|価格未登録|No price))?';
 const ITEM_LINE_PATTERN = new RegExp(
   [
     '^(?:【(?<jaLabel>[^】]+)】|\\[(?<enLabel>[^\\]]+)\\] )(?<name>.+?)',
     '(?:（販売終了）| \\(discontinued\\)|(?<unchecked>（互換性未確認）| \\(not checked\\)))?',
     '(?: ×(?<quantity>[1-9]\\d?))?',
-    '(?:(?<owned>（手持ち）| \\(already owned\\))|(?:（うち| \\()(?<ownedQuantity>\\d+)(?:点は手持ち）| already owned\\)))?',
-    '(?: (?:– )?(?:¥(?<price>[\\d,]{1,13})(?:（入力価格）| \\(entered price\\))?|価格未登録|No price))?$',
+    `(?:${OWNED_SOURCE}|${PARTLY_OWNED_SOURCE}${PRICE_SOURCE})$`,
   ].join(''),
 );
 const FINDING_LINE_PATTERN = /^[・•→]/;
@@ -39,7 +43,9 @@ function readItemLine(line) {
     category,
     isOpen: category === EXTRA || Boolean(unchecked) || name.endsWith('…'),
     quantity: Number(quantity),
-    priceJpy: owned ? 0 : totalPriceJpy && Math.round(totalPriceJpy / purchaseQuantity),
+    priceJpy: owned
+      ? 0
+      : totalPriceJpy && Math.min(Math.round(totalPriceJpy / purchaseQuantity), MAX_ENTERED_AMOUNT_JPY),
   };
 }
 

@@ -1,0 +1,177 @@
+import { parsePartList } from './parsePartList';
+import { getPartKey, searchIndex } from '../../../../test/partListFixtures';
+
+function parseLines(...lines) {
+  return parsePartList(searchIndex, lines.join('\n'));
+}
+
+/** Returns each entry as its part's key, or else as its category and name. */
+function describeEntries(text) {
+  return parseLines(text).map(({ part, category, name }) => getPartKey(part) ?? `${category}: ${name}`);
+}
+
+function testEntries(expectedEntriesByText) {
+  test.each(Object.entries(expectedEntriesByText))('%j', (text, expectedEntries) => {
+    expect(describeEntries(text)).toEqual(expectedEntries);
+  });
+}
+
+describe('labels', () => {
+  testEntries({
+    '【ＣＰＵ】７６００Ｘ': ['ryzen7600x'],
+    '- **Video Card:** Acme 3000': ['gpu: Acme 3000'],
+    '2. 電源ユニット　静音タイプ': ['psu: 静音タイプ'],
+    'Boot drive (Linux): Acme One': ['storage: Acme One'],
+    'ケースファン: Acme 12': ['extra: Acme 12'],
+    '◆CPUクーラー\n\n風神': ['cooler: 風神'],
+    'Cooler Master Hyper 212': ['hyper212'],
+    'Power 12 850W be quiet Pure': ['purePower'],
+    'GPU: なし\nCooler: stock': [],
+  });
+});
+
+describe('markup', () => {
+  testEntries({
+    '[b]CPU:[/b] [url=https://example.com/a]Ryzen 5 7600[/url]': ['ryzen7600'],
+    'Type|Item\n:--|:--\n**CPU** | [Ryzen 5 7600X](https://example.com/a_(b))': ['ryzen7600x'],
+    '<table><tr>\n<th>SSD</th>\n<td>970 EVO 1TB<br>WD Blue 4TB</td></tr></table>': ['evo1tb', 'blueHdd'],
+    'CPU: ~~Ryzen 5 7600~~ Core i5-14400F https://example.com/7600x': ['core14400f'],
+    '21:05\tともだち\tMugen 6': ['mugen6'],
+  });
+});
+
+describe('several products on a line', () => {
+  testEntries({
+    'Ryzen 5 7600、MSI B850M MORTAR / RTX 5080': ['ryzen7600', 'mortar', 'gpu: RTX 5080'],
+    'CPU: 7600X GPU: RTX 5080': ['ryzen7600x', 'gpu: RTX 5080'],
+    'SSD: 970 EVO Plus 1TB, Western Digital 2TB HDD': ['evoPlus1tb', 'storage: Western Digital 2TB HDD'],
+    'CPUは7600Xで、グラボはRTX 5080です。': ['ryzen7600x', 'gpu: RTX 5080'],
+    '今は7600X、B450 Acme、メモリ16GBです': ['ryzen7600x', 'motherboard: B450 Acme', 'memory: 16GB'],
+    'CPU: Ryzen 5 7600, 6 cores / BIOS: 3.10': ['ryzen7600'],
+  });
+});
+
+describe('old and new', () => {
+  testEntries({
+    'CPU: Ryzen 5 7600 → Core i5-14400F': ['core14400f'],
+    'クーラー: Hyper 212 → 静かになった': ['hyper212'],
+    'M/B: B850M MORTAR (BIOS 1.0 -> 2.0)': ['mortar'],
+    '|パーツ|変更前|変更後|\n|CPU|Ryzen 5 7600|Ryzen 5 7600X|': ['ryzen7600x'],
+  });
+});
+
+describe('lines without a label', () => {
+  testEntries({
+    'Windows 11 Pro\nグリス\nMugen 6': ['extra: Windows 11 Pro', 'extra: グリス', 'mugen6'],
+    'DDR5 64GB\nZ890 Acme\n1000W': ['memory: DDR5 64GB', 'motherboard: Z890 Acme', 'psu: 1000W'],
+    '机 9,800円\nAcme XZ-400': ['null: 机', 'null: Acme XZ-400'],
+  });
+});
+
+describe('headings, totals and chatter', () => {
+  testEntries({
+    '# RTX 5080 構成案\n予算 30万円\nMugen 6\n合計: 5,000円\nどう思いますか？': ['mugen6'],
+    'Ryzen 5 7600X\nRyzen 5 7600 とも迷っています。': ['ryzen7600x'],
+    '合計金額 123,400円\n全部で12万円\n推定消費電力 400 W': [],
+    'I think it is a good case for the money': [],
+  });
+});
+
+test.each([
+  ['¥5,480', 5480],
+  ['５４８０円（税込）', 5480],
+  ['0.55万', 5500],
+  ['1万2千円くらい', 12000],
+  ['5,480', 5480],
+  ['12800', 12800],
+  ['税抜5,000円 税込5,500円', 5500],
+  ['¥6,000 → ¥5,000', 5000],
+  ['(500円引き) 5,000円', 5000],
+  ['5,480円（流用）', 0],
+  ['(already own)', 0],
+  ['($54.80 @ Shop)', null],
+  ['1,299 €', null],
+  ['CN¥399', null],
+  ['99,999,999円', null],
+])('reads the price in "Mugen 6 %s"', (priceText, priceJpy) => {
+  expect(parseLines(`Mugen 6 ${priceText}`)).toMatchObject([{ part: { name: 'Mugen 6' }, priceJpy }]);
+});
+
+test.each([
+  ['970 EVO 1TB ×3', 3],
+  ['970 EVO 1TBx2 9,800円', 2],
+  ['2x WD Blue 4TB', 2],
+  ['WD Blue 4TB 4台', 4],
+  ['970 EVO 1TB PCIe 3.0 x4', 1],
+  ['MSI RTX 5060 VENTUS 2X 8G OC', 1],
+  ['Vengeance DDR5-5600 16GB×2', 1],
+  ['Vengeance DDR5-5600 16GB×2枚組 ×2', 2],
+  ['メモリ: KVR60U36BD8-32 32GB×4', 4],
+])('reads the quantity in "%s"', (text, quantity) => {
+  expect(parseLines(text)).toMatchObject([{ part: expect.any(Object), quantity }]);
+});
+
+describe('tables', () => {
+  test.each(['\t', ',', ' | '])('reads columns by their headings, separated by %j', (separator) => {
+    const rows = [
+      ['種類', '数量', 'メーカー', '製品名', '小計', '備考'],
+      ['SSD', '2', 'Samsung', '970 EVO 1TB', '18000', 'Plusは高い'],
+      ['ケース', '1', 'Acme', 'Cube', '9000', '手持ち'],
+    ];
+
+    expect(parseLines(...rows.map((cells) => cells.join(separator)))).toMatchObject([
+      { part: { name: '970 EVO 1TB' }, quantity: 2, priceJpy: 9000 },
+      { category: 'case', name: 'Acme Cube', priceJpy: 0 },
+    ]);
+  });
+
+  test('takes prices for line totals when they add up to the total', () => {
+    expect(parseLines('970 EVO 1TB ×2 ¥18,000', 'Mugen 6 ¥5,000', '合計 ¥23,000')[0].priceJpy).toBe(9000);
+  });
+});
+
+test('gives a price and a quantity on lines of their own to the item above', () => {
+  expect(parseLines('WD Blue 4TB', '価格: 12,000円', '数量: 2')).toMatchObject([{ quantity: 2, priceJpy: 12000 }]);
+});
+
+test('keeps the line, and offers three candidates for a name that identifies no part', () => {
+  const [entry] = parseLines(' RAM: DDR5 32GB 2.4万 @秋葉原 ');
+
+  expect(entry).toMatchObject({ text: 'RAM: DDR5 32GB 2.4万 @秋葉原', name: 'DDR5 32GB', part: null, priceJpy: 24000 });
+  expect(entry.candidates).toHaveLength(3);
+});
+
+describe('a share text', () => {
+  test('of the first release reads without its name and findings', () => {
+    const entries = parseLines(
+      'Mugen 6',
+      '',
+      '【メモリ】Crucial DDR5-5600 CL46 32GB (2x16GB)（販売終了） ×2 ¥30,000（入力価格）',
+      '',
+      '合計 ¥30,000（入力価格を反映）',
+      '推定消費電力 60 W',
+      '→ Ryzen 5 7600',
+    );
+
+    expect(entries).toMatchObject([{ part: { maker: 'Crucial' }, quantity: 2, priceJpy: 15000 }]);
+  });
+
+  test('in the short format leaves a truncated name open, and skips the count of omitted parts', () => {
+    const lines = [
+      '机の下',
+      '【CPU】Ryzen 5 7600',
+      '【マザーボード】MAG B850M MORTAR…',
+      'ほか3点',
+      '合計 ¥1（参考価格）',
+      '#自作PC',
+    ];
+
+    expect(describeEntries(lines.join('\n'))).toEqual(['ryzen7600', 'motherboard: MAG B850M MORTAR…']);
+  });
+
+  test('keeps a line that someone added', () => {
+    const lines = ['Desk', '', '[CPU] AMD Ryzen 5 7600 – No price', 'Mugen 6', '', 'Total: ¥0 (reference prices)'];
+
+    expect(describeEntries(lines.join('\n'))).toEqual(['ryzen7600', 'mugen6']);
+  });
+});
