@@ -16,7 +16,7 @@ import { updateCatalog } from '../redux/updateCatalog';
 const UNPRICED = { priceJpy: null, priceDate: null };
 
 const bundledParts = [createCpu(), createGpu(), createPsu(UNPRICED)];
-const importableParts = [...bundledParts, createStorage()];
+const importableParts = [...bundledParts, createStorage(), createStorage(), createStorage()];
 const build = createSavedBuild({ parts: bundledParts });
 
 function launchOffline({ releases }, releaseIndex, storage) {
@@ -55,6 +55,10 @@ const FORWARD_OPERATIONS = {
     })),
   removePart: ({ server }, number) => server.removePart(pickElement(importableParts, number).id),
   syncApp,
+  async importPartAndSync(system, number) {
+    FORWARD_OPERATIONS.importPart(system, number);
+    await syncApp(system);
+  },
   async syncWithFailedWrite(system, number) {
     let writeCount = 0;
     system.app.storage.failWrites((key) => key.startsWith('catalog/') && (writeCount += 1) > number % 4);
@@ -87,7 +91,7 @@ function assertForSequences(operations, checkSequence) {
     await switchRelease(system, 0, createStorageWithBuilds([build]));
     await checkSequence(system, steps);
   });
-  return fc.assert(property, { numRuns: 60 });
+  return fc.assert(property, { numRuns: 100 });
 }
 
 function getContent({ version, revision, parts, removedIds }) {
