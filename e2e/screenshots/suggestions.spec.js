@@ -57,7 +57,7 @@ async function openFromEditor(app, page, action, contents) {
 }
 
 test('budgets and workloads', async ({ app, page }) => {
-  const getNeighbor = () => page.getByText(app.t('suggestions.neighbors.cheaper'));
+  const getNeighbor = () => page.getByRole('button', { name: app.t('suggestions.neighbors.cheaper') });
 
   await openSuggestion(app);
   await app.capture('suggestions-default');
