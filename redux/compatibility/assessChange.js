@@ -11,9 +11,6 @@ import { findItem, getReplacementQuantity, putItem, updateItem } from '../builds
 // replaced item. The findings of a change are those of the build afterwards that it did not have before, or that the
 // part is involved in.
 
-/** In the picker's order. 'unconfirmed' means a skipped fit. A missing part or a note does not affect the fit. */
-export const FITS = ['fits', 'unconfirmed', 'problem'];
-
 /**
  * Returns `{ rule, previousOutcome }` for each rule that a change of `slot` can trigger, most severe first. A
  * missing-part rule that the replaced part satisfied is included even while core slots are empty.
@@ -39,7 +36,10 @@ function getChangeOutcome({ rule, previousOutcome }, nextPartsBySlot, part) {
     : null;
 }
 
-/** Returns a function that gives only the `fit` of a part's assessment, fast enough for a whole category. */
+/**
+ * Returns a function that gives only the `fit` of a part's assessment, fast enough for a whole category: 'problem',
+ * 'unconfirmed' (a skipped fit) or 'fits'. A missing part or a note does not affect it.
+ */
 export function createFitClassifier(items, address, otherItems = []) {
   const partsBySlot = getBuildParts(items, otherItems);
   const affectedRules = getAffectedRules(partsBySlot, address.slot).filter(({ rule }) => rule.severity !== 'info');

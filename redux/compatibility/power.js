@@ -39,7 +39,7 @@ export function getPeakPowerW(partsBySlot) {
 }
 
 /** Returns the lowest wattage that passes the PSU check. */
-export function getSufficientPsuW(estimatedPowerW) {
+function getSufficientPsuW(estimatedPowerW) {
   return Math.ceil((estimatedPowerW * SUFFICIENT_PSU_PERCENT) / 100);
 }
 

@@ -21,7 +21,3 @@ export function getChangeBadges(t, { slot, problems, advisories, skippedFits }) 
     ...(problems.length === 0 ? createAdvisoryBadges('info') : []),
   ];
 }
-
-export function getChangeTexts(t, assessment) {
-  return getChangeBadges(t, assessment).map(({ text }) => text);
-}
