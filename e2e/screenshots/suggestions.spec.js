@@ -60,6 +60,7 @@ test('budgets and workloads', async ({ app, page }) => {
   const getNeighbor = () => page.getByRole('button', { name: app.t('suggestions.neighbors.cheaper') });
 
   await openSuggestion(app);
+  await getNeighbor().waitFor();
   await app.capture('suggestions-default');
   await captureFrom(app, getNeighbor(), 'suggestions-parts');
 

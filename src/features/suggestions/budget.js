@@ -31,8 +31,8 @@ export function getSliderPosition(sliderBudgetsJpy, budgetJpy) {
 }
 
 /**
- * Returns the slider budget that brings `keptParts` to `DEFAULT_BUDGET_JPY`, or a higher one if the first of `suggestions`
- * whose CPU keeps up with the card needs it.
+ * Returns the slider budget that brings `keptParts` to `DEFAULT_BUDGET_JPY`, or a higher one if the first of
+ * `suggestions` whose CPU keeps up with the card needs it.
  */
 export function getDefaultFillBudgetJpy(keptParts, suggestions, workload) {
   const suggestion = suggestions.find(({ partsBySlot }) => keepsUpWithGpu(partsBySlot, workload)) ?? suggestions[0];

@@ -18,7 +18,9 @@ function findBlockingState({ items, otherItems }, requiresCoreParts) {
   return requiresCoreParts && !hasCoreParts(getBuildParts(items)) ? { name: 'incomplete' } : null;
 }
 
-/** Renders `Content` with `{ header, build, items, otherItems }`, or a screen that says why the build cannot be used. */
+/**
+ * Renders `Content` with `{ header, build, items, otherItems }`, or a screen that says why the build cannot be used.
+ */
 export function SavedBuildGuard({ buildId, header, requiresCoreParts = false, Content }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

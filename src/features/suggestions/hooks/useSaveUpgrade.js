@@ -14,7 +14,9 @@ function convertToOwned({ name, quantity, uncheckedCategory }) {
   return { name, quantity, uncheckedCategory, priceJpy: 0 };
 }
 
-/** Returns a function that saves an upgrade as a copy of `build`, opens it, and puts both in Compare if there is room. */
+/**
+ * Returns a function that saves an upgrade as a copy of `build`, opens it, and puts both in Compare if there is room.
+ */
 export function useSaveUpgrade(build, otherItems) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

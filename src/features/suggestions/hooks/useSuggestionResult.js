@@ -22,7 +22,8 @@ function createResult({ workloadName, suggestions, relaxations }, budgetJpy, res
 
 /**
  * Returns the result of `findSuggestion` for `search`, which is that of `useSuggestions`, with what explains a missing
- * suggestion. The budget also pays for the other items `reservedItems`. It is deferred, so that the slider does not wait for it.
+ * suggestion. The budget also pays for the other items `reservedItems`. It is deferred, so that the slider does not
+ * wait for it.
  */
 export function useSuggestionResult(search, budgetJpy, reservedItems = NO_ITEMS) {
   return useDeferredValue(

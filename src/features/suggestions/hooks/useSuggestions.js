@@ -7,8 +7,8 @@ import { WORKLOADS } from '../search/suggestionRules';
 import { createSuggestions } from '../search/suggestions';
 
 /**
- * Returns `{ workloadName, suggestions, relaxations }`, or null in the first render. The result follows the arguments in
- * a deferred render, so that neither the screen's transition nor a control waits for the search.
+ * Returns `{ workloadName, suggestions, relaxations }`, or null in the first render. The result follows the arguments
+ * in a deferred render, so that neither the screen's transition nor a control waits for the search.
  */
 export function useSuggestions(workloadName, preferences, keptParts) {
   const partsByCategory = useSelector(selectPartsByCategory);

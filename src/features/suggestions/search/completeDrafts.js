@@ -38,7 +38,9 @@ function addGpu(draft, gpu) {
   return createPurchaseCheck(draft, 'gpu')(gpu) ? addNewPart(draft, gpu) : null;
 }
 
-/** Returns the complete build of `platform` and `newGpu`, which may be null, with its `score`; or null if there is none. */
+/**
+ * Returns the complete build of `platform` and `newGpu`, which may be null, with its `score`; or null if there is none.
+ */
 export function completePlatform(platform, newGpu, search) {
   const build = fillSlots(newGpu ? addGpu(platform, newGpu) : platform, ['psu', 'case'], search);
   return build && { ...build, score: getWorkloadScore(build.partsBySlot, search.workload) };

@@ -68,7 +68,19 @@ export function keepsUpWithGpu({ cpu, gpu }, workload) {
   );
 }
 
-/** Returns whether the CPU of `draft` is fast enough to pair with `gpu`. Without both scores there is no reason to doubt it. */
+/** Returns whether the new CPU of `draft` is faster than the new `gpu` can make use of. */
+export function isCpuExcessive(draft, gpu, workload) {
+  return (
+    Boolean(workload.gpu && gpu) &&
+    !isKept(draft, 'cpu') &&
+    getCpuIndex(draft.partsBySlot.cpu, workload) > gpu.perfScore * workload.gpu.maxCpuRatio
+  );
+}
+
+/**
+ * Returns whether the CPU of `draft` is fast enough to pair with `gpu`. Without both scores there is no reason to doubt
+ * it.
+ */
 export function isBalanced(draft, gpu, workload) {
   const { cpu } = draft.partsBySlot;
   const cpuIndex = getCpuIndex(cpu, workload);

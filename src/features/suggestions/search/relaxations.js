@@ -20,8 +20,8 @@ export function createRelaxations(partsByCategory, workload, { keptParts, prefer
 
 /**
  * Returns `{ names, minBudgetJpy }` for each preference whose removal brings a build within `budgetJpy`, or for all of
- * them if no single one does. 'windows' names `reservedJpy`. While no build exists at any budget, any removal that allows
- * one counts.
+ * them if no single one does. 'windows' names `reservedJpy`. While no build exists at any budget, any removal that
+ * allows one counts.
  */
 export function findObstacles({ cheapestSuggestion, relaxations, budgetJpy, reservedJpy }) {
   const obstacles = relaxations.map(({ names, minTotalJpy }) => ({ names, minBudgetJpy: minTotalJpy + reservedJpy }));

@@ -33,9 +33,9 @@ export function findSuccessors(builds, previousBuild, workload) {
 }
 
 /**
- * Returns a sequence of `builds` in which each costs more, scores higher and lowers no level. Of all such sequences it is
- * the one whose score is highest on average over the budgets, on a logarithmic scale. Taking the cheapest improvement
- * each time would not do: a CPU that is a little faster would delay a card that is much faster.
+ * Returns a sequence of `builds` in which each costs more, scores higher and lowers no level. Of all such sequences it
+ * is the one whose score is highest on average over the budgets, on a logarithmic scale. Taking the cheapest
+ * improvement each time would not do: a CPU that is a little faster would delay a card that is much faster.
  */
 export function selectSteps(builds, workload) {
   const sortedBuilds = sortBy(builds, 'totalPriceJpy');

@@ -2,8 +2,10 @@
 
 // A standard describes the parts around the CPU and the graphics card, and builds on the one before. No spec measures
 // build quality, so a price stands for it. Where no part that fits meets the standard, another one is used.
+// `minScore` is the workload's score below which the standard would be wasted.
 
 const OFFICE = {
+  minScore: 0,
   minPricesJpy: { motherboard: 0, cooler: 0, psu: 4_000, case: 3_900 },
   chipsetPattern: /./,
   motherboardFormFactors: ['ATX', 'microATX'],
@@ -34,6 +36,7 @@ const MAINSTREAM = {
 };
 const PREMIUM = {
   ...MAINSTREAM,
+  minScore: 50,
   minPricesJpy: { motherboard: 27_000, cooler: 7_500, psu: 13_000, case: 14_500 },
   chipsetPattern: /^[XZ]8/,
   motherboardFormFactors: ['ATX'],
@@ -42,6 +45,7 @@ const PREMIUM = {
 };
 const ENTHUSIAST = {
   ...PREMIUM,
+  minScore: 60,
   minPricesJpy: { motherboard: 46_000, cooler: 18_000, psu: 25_500, case: 27_000 },
   chipsetPattern: /^(X8\d+E|Z8)/,
   minM2Slots: 4,
@@ -52,7 +56,7 @@ const ENTHUSIAST = {
  * - `cpuIndex`: which of a CPU's two indexes counts, up to `maxCpuScore`.
  * - `gpu`: null for integrated graphics. `weight` is the card's share of the workload's time, and a GeForce counts
  *   `geForceFactor` times. The CPU's index is at least `minCpuRatio` × the card's, or `minKeptCpuRatio` × when the user
- *   has one of the two already. An upgrade of both buys no CPU above `maxCpuRatio` × the card.
+ *   has one of the two already. When both are bought, it is at most `maxCpuRatio` × the card's.
  * - `tiers`: the least that a build has from each total upward, in ascending order.
  */
 export const WORKLOADS = {
@@ -122,7 +126,9 @@ export const DEFAULT_CASE_COLOR = 'black';
 export const DUAL_GPU_FORM_FACTORS = ['E-ATX', 'ATX'];
 export const COMPACT_FORM_FACTORS = ['microATX', 'Mini-ITX'];
 
-/** A part costs at least `ratio` × the reference price of the parts in `slots`, though no more than `maxJpy` is asked. */
+/**
+ * A part costs at least `ratio` × the reference price of the parts in `slots`, though no more than `maxJpy` is asked.
+ */
 export const PRICE_SHARES = {
   motherboard: { slots: ['cpu'], ratio: 0.35, maxJpy: 45_000 },
   cooler: { slots: ['cpu'], ratio: 0.08, maxJpy: 15_000 },

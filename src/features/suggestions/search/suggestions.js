@@ -7,7 +7,7 @@ import { completePlatform, createPlatforms, prunePlatforms } from './completeDra
 import { addNewPart, createDraft, createKeptItems, sumReferencePrices } from './draft';
 import { fillSlots } from './fillSlots';
 import { NO_PREFERENCES } from './preferences';
-import { findCpus, findGpus, isBalanced } from './processors';
+import { findCpus, findGpus, isBalanced, isCpuExcessive } from './processors';
 import { getCpuIndex } from './scores';
 import { findSuccessors, selectSteps } from './selectSteps';
 import { MAX_COUNTED_KEPT_PRICE_JPY } from './suggestionRules';
@@ -32,15 +32,19 @@ function omitSlowerProcessors({ cpus, gpus }, { partsBySlot }, workload) {
   };
 }
 
-/** Returns the balanced pairs of `platforms` and `gpus`, or else the fastest platform with the slowest card. */
+/**
+ * Pairs each of `gpus` with the cheapest platform that is fast enough, and with each faster one that is not excessive.
+ * If none is fast enough for any card, the fastest platform gets the slowest card.
+ */
 function pairProcessors(platforms, gpus, workload) {
-  const pairs = platforms.flatMap((platform) => gpus.map((gpu) => ({ platform, gpu })));
-  const balancedPairs = pairs.filter(({ platform, gpu }) =>
-    isBalanced(platform, gpu ?? platform.partsBySlot.gpu, workload),
+  const pairs = gpus.flatMap((gpu) =>
+    platforms
+      .filter((platform) => isBalanced(platform, gpu ?? platform.partsBySlot.gpu, workload))
+      .filter((platform, index) => index === 0 || !isCpuExcessive(platform, gpu, workload))
+      .map((platform) => ({ platform, gpu })),
   );
-  return balancedPairs.length > 0
-    ? balancedPairs
-    : pairs.filter(({ platform, gpu }) => platform === platforms.at(-1) && gpu === gpus[0]);
+  const needsFallback = pairs.length === 0 && platforms.length > 0 && gpus.length > 0;
+  return needsFallback ? [{ platform: platforms.at(-1), gpu: gpus[0] }] : pairs;
 }
 
 function createTierBuilds(keptDraft, { cpus, gpus }, search) {
@@ -52,7 +56,7 @@ function createTierBuilds(keptDraft, { cpus, gpus }, search) {
   );
   return pairProcessors(platforms, gpus, search.workload)
     .map(({ platform, gpu }) => completePlatform(platform, gpu, search))
-    .filter(Boolean);
+    .filter((build) => build && build.score >= search.tier.minScore);
 }
 
 /** Returns the builds of the tier that may follow `lastStep`, which is undefined before the first step. */

@@ -9,7 +9,7 @@ import { completePlatform, createPlatforms, prunePlatforms } from './completeDra
 import { addNewPart, createDraft, createKeptItem, isKept, omitSlots } from './draft';
 import { findFrontier } from './frontier';
 import { NO_PREFERENCES } from './preferences';
-import { findCpus, findGpus, isBalanced } from './processors';
+import { findCpus, findGpus, isBalanced, isCpuExcessive } from './processors';
 import { getCpuScore, getGpuIndex, getMemoryGb, getWorkloadScore } from './scores';
 import * as rules from './suggestionRules';
 import { createSuggestion } from './suggestions';
@@ -76,10 +76,6 @@ function findFasterGpus(currentDraft, omittedSlots, { workload, offeredParts }) 
   return workload.gpu ? findGpus(gpus, omitSlots(currentDraft, ['gpu', 'psu', ...omittedSlots]), workload) : [];
 }
 
-function isWorthCpu(gpu, { partsBySlot }, workload) {
-  return getCpuScore(partsBySlot.cpu, workload) <= gpu.perfScore * workload.gpu.maxCpuRatio;
-}
-
 function getKind(build) {
   if (!isKept(build, 'motherboard')) {
     return 'platform';
@@ -91,9 +87,9 @@ function getKind(build) {
 }
 
 /**
- * Returns the worthwhile upgrades of the complete build `items`. Each is a suggestion whose kept items are "Already own",
- * with a `kind`: 'gpu', 'cpu', 'both' or 'platform'. Within a kind they are cheapest first, and each is the best for
- * some budget.
+ * Returns the worthwhile upgrades of the complete build `items`. Each is a suggestion whose kept items are "Already
+ * own", with a `kind`: 'gpu', 'cpu', 'both' or 'platform'. Within a kind they are cheapest first, and each is the best
+ * for some budget.
  */
 export function createUpgrades(partsByCategory, workload, items) {
   const currentDraft = createDraft(items.map(createKeptItem));
@@ -105,7 +101,7 @@ export function createUpgrades(partsByCategory, workload, items) {
       completePlatform(platform, null, search),
       ...addFasterGpus(
         platform,
-        gpusForNewCpu.filter((gpu) => isWorthCpu(gpu, platform, workload)),
+        gpusForNewCpu.filter((gpu) => !isCpuExcessive(platform, gpu, workload)),
         search,
       ),
     ]),

@@ -44,7 +44,9 @@ export function getBudgetNotes(t, result, budgetJpy, workload) {
   return [getSameSpeedNote(t, result, workload), getUnspentNote(t, result, budgetJpy)].filter(Boolean);
 }
 
-/** Returns the notes on the new parts of a suggestion or an upgrade, and on each fit that its verdict says to confirm. */
+/**
+ * Returns the notes on the new parts of a suggestion or an upgrade, and on each fit that its verdict says to confirm.
+ */
 export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skippedFits }, workloadName) {
   const concernsNewPart = ({ slots }) => slots.some((slot) => newSlots.includes(slot));
   const lacksGeForce =
