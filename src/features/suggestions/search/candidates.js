@@ -2,6 +2,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 
+import { hasItem } from './draft';
+import { createPurchaseCheck } from './itemCheck';
 import { filterByPreferences, isWhite } from './preferences';
 import { SLOT_CRITERIA } from './slotCriteria';
 import { hasReferencePrice } from '../../../../redux/builds/itemPrice';
@@ -19,6 +21,18 @@ export function getOfferedParts(partsByCategory, preferences) {
       filterByPreferences(sortPricedParts(partsByCategory[slot] ?? []), slot, preferences),
     ]),
   );
+}
+
+/** Omits the parts that do not go with the kept ones, so that the search does not refuse them again for every pair. */
+export function omitUnsuitableParts(offeredParts, keptDraft) {
+  return mapValues(offeredParts, (parts, slot) => {
+    if (hasItem(keptDraft, slot)) {
+      return [];
+    }
+    return keptDraft.items.length > 0 && slot in SLOT_CRITERIA
+      ? parts.filter(createPurchaseCheck(keptDraft, slot))
+      : parts;
+  });
 }
 
 /** Returns, by slot, lists of the parts that meet `tier`. Each list is tried before the next. */

@@ -2,7 +2,7 @@ import findLastIndex from 'lodash/findLastIndex';
 import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 
-import { getCandidateLists, getOfferedParts } from './candidates';
+import { getCandidateLists, getOfferedParts, omitUnsuitableParts } from './candidates';
 import { completePlatform, createPlatforms, prunePlatforms } from './completeDrafts';
 import { addNewPart, createDraft, createKeptItems, sumReferencePrices } from './draft';
 import { fillSlots } from './fillSlots';
@@ -82,8 +82,8 @@ export function createSuggestion(build) {
  * totalPriceJpy, score }`. `keptParts` cost nothing and are in each; two kits or cards are listed twice.
  */
 export function createSuggestions(partsByCategory, workload, { keptParts = [], preferences = NO_PREFERENCES } = {}) {
-  const offeredParts = getOfferedParts(partsByCategory, preferences);
   const keptDraft = createDraft(createKeptItems(keptParts));
+  const offeredParts = omitUnsuitableParts(getOfferedParts(partsByCategory, preferences), keptDraft);
   const processors = findProcessors(offeredParts, keptDraft, workload);
   const keptPriceJpy = Math.min(sumReferencePrices(keptParts), MAX_COUNTED_KEPT_PRICE_JPY);
   let steps = [];
