@@ -50,6 +50,7 @@ export const PARTS = {
   terraBlack: createCase({ maker: 'Fractal Design', name: 'Terra Black', color: 'black' }),
   terraWhite: createCase({ maker: 'Fractal Design', name: 'Terra White', color: 'white' }),
   mugen6: createCooler({ maker: 'Scythe', name: 'Mugen 6' }),
+  nhU12s: createCooler({ maker: 'Noctua', name: 'NH-U12S', model: 'NH-U12S' }),
   hyper212: createCooler({ maker: 'Cooler Master', name: 'Hyper 212' }),
 };
 

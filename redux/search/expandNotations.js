@@ -6,13 +6,11 @@ const NOTATIONS = [
   [/[®©]|\((?:tm|r)\)/gi, ' '],
   // Memory kits: also "2 x 16 GB" and "2x16GB". "VENTUS 2X 12G" is none.
   [MEMORY_KIT_PATTERN, ' $1GBx$2$3 '],
-  [/\b([1248])(?:x|[×*] ?| [x×*] ?)(\d\d?) ?gi?b?\b/gi, ' $2GBx$1 '],
+  [/(?<!(?:ventus|mech|inspire|shadow|windforce|oc)[ -])\b([1248]) ?[x×*] ?(\d\d?) ?gi?b?\b/gi, ' $2GBx$1 '],
   // Graphics cards: "1660s", "4070TiS", and "16GO" for an overclocked card of 16 GB
   [/((?:\b|[gr]tx)(?:16|20|40)[5-8]0(?: ?ti)?) ?s\b(?!-)/gi, '$1 SUPER'],
   [/\b(\d\d?)GO\b/gi, 'OC $1G'],
   [/\bwi[ -]fi/gi, 'WiFi'],
-  // Revisions: "MarkII", "MK2"
-  [/(?:mark|\bmk)[ .-]?(iv|iii|ii|\d)\b/gi, ' Mark $1'],
 ];
 
 export function expandNotations(text) {

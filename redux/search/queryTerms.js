@@ -65,8 +65,9 @@ function createJoinedTerms(words, vocabulary) {
   return terms;
 }
 
-/** Returns the distinct interpretations of `words`, each a list of terms. The first with a match is used. */
-export function createTermLists(words, vocabulary) {
+/** Returns the distinct interpretations of `typedWords`, each a list of terms. The first with a match is used. */
+export function createTermLists(typedWords, vocabulary) {
+  const words = typedWords[0] === BASE_MODEL_WORD ? [...typedWords.slice(1), BASE_MODEL_WORD] : typedWords;
   const termLists = [
     createJoinedTerms(words, vocabulary), // "32 gb", "ryzen 7"
     words.map((word) => createTerm(word, vocabulary)), // "5070 ギガバイト", "rtx 5"

@@ -131,6 +131,7 @@ describe.each(
       白グラフィ: ['rtx5070'],
     },
     'keeps its matches while the next word is being typed': {
+      cl: ['memory'],
       'asus b': ['atxBoard'],
       'flare x': ['memory'],
       'msi rtx 5': ['rtx5070ti'],
@@ -150,7 +151,7 @@ describe.each(
       '2 x 16 GB': ['memory'],
       '32GB x2': [],
     },
-    'takes 無印 for the model without a suffix': { '5070 無印': ['rtx5070'], '265K無印': ['ultra265k'] },
+    'takes 無印 for the model without a suffix': { '5070 無印': ['rtx5070'], '無印 265K': ['ultra265k'] },
     'corrects one typo in a word of five letters or more': {
       ironwlof: ['hdd'],
       'vemtus 5070': ['rtx5070ti'],

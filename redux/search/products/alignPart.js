@@ -51,6 +51,12 @@ export function alignPart(productText, part, modelSpan) {
   return {
     part,
     modelSpan,
+    // NH-U12S is both a part number and the start of other names.
+    hasDistinctModel:
+      Boolean(modelSpan) &&
+      (part.category === 'storage' ||
+        name.missingWords.length > 0 ||
+        modelSpan.tokens.some((token) => !name.tokens.has(token))),
     nameWords,
     nameTokens: new Set([...name.tokens, ...(modelSpan?.tokens ?? [])]),
     makerTokens: alignWords(productText, getNormalizedWords(part.maker), findSpans).tokens,

@@ -1,4 +1,4 @@
-import { getColor, isColorWord, isSeriesWord, isVariantWord, YEAR_PATTERN } from './productWords';
+import { getColor, isColorWord, isOptionalWord, isSeriesWord, isVariantWord, YEAR_PATTERN } from './productWords';
 import { getMainFigure } from './statedSpecs';
 import { hasDigit, normalizeText } from '../normalizeText';
 import { CARD_BRANDINGS } from '../searchFields';
@@ -6,6 +6,8 @@ import { CARD_BRANDINGS } from '../searchFields';
 // SN7100 is a name, and NE750G the part number of a power supply.
 const MIN_PART_NUMBER_LENGTH = 7;
 const MIN_PSU_PART_NUMBER_LENGTH = 6;
+// Further than this many tokens after the name, a shop's title only advertises: "Max Speed".
+const MAX_CONFLICT_DISTANCE = 8;
 // "AF" after Ryzen 5 1600 is another CPU, and "Coffee Lake" after Core i7-8700 is not.
 const MAX_CPU_SUFFIX_LENGTH = 3;
 
@@ -50,8 +52,8 @@ function precedesName(token, tokens, { nameTokens, makerTokens }) {
 }
 
 function isConflict(token, tokens, alignment) {
-  const { part, modelSpan, nameTokens } = alignment;
-  if (modelSpan && modelSpan.tokens[0].chunk === modelSpan.tokens.at(-1).chunk) {
+  const { part, modelSpan, hasDistinctModel, nameTokens } = alignment;
+  if (hasDistinctModel && modelSpan.tokens[0].chunk === modelSpan.tokens.at(-1).chunk) {
     // The suffix of a CPU's or a drive's part number only names its packaging.
     const extendsModel = token.chunk === modelSpan.tokens[0].chunk && !['cpu', 'storage'].includes(part.category);
     return extendsModel || (isVariantWord(token.text, part.category) && followsName(token, tokens, alignment));
@@ -95,8 +97,11 @@ export function findConflictingTokens({ tokens }, alignment) {
     nameTokens.has(token) ||
     makerTokens.has(token) ||
     impliedWords.includes(token.word.text) ||
-    isColorWord(token.text, part.category);
-  return tokens.filter((token) => !isExplained(token) && isConflict(token, tokens, alignment));
+    isOptionalWord(token.text, part.category);
+  const endIndex = Math.max(-1, ...[...nameTokens, ...makerTokens].map(({ index }) => index)) + MAX_CONFLICT_DISTANCE;
+  return tokens.filter(
+    (token) => token.index <= endIndex && !isExplained(token) && isConflict(token, tokens, alignment),
+  );
 }
 
 /** Tells whether `productText` names another maker or color than the aligned part's. */

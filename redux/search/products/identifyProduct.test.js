@@ -21,6 +21,7 @@ describe.each(
     'ignores spacing and word order': {
       'ventus2x oc rtx5060ti 16g': 'ventus5060ti16',
       'BeQuiet PurePower12 850 W': 'purePower',
+      'Vengeance 2x 16GB DDR5 5600': 'vengeance5600',
       'CoolerMaster Hyper212': 'hyper212',
     },
     'reads aliases and typos': {
@@ -64,6 +65,7 @@ describe.each(
       'Ryzen 5 7600X3D': null,
       'Ryzen 5 7600 AF': null,
       'Hyper 212 Spectrum': null,
+      'Noctua NH-U12S redux': null,
       'ASUS PRIME B850-PLUS (Wi-Fi)': null,
       'ZOTAC RTX 5080 Ti SOLID': null,
       'WD Blue SN5000 4TB': null,

@@ -33,7 +33,7 @@ export const NOISE_WORDS = createWordSet(`
   bronze gold platinum titanium atx itx sfx case chassis tower computer pc cooler cooling liquid water air aio fan
   bearing sleeve rifle ball fluid dynamic gaming series edition version model type xmp expo ecc unbuffered unlocked
   box boxed bulk tray oem retail tg tempered glass window htpc inc corp corporation
-  technology international mpk wof jp ec eu kr na uk us ww csm casefan compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
+  technology international mpk wof jp ec eu kr na uk us ww csm casefan caviar compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
   micron the with for and from at in on of by to or is my it was
 `);
 
@@ -102,17 +102,24 @@ export function isSeriesWord(noiseWord, category) {
 }
 
 /** Spellings that are equivalent within a product's name, and too ambiguous to be aliases of the search. */
-export const EQUIVALENT_WORDS = new Map([
+const EQUIVALENT_WORD_GROUPS = [
   ['2', 'ii'],
-  ['ii', '2'],
   ['3', 'iii'],
-  ['iii', '3'],
   ['4', 'iv'],
-  ['iv', '4'],
-  ['d4', 'ddr4'],
+  ['mark2', 'markii', 'mk2', 'mkii'],
+  ['mark3', 'markiii', 'mk3', 'mkiii'],
+  ['mark4', 'markiv', 'mk4', 'mkiv'],
   ['ddr4', 'd4'],
-  ['wh', 'white'],
-  ['bk', 'black'],
-  ['wd', 'westerndigital'],
+  ['white', 'wh'],
+  ['black', 'bk'],
   ['westerndigital', 'wd'],
-]);
+  ['challenger', 'cl'],
+  ['foundersedition', 'fe'],
+  ['peerlessassassin', 'pa'],
+  ['phantomgaming', 'pg'],
+  ['steellegend', 'sl'],
+];
+
+export const EQUIVALENTS_BY_WORD = new Map(
+  EQUIVALENT_WORD_GROUPS.flatMap((words) => words.map((word) => [word, words.filter((other) => other !== word)])),
+);

@@ -1,5 +1,5 @@
 import { decodePartNumber } from './partNumberSchemes';
-import { COLOR_WORDS, EQUIVALENT_WORDS } from './productWords';
+import { COLOR_WORDS, EQUIVALENTS_BY_WORD } from './productWords';
 import { readTokens } from './readTokens';
 import { getStatedSpecs } from './statedSpecs';
 import { getAliasDictionary } from '../aliasDictionary';
@@ -34,9 +34,7 @@ function createSpans(tokens) {
         addSpan(text.replace(MEASURE_PATTERN, '$1'), span);
       }
       targetsByAlias.get(text)?.forEach((target) => addSpan(target, span));
-      if (EQUIVALENT_WORDS.has(text)) {
-        addSpan(EQUIVALENT_WORDS.get(text), span);
-      }
+      EQUIVALENTS_BY_WORD.get(text)?.forEach((equivalent) => addSpan(equivalent, span));
     }
   });
   return spansByText;

@@ -4,6 +4,8 @@ import { MEMORY_KIT_PATTERN } from '../../../../redux/search/expandNotations';
 
 const OWNED_PATTERN =
   /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+// "前のPCから流用" stays whole.
+const OWNED_NOTE_PATTERN = new RegExp(`(?<![ぁ-ゖ])(?:${OWNED_PATTERN.source})`, 'i');
 // The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
 const QUANTITY_PATTERNS = [
   /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)(?:(?<!\d)|(?=. ?\d(?!\d)))[×✕✖*] ?([1-9]\d?)(?![\d.a-z×])[個台本枚]?/i,
@@ -15,7 +17,7 @@ const QUANTITY_PATTERNS = [
 const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
 const EMPTY_BRACKETS_PATTERN = /[([【] *[)\]】]/g;
 const ENCLOSED_PATTERN = /^ ?[(「『]([^()]*)[)」』] ?$/;
-const EDGE_PATTERN = /^[\s:,、;/=)\]】–—-]+|[\s:,、;/=(【[…–—-]+$/g;
+const EDGE_PATTERN = /^[\s:,、;/=)\]】–—―-]+|[\s:,、;/=(【[…–—―-]+$/g;
 
 export function isOwnedText(text) {
   return OWNED_PATTERN.test(text);
@@ -30,7 +32,7 @@ function findQuantity(text, category) {
 
 function cleanName(text) {
   return text
-    .replace(OWNED_PATTERN, '')
+    .replace(OWNED_NOTE_PATTERN, '')
     .replace(REMARK_PATTERN, '')
     .replace(EMPTY_BRACKETS_PATTERN, '')
     .replace(/\s+/g, ' ')

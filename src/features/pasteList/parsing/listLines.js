@@ -9,16 +9,21 @@ const SECTION_LABEL_PATTERN =
 const PRICE_LABEL_PATTERN = /^(?:購入)?(?:価格|金額|値段|単価|price|cost)[ :]*/i;
 
 function readLines(text) {
+  const plainLines = getPlainLines(text).filter((line) => !isRuleLine(line));
+  // Commas separate cells only in a text that has such a row of headings.
+  const isCsv = plainLines.some((line) => readColumnRoles(splitCells(line, { isCsv: true }) ?? []));
   const lines = [];
   let columnRoles = null;
-  for (const plainLine of getPlainLines(text).filter((line) => !isRuleLine(line))) {
-    const cells = splitCells(plainLine);
+  for (const plainLine of plainLines) {
+    const cells = splitCells(plainLine, { isCsv });
     const headingRoles = cells && readColumnRoles(cells);
-    const lineText = (cells ?? [plainLine.replace(/[\t|]/g, ' ')]).filter(Boolean).join(' ').trim();
+    const lineText = (cells ? cells.filter(Boolean).join(' ') : plainLine.replace(/[\t|]/g, ' ')).trim();
     if (headingRoles) {
       columnRoles = headingRoles;
     } else if (cells) {
-      lines.push({ ...readRow(cells, cells.length >= columnRoles?.length - 1 ? columnRoles : null), text: lineText });
+      // A row with far fewer cells belongs to another table.
+      const isUnderHeadings = columnRoles !== null && cells.length >= columnRoles.length - 1;
+      lines.push({ ...readRow(cells, isUnderHeadings ? columnRoles : null), text: lineText });
     } else {
       lines.push({ ...splitLabel(lineText), text: lineText });
     }

@@ -54,7 +54,8 @@ function convertLineTotals(entries, totalLines) {
 function parseFreeText(text, matchProduct) {
   const [totalLines, itemLines] = partition(getListLines(text, matchProduct), (line) => line.category === TOTAL);
   const entries = itemLines.flatMap((line) => readLineEntries(line, matchProduct));
-  return convertLineTotals(dropMentions(entries), totalLines);
+  const hasPriceHeading = itemLines.some(({ priceRole }) => priceRole === 'unitPrice' || priceRole === 'lineTotal');
+  return convertLineTotals(dropMentions(entries), hasPriceHeading ? [] : totalLines);
 }
 
 function createSharedEntry({ isOpen, ...item }, matchProduct) {

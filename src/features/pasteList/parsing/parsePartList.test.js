@@ -47,6 +47,7 @@ describe('several products on a line', () => {
     'SSD: 970 EVO Plus 1TB, Western Digital 2TB HDD': ['evoPlus1tb', 'storage: Western Digital 2TB HDD'],
     'CPUは7600Xで、グラボはRTX 5080です。': ['ryzen7600x', 'gpu: RTX 5080'],
     '今は7600X、B450 Acme、メモリ16GBです': ['ryzen7600x', 'motherboard: B450 Acme', 'memory: 16GB'],
+    'SSD: 970 EVO Plus 2TB, Graphics and Gaming, Heat Control for Long Sessions, Max Speed, MZ-V7S2T0B': ['evoPlus2tb'],
     'CPU: Ryzen 5 7600, 6 cores / BIOS: 3.10': ['ryzen7600'],
   });
 });
@@ -122,6 +123,12 @@ describe('tables', () => {
     expect(parseLines(...rows.map((cells) => cells.join(separator)))).toMatchObject([
       { part: { name: '970 EVO 1TB' }, quantity: 2, priceJpy: 9000 },
       { category: 'case', name: 'Acme Cube', priceJpy: 0 },
+    ]);
+  });
+
+  test('reads a quoted cell with a line break, and numbers with decimals', () => {
+    expect(parseLines('品名\t数量\t単価', '"WD Blue\n4TB"\t2.0\t9000.00')).toMatchObject([
+      { part: { name: 'WD Blue 4TB' }, quantity: 2, priceJpy: 9000 },
     ]);
   });
 

@@ -7,6 +7,8 @@ const BBCODE_TAG_NAMES = 'url|b|i|u|size|color|font|quote|code|list|\\*|table|tr
 
 /** Turns the rows of HTML and BBCode tables into lines, and their cells into tab-separated text. */
 const STRUCTURE_REPLACEMENTS = [
+  // A spreadsheet quotes a cell that has a line break.
+  [/(?<=^|[\t,])"[^"]*"(?=[\t,]|$)/gm, (cell) => cell.replace(/\s+/g, ' ')],
   [/[<[]tr\b[^]*?(?:[<[]\/tr[>\]]|$)/gi, (row) => `\n${row.replace(/\s+/g, ' ').replace(/<br ?\/?>/gi, ' ; ')}\n`],
   [/[<[]\/t[dh][>\]]/gi, '\t'],
   [/<\/(?:p|li|div|d[dt]|h\d)>|\[\*\]/gi, '\n'],

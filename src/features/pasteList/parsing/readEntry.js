@@ -91,7 +91,7 @@ export function readEntry(line, matchProduct) {
 
   const kitCount = getKitCount(match);
   const statedPriceJpy = item.priceJpy ?? match.barePriceJpy ?? null;
-  const pricedUnitCount = kitCount * (line.isLineTotal ? item.quantity : 1);
+  const pricedUnitCount = kitCount * (line.priceRole === 'lineTotal' ? item.quantity : 1);
   return {
     text: line.text,
     name,

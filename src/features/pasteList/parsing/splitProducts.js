@@ -70,7 +70,9 @@ function startsProduct(segment, previous, separator, matchProduct) {
   if (separator === ' ' || previous.category === EXTRA) {
     return false;
   }
-  return previous.category && !previous.isTentative && !segment.category
+  // The titles of shops have clauses that start like labels: ", Fan Control".
+  const hasOwnLabel = segment.category && hasDigit(segment.value);
+  return previous.category && !previous.isTentative && !hasOwnLabel
     ? startsLabelledProduct(segment, previous, separator, matchProduct)
     : startsUnlabelledProduct(segment, previous, matchProduct);
 }

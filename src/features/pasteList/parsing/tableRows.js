@@ -1,10 +1,10 @@
 import { getLabelCategory, splitLabel, stripBullet } from './labels';
 import { findPrice } from './prices';
+import { MAX_ENTERED_AMOUNT_JPY } from '../../../../redux/builds/limits';
 import { parseInteger, parseYen } from '../../../infrastructure/parseNumber';
 
 const CELL_SEPARATOR_PATTERN = /[\t|]/;
-const CSV_ROW_PATTERN = /^[^\s,|:\d]{1,12},[^\s|][^\t|]*,\S*$/;
-const CSV_SEPARATOR_PATTERN = /,(?!\d{3}(?:\D|$))/;
+const CSV_CELL_PATTERN = /(?:^|,)( *"[^"]*"|[^,]*)/g;
 const RULE_PATTERN = /^[\s|:=+-]*$/;
 const MAKER_PATTERN = /^[^\d ]+(?: [^\d ]+)?$/;
 const MIN_BARE_PRICE_JPY = 100;
@@ -23,11 +23,11 @@ const COLUMN_PATTERNS = Object.entries({
 });
 
 /** Returns the cells of `line`, or null if it is no row of a table. */
-export function splitCells(line) {
-  const cells = line
-    .replace(/^ *\||\| *$/g, '')
-    .split(CSV_ROW_PATTERN.test(line) ? CSV_SEPARATOR_PATTERN : CELL_SEPARATOR_PATTERN)
-    .map((cell) => cell.trim());
+export function splitCells(line, { isCsv }) {
+  const rawCells = isCsv
+    ? [...` ${line}`.matchAll(CSV_CELL_PATTERN)].map(([, cell]) => cell)
+    : line.replace(/^ *\||\| *$/g, '').split(CELL_SEPARATOR_PATTERN);
+  const cells = rawCells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
   return cells.filter(Boolean).length > 1 ? cells : null;
 }
 
@@ -55,34 +55,41 @@ function takeNameCells(cells) {
   return cells.slice(0, MAKER_PATTERN.test(cells[0]) ? 2 : 1);
 }
 
-function readPriceCell(cell) {
-  return cell === undefined ? null : (parseYen(cell.replace(/\(.*/, '')) ?? findPrice(cell).priceJpy);
+function readPriceCell(cell = '') {
+  const priceJpy = parseYen(cell.replace(/\(.*|\.0{1,2}$/, '')) ?? findPrice(cell).priceJpy;
+  return priceJpy <= MAX_ENTERED_AMOUNT_JPY ? priceJpy : null;
+}
+
+/** Returns the index of the cell that labels the row, or -1. */
+function findLabelIndex(cells, roles) {
+  const textIndices = cells.flatMap((cell, index) =>
+    cell !== '' && ['name', 'other'].includes(roles[index]) ? index : [],
+  );
+  // A row's only text is its product, whatever words it has.
+  const labelIndex =
+    textIndices.length > 1 ? (textIndices.find((index) => roles[index] === 'other') ?? textIndices[0]) : -1;
+  return labelIndex !== -1 && getLabelCategory(cells[labelIndex]) ? labelIndex : -1;
 }
 
 /** Returns a row as `splitLabel` does a line, with the `remark`, `quantity` and price that its columns hold. */
 export function readRow(cells, columnRoles) {
-  const labelIndex = cells.findIndex(
-    (cell, index) =>
-      index < 2 && (index === 0 || columnRoles?.[index] === 'other' || !/\D/.test(cells[0])) && getLabelCategory(cell),
-  );
-  const cellsByRole = {};
-  cells.forEach((cell, index) => {
-    if (cell !== '' && index !== labelIndex) {
-      (cellsByRole[columnRoles?.[index] ?? inferRole(cell, index)] ??= []).push(cell);
-    }
-  });
-  const { name, other = [], remark = [], quantity = [], unitPrice = [], price = [], lineTotal = [] } = cellsByRole;
-  const value = (name ?? takeNameCells(other)).join(' ');
-  const priceCell = unitPrice[0] ?? price[0] ?? lineTotal[0];
+  const roles = cells.map((cell, index) => columnRoles?.[index] ?? inferRole(cell, index));
+  const labelIndex = findLabelIndex(cells, roles);
+  const getCells = (role) =>
+    cells.filter((cell, index) => cell !== '' && index !== labelIndex && roles[index] === role);
 
+  const nameCells = getCells('name');
+  const value = (nameCells.length > 0 ? nameCells : takeNameCells(getCells('other'))).join(' ');
+  const priceRole = ['unitPrice', 'price', 'lineTotal'].find((role) => getCells(role).length > 0);
+  const priceCell = getCells(priceRole)[0];
   return {
     ...(labelIndex === -1
       ? splitLabel(value)
       : { label: stripBullet(cells[labelIndex]), category: getLabelCategory(cells[labelIndex]), value }),
-    isUnderHeadings: Boolean(name),
-    remark: [...remark, ...other, ...price, ...unitPrice].join(' '),
-    quantity: parseInteger(quantity[0]?.replace(/\D/g, '') ?? ''),
+    isUnderHeadings: nameCells.length > 0,
+    remark: [...getCells('remark'), ...getCells('other'), priceCell].join(' '),
+    quantity: parseInteger(getCells('quantity')[0]?.match(/^\D?(\d\d?)(?!\d)/)?.[1] ?? ''),
     priceJpy: readPriceCell(priceCell),
-    isLineTotal: priceCell !== undefined && priceCell === lineTotal[0] && unitPrice.length + price.length === 0,
+    priceRole,
   };
 }
