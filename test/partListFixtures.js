@@ -44,6 +44,13 @@ export const PARTS = {
   evoPlus1tb: createStorage({ maker: 'Samsung', name: '970 EVO Plus 1TB', capacityGb: 1000 }),
   evoPlus2tb: createStorage({ maker: 'Samsung', name: '970 EVO Plus 2TB', capacityGb: 2000, model: 'MZ-V7S2T0B-IT' }),
   blueHdd: createStorage({ maker: 'Western Digital', name: 'WD Blue 4TB', capacityGb: 4000, kind: 'HDD' }),
+  blueSsd: createStorage({
+    maker: 'Western Digital',
+    name: 'WD Blue SATA SSD 1TB',
+    capacityGb: 1000,
+    kind: 'SATA SSD',
+  }),
+  blueHdd1tb: createStorage({ maker: 'Western Digital', name: 'WD Blue 1TB', capacityGb: 1000, kind: 'HDD' }),
   rm750e2023: createPsu({ maker: 'Corsair', name: 'RM750e (2023)', wattage: 750 }),
   rm750e2025: createPsu({ maker: 'Corsair', name: 'RM750e (2025)', wattage: 750 }),
   purePower: createPsu({ maker: 'be quiet!', name: 'Pure Power 12 850W', wattage: 850 }),

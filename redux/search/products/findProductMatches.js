@@ -1,4 +1,4 @@
-import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 
 import { alignPart } from './alignPart';
 import { findConflictingTokens, hasOtherMakerOrColor } from './findConflicts';
@@ -81,6 +81,26 @@ function compareEntry(productText, { part, rank }, modelSpan) {
   };
 }
 
+function sortMatches(matches, { text, specs }) {
+  return sortBy(matches, [
+    // How well the name fits the text
+    ({ significantTokens }) => -significantTokens.length,
+    ({ hasConflict }) => hasConflict,
+    ({ matchedTokenCount }) => -matchedTokenCount,
+    ({ missingWords }) => missingWords.length > 0,
+    ({ modelSpan }) => !modelSpan,
+    // What tokens do not tell apart: NITRO+ from NITRO, and a stated latency from an unknown one
+    ({ part }) => part.name.includes('+') !== text.includes('+'),
+    ({ part }) => Boolean(specs.casLatency) && part.specs.casLatency !== specs.casLatency,
+    // The plainest, where the text leaves a choice
+    ({ part, omittedWords }) =>
+      omittedWords.some((word) => isColorWord(word, part.category) && getColor(word) !== 'black'),
+    ({ part }) => !hasReferencePrice(part),
+    ({ missingWords, omittedWords }) => missingWords.length + omittedWords.length,
+    ({ rank }) => rank,
+  ]);
+}
+
 /** Compares `productText` with the parts that resemble it and have the specs that it states. Best match first. */
 export function findProductMatches(searchIndex, productText, category) {
   const isInCategory = (part) => !category || part.category === category;
@@ -94,21 +114,6 @@ export function findProductMatches(searchIndex, productText, category) {
     .map(([entry]) => entry);
   const entries = new Set([...modelEntries, ...findSimilarEntries(searchIndex, productText, isEligible)]);
 
-  return orderBy(
-    [...entries].map((entry) => compareEntry(productText, entry, modelSpans.get(entry))),
-    [
-      (match) => -match.significantTokens.length,
-      (match) => match.hasConflict,
-      (match) => -match.matchedTokenCount,
-      (match) => match.missingWords.length > 0,
-      (match) => !match.modelSpan,
-      (match) => match.part.name.includes('+') !== productText.text.includes('+'),
-      (match) => match.part.specs.casLatency !== productText.specs.casLatency && Boolean(productText.specs.casLatency),
-      (match) =>
-        match.omittedWords.some((word) => getColor(word) !== 'black' && isColorWord(word, match.part.category)),
-      (match) => !hasReferencePrice(match.part),
-      (match) => match.missingWords.length + match.omittedWords.length,
-      (match) => match.rank,
-    ],
-  );
+  const matches = [...entries].map((entry) => compareEntry(productText, entry, modelSpans.get(entry)));
+  return sortMatches(matches, productText);
 }

@@ -1,4 +1,5 @@
-import { EXTRA, findExtraWord } from './labels';
+import { EXTRA } from './labelPatterns';
+import { findExtraWord } from './labels';
 
 /** What only the name of one kind of part has. The first that matches counts. */
 const PART_PATTERNS = Object.entries({

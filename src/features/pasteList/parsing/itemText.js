@@ -2,16 +2,27 @@ import { guessCategory } from './guessCategory';
 import { findPrice } from './prices';
 import { MEMORY_KIT_PATTERN } from '../../../../redux/search/expandNotations';
 
+function joinPatterns(...patterns) {
+  return new RegExp(patterns.map(({ source }) => source).join(''));
+}
+
 const OWNED_PATTERN =
   /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
 // "前のPCから流用" stays whole.
 const OWNED_NOTE_PATTERN = new RegExp(`(?<![ぁ-ゖ])(?:${OWNED_PATTERN.source})`, 'i');
-// The x of "PCIe 4.0 x4", "Twin X2" and "Kraken X63" is no multiplication.
 const QUANTITY_PATTERNS = [
+  // "×2", but not the lanes of "Gen4 ×4" or the size "145×120×45"
   /(?<!(?:pci ?e?|gen) ?[\d.]{0,3} ?)(?:(?<!\d)|(?=. ?\d(?!\d)))[×✕✖*] ?([1-9]\d?)(?![\d.a-z×])[個台本枚]?/i,
-  /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)(?: x ?| X |(?<=[\dGT]B|[円()])[xX] ?|(?<=[GT]B) X)([1-9])(?!\d| ?(?:スロット|レーン|接続))(?= *(?:$|[(),、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
+  // The letter x is also in names ("Twin X2", "Kraken X63"), so it counts only where a name ends.
+  joinPatterns(
+    /(?<!(?:[Pp][Cc][Ii][Ee]?|[Gg]en) ?[\d.]{0,3}|twin|flare)/,
+    /(?: x ?| X |(?<=[\dGT]B|[円()])[xX] ?|(?<=[GT]B) X)([1-9])/,
+    /(?!\d| ?(?:スロット|レーン|接続))(?= *(?:$|[(),、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
+  ),
+  // "2個", but not the one package "3個パック"
   /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
   /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
+  // "2x WD Blue"
   /^([1-9]) ?[x×](?: (?=\D)| ?(?=\d+ ?TB))/,
 ];
 const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
@@ -40,7 +51,7 @@ function cleanName(text) {
     .replace(EDGE_PATTERN, '');
 }
 
-/** Takes the text of one item apart. `category` is its label's. `quantity` and `priceJpy` are null where it states none. */
+/** Parses the text of one item, whose label has `category`. `quantity` and `priceJpy` are null unless stated. */
 export function readItemText(text, category = null) {
   const quantityMatch = findQuantity(text, category);
   const remainingText = quantityMatch

@@ -1,6 +1,7 @@
 import { isSentence } from './chatter';
 import { readItemText } from './itemText';
-import { EXTRA, findExtraWord, IGNORED, splitLabel } from './labels';
+import { EXTRA, IGNORED } from './labelPatterns';
+import { findExtraWord, splitLabel } from './labels';
 import { getPlainLines } from './plainLines';
 import { isRuleLine, readColumnRoles, readRow, splitCells } from './tableRows';
 

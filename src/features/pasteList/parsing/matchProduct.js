@@ -1,7 +1,7 @@
 import memoize from 'lodash/memoize';
 
 import { guessCategory } from './guessCategory';
-import { EXTRA } from './labels';
+import { EXTRA } from './labelPatterns';
 import { hasDigit } from '../../../../redux/search/normalizeText';
 import { identifyProduct } from '../../../../redux/search/products/identifyProduct';
 

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import { isSentence } from './chatter';
-import { IGNORED, TOTAL } from './labels';
+import { IGNORED, TOTAL } from './labelPatterns';
 import { getListLines } from './listLines';
 import { createProductMatcher } from './matchProduct';
 import { splitLines } from './plainLines';

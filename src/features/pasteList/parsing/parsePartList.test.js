@@ -26,6 +26,7 @@ describe('labels', () => {
     '◆CPUクーラー\n\n風神': ['cooler: 風神'],
     'Cooler Master Hyper 212': ['hyper212'],
     'Power 12 850W be quiet Pure': ['purePower'],
+    'SSD: WD Blue 1TB\nHDD: WD Blue 1TB\nHDD: 970 EVO 1TB': ['blueSsd', 'blueHdd1tb', 'evo1tb'],
     'GPU: なし\nCooler: stock': [],
   });
 });

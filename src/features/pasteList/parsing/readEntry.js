@@ -2,13 +2,14 @@ import clamp from 'lodash/clamp';
 
 import { deniesItem, isHeading, isSentence } from './chatter';
 import { isOwnedText, readItemText } from './itemText';
-import { EXTRA } from './labels';
+import { EXTRA } from './labelPatterns';
 import { MAX_OTHER_ITEM_QUANTITY } from '../../../../redux/builds/limits';
 
 const ARROW_PATTERN = / ?(?:[→⇒➡]|[-=]{1,2}>) ?(?![^()]*\))/;
 const SENTENCE_END_PATTERN = /(?<=[a-z\d]) ?[ぁ-ゖ][^a-z\d]*$/i;
 // A model number, a capacity or a wattage
 const FIGURE_PATTERN = /[a-z][ -]?\d|\d ?(?:[gt]b?|w)\b/i;
+const DRIVE_KIND_PATTERN = /ssd|hdd/i;
 const BARE_PRICE_PATTERN = /^(.+) ([1-9]\d{3,4}0)$/;
 // A maker and a model number: "Pioneer BDR-211JBK"
 const PRODUCT_NAME_PATTERN = /^[^\s:ぁ-ゖ]+ [^:ぁ-ゖ]{0,30}\b[a-z]+-?\d{2}[^:]{0,20}$/i;
@@ -41,7 +42,10 @@ function matchName(name, { category, isTentative, label }, matchProduct) {
   if (pricelessName && matchProduct(pricelessName, category).part) {
     return { ...matchProduct(pricelessName, category), name: pricelessName, barePriceJpy: Number(priceText) };
   }
-  const match = matchProduct(name, category);
+  // WD Blue is a series of both SSDs and HDDs. A label of the wrong kind rules no drive out.
+  const driveMatch =
+    category === 'storage' && DRIVE_KIND_PATTERN.test(label) && matchProduct(`${name}, ${label}`, category);
+  const match = driveMatch?.part ? driveMatch : matchProduct(name, category);
   const unlabelledMatch = !match.part && isTentative && matchProduct(`${label} ${name}`, null);
   return unlabelledMatch?.part ? { ...unlabelledMatch, name: `${label} ${name}` } : { ...match, name };
 }

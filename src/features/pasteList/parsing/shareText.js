@@ -1,4 +1,5 @@
-import { EXTRA, getLabelCategory } from './labels';
+import { EXTRA } from './labelPatterns';
+import { getLabelCategory } from './labels';
 import { MAX_ENTERED_AMOUNT_JPY } from '../../../../redux/builds/limits';
 import { parseInteger } from '../../../infrastructure/parseNumber';
 

@@ -1,6 +1,7 @@
 import { guessCategory } from './guessCategory';
 import { readItemText } from './itemText';
-import { EXTRA, splitLabel } from './labels';
+import { EXTRA } from './labelPatterns';
+import { splitLabel } from './labels';
 import { hasDigit } from '../../../../redux/search/normalizeText';
 
 const UNSPLIT_SOURCE = '\\([^()]*\\)|\\[[^[\\]]*\\]|\\d,\\d{3}|m/b|/m\\.2';
