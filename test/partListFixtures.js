@@ -51,6 +51,8 @@ export const PARTS = {
     kind: 'SATA SSD',
   }),
   blueHdd1tb: createStorage({ maker: 'Western Digital', name: 'WD Blue 1TB', capacityGb: 1000, kind: 'HDD' }),
+  slowHdd: createStorage({ maker: 'Seagate', name: 'BarraCuda 2TB 5400rpm', capacityGb: 2000, kind: 'HDD' }),
+  fastHdd: createStorage({ maker: 'Seagate', name: 'BarraCuda 2TB 7200rpm', capacityGb: 2000, kind: 'HDD' }),
   rm750e2023: createPsu({ maker: 'Corsair', name: 'RM750e (2023)', wattage: 750 }),
   rm750e2025: createPsu({ maker: 'Corsair', name: 'RM750e (2025)', wattage: 750 }),
   purePower: createPsu({ maker: 'be quiet!', name: 'Pure Power 12 850W', wattage: 850 }),

@@ -54,6 +54,7 @@ describe.each(
       'MSI RTX 5060 Ti VENTUS 2X OC': null,
       'Corsair Vengeance 32GB': null,
       'Corsair RM750e': null,
+      'BarraCuda 2TB HDD': null,
     },
     'does not take a chip or a spec for the only product that has it': {
       'RTX 5080': null,

@@ -52,7 +52,8 @@ function hasOnlyImpliedMissingWords({ part, nameWords, missingWords, makerTokens
 }
 
 function getProductKey({ part, nameWords }) {
-  const words = nameWords.filter((word) => !isOptionalWord(word, part.category)).sort();
+  // A text may lack a disk's speed, unless the disk is sold in two.
+  const words = nameWords.filter((word) => !isOptionalWord(word, part.category) || word.endsWith('rpm')).sort();
   return [part.maker, ...words, ...getIdentifyingSpecs(part)].join(' ');
 }
 
