@@ -5,15 +5,19 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from datetime import datetime
-from typing import NamedTuple
+from typing import NamedTuple, Self
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from app.catalog.gzip_prefixes import GzipPrefixes
-from app.catalog.models import RevisionRecord, Tombstone
+from app.catalog.models import PartRecord, RevisionRecord, Tombstone
 from app.catalog.queries import get_catalog_state, iterate_part_records
 from app.catalog.schemas import CatalogResponse, part_adapter
+
+PART_STATE_QUERY = select(
+    PartRecord.id, PartRecord.updated_at, PartRecord.price_jpy, PartRecord.price_removed_at
+).order_by(PartRecord.position)
 
 
 @dataclass(frozen=True)
@@ -64,28 +68,38 @@ class CatalogView:
 
 
 class EncodedCatalog:
-    def __init__(self, session: Session) -> None:
+    def __init__(self, session: Session, previous: Self | None) -> None:
         state = get_catalog_state(session)
         self.version = state.version
         self.revision_id = state.revision_id
         self.change_times_by_revision = {
             revision.id: revision.changed_at for revision in session.scalars(select(RevisionRecord))
         }
+        self._json_by_id: dict[str, bytes] = self._encode_parts(session, previous)
 
         removal_times = {
             tombstone.part_id: tombstone.removed_at
             for tombstone in session.scalars(select(Tombstone))
         }
         all_parts, priced_parts, price_removal_times = [], [], {}
-        for record in iterate_part_records(session):
-            part = EncodedPart(part_adapter.dump_json(record.to_part()), record.updated_at)
+        for part_id, updated_at, price_jpy, price_removed_at in session.execute(PART_STATE_QUERY):
+            part = EncodedPart(self._json_by_id[part_id], updated_at)
             all_parts.append(part)
-            if record.price_jpy is not None:
+            if price_jpy is not None:
                 priced_parts.append(part)
-            elif record.price_removed_at is not None:
-                price_removal_times[record.id] = record.price_removed_at
+            elif price_removed_at is not None:
+                price_removal_times[part_id] = price_removed_at
         self._whole_view = CatalogView(all_parts, removal_times)
         self._priced_view = CatalogView(priced_parts, removal_times | price_removal_times)
+
+    def _encode_parts(self, session: Session, previous: Self | None) -> dict[str, bytes]:
+        """Reuse the JSON of unchanged parts, if this database had the revision of `previous`."""
+        cursor = self.change_times_by_revision.get(previous.revision_id) if previous else None
+        reused_json_by_id = previous._json_by_id if previous and cursor else {}
+        return reused_json_by_id | {
+            record.id: part_adapter.dump_json(record.to_part())
+            for record in iterate_part_records(session, updated_after=cursor)
+        }
 
     def get_response(self, cursor: datetime | None, include_unpriced: bool) -> EncodedResponse:
         """Return the changes later than `cursor`, or the whole catalog when it is None."""

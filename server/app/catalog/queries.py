@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from datetime import datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -15,8 +16,12 @@ def get_catalog_state(session: Session, *, for_update: bool = False) -> CatalogS
     return state
 
 
-def iterate_part_records(session: Session) -> Iterable[PartRecord]:
+def iterate_part_records(
+    session: Session, updated_after: datetime | None = None
+) -> Iterable[PartRecord]:
     query = select(PartRecord).order_by(PartRecord.position)
+    if updated_after:
+        query = query.where(PartRecord.updated_at > updated_after)
     return session.scalars(query, execution_options={"yield_per": 1_000})
 
 

@@ -21,7 +21,9 @@ class ResponseCache:
                 return catalog
         # One request encodes a new revision. The others wait without holding a connection.
         with self._encoding_lock, self._sessionmaker() as session:
-            self._catalog = self._find_current_catalog(session) or EncodedCatalog(session)
+            if catalog := self._find_current_catalog(session):
+                return catalog
+            self._catalog = EncodedCatalog(session, previous=self._catalog)
             return self._catalog
 
     def _find_current_catalog(self, session: Session) -> EncodedCatalog | None:
