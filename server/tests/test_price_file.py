@@ -32,12 +32,29 @@ def get_values(price_file):
         pytest.param('"id";"price";"date"\ncpu-a;39,800;2027-01-05', id="semicolons"),
         pytest.param("商品ID,税込価格,更新日\ncpu-a,39800,2027-01-05", id="shop header"),
         pytest.param("id,Price (yen),date\ncpu-a,39800,2027-01-05", id="unit in the header"),
-        pytest.param("id,価格,価格(税込),日付\ncpu-a,36182,39800,2027-01-05", id="tax included"),
         pytest.param("id,price,date\n# cpu-b,,\ncpu-a,39800,2027-01-05", id="comment"),
+        pytest.param("id,price,date\n# A, B, C, D\ncpu-a,39800,2027-01-05", id="long comment"),
     ],
 )
 def test_reads_a_spreadsheet_layout(write_file, text):
     assert get_values(read_price_file(write_file(text), "utf-8")) == EXPECTED_VALUES
+
+
+@pytest.mark.parametrize(
+    "column_name",
+    ["税込価格", "価格(税込)", "税込み価格", "販売価格（円・税込み）", "税込", "Price (tax incl.)"],
+)
+def test_prefers_the_tax_included_column(column_name):
+    text = f"id,価格,{column_name},日付\ncpu-a,36182,39800,2027-01-05"
+
+    assert get_values(parse_price_csv(text)) == EXPECTED_VALUES
+
+
+@pytest.mark.parametrize("column_name", ["送料(税込)", "希望小売価格(税込)"])
+def test_ignores_another_tax_included_amount(column_name):
+    text = f"id,価格,{column_name},日付\ncpu-a,39800,50000,2027-01-05"
+
+    assert get_values(parse_price_csv(text)) == EXPECTED_VALUES
 
 
 @pytest.mark.parametrize(

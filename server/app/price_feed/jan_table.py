@@ -5,10 +5,10 @@ from pathlib import Path
 from app.catalog.errors import CatalogError
 from app.catalog.files.price_cells import parse_part_id
 from app.catalog.files.price_file import RowProblem
-from app.catalog.files.table import ColumnNames, iterate_table_rows
+from app.catalog.files.table import ColumnPatterns, iterate_table_rows
 from app.catalog.files.text import read_text
 
-COLUMN_NAMES: ColumnNames = {"id": [{"id"}], "jan": [{"jan", "jancode", "janコード"}]}
+COLUMN_PATTERNS: ColumnPatterns = {"id": ["id"], "jan": ["jan|jancode|janコード"]}
 JAN_LENGTH = 13
 
 
@@ -17,10 +17,11 @@ def read_jan_table(path: Path) -> dict[str, list[str]]:
     text = read_text(path, "utf-8", decoding_advice='Save it as "CSV UTF-8".')
     part_ids_by_jan: dict[str, str] = {}
     problems = []
-    for row in iterate_table_rows(text, COLUMN_NAMES):
+    for row in iterate_table_rows(text, COLUMN_PATTERNS):
         try:
-            cells = row.get_cells_by_column()
-            part_id, jan_code = parse_part_id(cells["id"]), parse_jan_code(cells["jan"])
+            row.check_cell_count()
+            part_id = parse_part_id(row.get_cell("id"))
+            jan_code = parse_jan_code(row.get_cell("jan"))
             if part_ids_by_jan.setdefault(jan_code, part_id) != part_id:
                 raise ValueError(f"JAN {jan_code} already belongs to {part_ids_by_jan[jan_code]}")
         except ValueError as error:

@@ -5,16 +5,19 @@ from typing import NamedTuple
 
 from app.catalog.errors import CatalogError
 from app.catalog.files.price_cells import parse_date, parse_part_id, parse_price
-from app.catalog.files.table import ColumnNames, iterate_table_rows
+from app.catalog.files.table import ColumnPatterns, TableRow, iterate_table_rows
 from app.catalog.files.text import read_text
 
-COLUMN_NAMES: ColumnNames = {
-    "id": [{"id", "partid"}, {"商品id"}],
+PRICE_NAME = "(price|(販売)?価格)"
+CURRENCY = "(jpy|yen|円)?"
+TAX_INCLUDED = "(税込み?|taxincl(uded)?|incl(uding)?tax|withtax)"
+COLUMN_PATTERNS: ColumnPatterns = {
+    "id": ["id|partid", "商品id"],
     "price": [
-        {"税込価格", "税込価格円", "価格税込", "価格税込円", "価格円税込", "税込"},
-        {"price", "pricejpy", "priceyen", "価格", "価格円"},
+        f"({TAX_INCLUDED}{PRICE_NAME}?|{PRICE_NAME}{CURRENCY}{TAX_INCLUDED}){CURRENCY}",
+        f"(price|価格){CURRENCY}",
     ],
-    "date": [{"date", "pricedate", "日付"}, {"更新日"}],
+    "date": ["date|pricedate|日付", "更新日"],
 }
 # With its space, it differs from a failed lookup in a spreadsheet: #N/A.
 COMMENT_PREFIX = "# "
@@ -50,25 +53,26 @@ def read_price_file(path: Path, encoding: str) -> PriceFile:
 
 
 def parse_price_csv(text: str) -> PriceFile:
-    table_rows = list(iterate_table_rows(text, COLUMN_NAMES))
+    table_rows = list(iterate_table_rows(text, COLUMN_PATTERNS))
     if not table_rows:
         raise CatalogError("The file has no rows below its header.")
 
     price_file = PriceFile()
     for row in table_rows:
+        if row.get_cell("id").startswith(COMMENT_PREFIX):
+            continue
         try:
-            cells = row.get_cells_by_column()
-            if not cells["id"].startswith(COMMENT_PREFIX):
-                price_file.rows.append(parse_row(row.row_number, cells))
+            price_file.rows.append(parse_row(row))
         except ValueError as error:
             price_file.problems.append(RowProblem(row.row_number, str(error)))
     return price_file
 
 
-def parse_row(row_number: int, cells: dict[str, str]) -> PriceRow:
+def parse_row(row: TableRow) -> PriceRow:
+    row.check_cell_count()
     return PriceRow(
-        row_number=row_number,
-        part_id=parse_part_id(cells["id"]),
-        price_jpy=parse_price(cells["price"]),
-        price_date=parse_date(cells["date"]),
+        row_number=row.row_number,
+        part_id=parse_part_id(row.get_cell("id")),
+        price_jpy=parse_price(row.get_cell("price")),
+        price_date=parse_date(row.get_cell("date")),
     )
