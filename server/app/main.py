@@ -30,7 +30,7 @@ async def manage_lifespan(_: FastAPI) -> AsyncIterator[dict[str, object]]:
 
 app = FastAPI(
     title="Kumiki catalog API",
-    version="1.0.0",
+    version="1.1.0",
     lifespan=manage_lifespan,
     responses={status.HTTP_503_SERVICE_UNAVAILABLE: {"description": "The catalog is unavailable."}},
 )

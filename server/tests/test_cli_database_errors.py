@@ -9,7 +9,7 @@ from dev.databases import create_alembic_config, create_temporary_database, repl
 def test_explains_an_invalid_database_url_without_quoting_it(run_cli, monkeypatch, value):
     monkeypatch.setenv("DATABASE_URL", value)
 
-    message = run_cli("seed").stderr
+    message = run_cli("remove-parts", "cpu-a").stderr
 
     assert message.startswith("Error: Set DATABASE_URL to a PostgreSQL URL")
     assert "secret" not in message
@@ -25,7 +25,9 @@ def test_accepts_the_postgres_scheme(run_cli, engine, monkeypatch, database_url)
 def test_reports_a_failed_connection(run_cli, monkeypatch, database_url):
     monkeypatch.setenv("DATABASE_URL", replace_database_name(database_url, "kumiki_missing"))
 
-    assert "The database at DATABASE_URL reported an error" in run_cli("seed").stderr
+    assert (
+        "The database at DATABASE_URL reported an error" in run_cli("remove-parts", "cpu-a").stderr
+    )
 
 
 def test_asks_for_the_migrations_when_tables_are_missing(run_cli, monkeypatch):
@@ -33,7 +35,7 @@ def test_asks_for_the_migrations_when_tables_are_missing(run_cli, monkeypatch):
         command.downgrade(create_alembic_config(database_url), "base")
         monkeypatch.setenv("DATABASE_URL", database_url)
 
-        assert "Run `alembic upgrade head` first" in run_cli("seed").stderr
+        assert "Run `alembic upgrade head` first" in run_cli("remove-parts", "cpu-a").stderr
 
 
 def test_asks_for_a_seed_when_the_database_is_empty(run_cli):
