@@ -6,17 +6,20 @@ import { findSuggestion } from '../search/suggestions';
 
 const NO_ITEMS = [];
 
-function createResult({ workloadName, suggestions, relaxations }, budgetJpy, reservedItems) {
+function createResult({ workloadName, suggestions, getRelaxations }, budgetJpy, reservedItems) {
   const reservedJpy = getTotalPriceJpy(reservedItems);
   const [cheapestSuggestion] = suggestions;
+  const result = findSuggestion(suggestions, budgetJpy - reservedJpy);
   return {
-    ...findSuggestion(suggestions, budgetJpy - reservedJpy),
+    ...result,
     workloadName,
     budgetJpy,
     reservedItems,
     reservedJpy,
     minBudgetJpy: cheapestSuggestion ? cheapestSuggestion.totalPriceJpy + reservedJpy : null,
-    obstacles: findObstacles({ cheapestSuggestion, relaxations, budgetJpy, reservedJpy }),
+    obstacles: result.suggestion
+      ? []
+      : findObstacles({ cheapestSuggestion, relaxations: getRelaxations(), budgetJpy, reservedJpy }),
   };
 }
 

@@ -1,19 +1,27 @@
+import once from 'lodash/once';
 import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectPartsByCategory } from '../../../../redux/catalog/selectors';
+import { clearInapplicablePreferences } from '../search/preferences';
 import { createRelaxations } from '../search/relaxations';
 import { WORKLOADS } from '../search/suggestionRules';
 import { createSuggestions } from '../search/suggestions';
 
 /**
- * Returns `{ workloadName, suggestions, relaxations }`, or null in the first render. The result follows the arguments
+ * Returns `{ workloadName, suggestions, getRelaxations }`, or null in the first render. The result follows the arguments
  * in a deferred render, so that neither the screen's transition nor a control waits for the search.
  */
 export function useSuggestions(workloadName, preferences, keptParts) {
   const partsByCategory = useSelector(selectPartsByCategory);
   const request = useDeferredValue(
-    useMemo(() => ({ workloadName, options: { preferences, keptParts } }), [workloadName, preferences, keptParts]),
+    useMemo(
+      () => ({
+        workloadName,
+        options: { preferences: clearInapplicablePreferences(preferences, WORKLOADS[workloadName]), keptParts },
+      }),
+      [workloadName, preferences, keptParts],
+    ),
     null,
   );
 
@@ -22,7 +30,10 @@ export function useSuggestions(workloadName, preferences, keptParts) {
       request && {
         workloadName: request.workloadName,
         suggestions: createSuggestions(partsByCategory, WORKLOADS[request.workloadName], request.options),
-        relaxations: createRelaxations(partsByCategory, WORKLOADS[request.workloadName], request.options),
+        // These are further searches, which only a budget without a suggestion needs.
+        getRelaxations: once(() =>
+          createRelaxations(partsByCategory, WORKLOADS[request.workloadName], request.options),
+        ),
       },
     [partsByCategory, request],
   );

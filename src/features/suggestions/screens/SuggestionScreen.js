@@ -32,8 +32,9 @@ export function SuggestionScreen({ navigation }) {
   const [windowsPriceJpy, setWindowsPriceJpy] = useState(DEFAULT_WINDOWS_PRICE_JPY);
 
   const otherItems = useMemo(
-    () => (hasWindows ? [{ name: 'Windows', priceJpy: windowsPriceJpy, quantity: 1 }] : NO_ITEMS),
-    [hasWindows, windowsPriceJpy],
+    () =>
+      hasWindows ? [{ name: t('suggestions.windows.lineName'), priceJpy: windowsPriceJpy, quantity: 1 }] : NO_ITEMS,
+    [t, hasWindows, windowsPriceJpy],
   );
   const search = useSuggestions(workloadName, preferences);
   const result = useSuggestionResult(search, budget.budgetJpy, otherItems);

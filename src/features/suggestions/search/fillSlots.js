@@ -4,7 +4,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 
 import { addNewPart, createDraft, hasItem } from './draft';
 import { canKeepItem, createPurchaseCheck } from './itemCheck';
-import { getMinPriceJpy, getPeakPowerW, SLOT_CRITERIA } from './slotCriteria';
+import { getMinPriceJpy, getCpuPeakPowerW, SLOT_CRITERIA } from './slotCriteria';
 import { MAX_BUNDLED_COOLER_CPU_PEAK_W } from './suggestionRules';
 
 // `search` is `{ workload, preferences, tier, candidateLists, reusableItems }`. An upgrade lists in `reusableItems` the
@@ -47,7 +47,7 @@ function canUseBundledCooler({ cpu }, { tier, preferences }) {
     tier.allowsBundledCooler &&
     !preferences.isWhite &&
     cpu.specs.includesCooler &&
-    getPeakPowerW(cpu) <= MAX_BUNDLED_COOLER_CPU_PEAK_W
+    getCpuPeakPowerW(cpu) <= MAX_BUNDLED_COOLER_CPU_PEAK_W
   );
 }
 

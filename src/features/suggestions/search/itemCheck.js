@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { ACCEPTED_NOTES } from './suggestionRules';
+import { ACCEPTED_NOTES, PSU_MARGIN_OVER_GPU_W } from './suggestionRules';
 import { getBuildParts, putPart } from '../../../../redux/compatibility/buildParts';
 import { RULES_BY_SLOT } from '../../../../redux/compatibility/rules/rules';
 import { findFindings, getOutcome, isRuleActive, isRuleViolated } from '../../../../redux/compatibility/rules/runRules';
@@ -11,6 +11,13 @@ const getSlotRules = memoize(
     RULES_BY_SLOT[slot].filter((rule) => !rule.missingSlot && isRuleActive(rule, [...filledSlots, slot])),
   (slot, filledSlots) => `${slot}:${filledSlots}`,
 );
+
+// No rule reads an unknown `recommendedPsuW`, so such a card would pass where the other cards of its chip are refused.
+function hasPsuMargin({ gpu, psu }) {
+  return (
+    !psu || gpu.specs.recommendedPsuW !== null || psu.specs.wattage >= gpu.specs.boardPowerW + PSU_MARGIN_OVER_GPU_W
+  );
+}
 
 /**
  * Returns a test of the parts of `draft` with `slot` filled. `newSlots` hold the parts that are then bought, and
@@ -35,6 +42,9 @@ function createCheck(draft, slot, newSlots, wasViolated) {
   }
 
   return function acceptsParts(partsBySlot) {
+    if (newSlots.includes('gpu') && !hasPsuMargin(partsBySlot)) {
+      return false;
+    }
     return rules.every((rule) => {
       const outcome = getOutcome(rule, partsBySlot);
       if (outcome === 'skipped') {

@@ -17,7 +17,7 @@ export function isWhite(part) {
 }
 
 /** By preference and slot, what a part to buy must satisfy. Memory and the PSU are white only where possible. */
-export const PREFERENCE_TESTS = {
+const PREFERENCE_TESTS = {
   isWhite: { case: isWhite, gpu: isWhite, motherboard: isWhite, cooler: isWhite },
   isCompact: {
     case: ({ specs }) => COMPACT_FORM_FACTORS.includes(getLargestFormFactor(specs)),
@@ -46,4 +46,9 @@ export function getApplicablePreferenceNames(workload, keptSlots = []) {
   // A kept case settles the size, whatever the board.
   const getSlots = (name) => (name === 'isCompact' ? ['case'] : Object.keys(PREFERENCE_TESTS[name]));
   return Object.keys(PREFERENCE_TESTS).filter((name) => getSlots(name).some(isOpenSlot));
+}
+
+/** A preference outlives a change to a workload that shows no chip for it, and must then have no effect. */
+export function clearInapplicablePreferences(preferences, workload) {
+  return { ...NO_PREFERENCES, ...pick(preferences, getApplicablePreferenceNames(workload)) };
 }

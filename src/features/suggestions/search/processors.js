@@ -7,13 +7,8 @@ import { isGpuOfMaker } from './preferences';
 import { getCpuIndex, getCpuScore, getGpuScore } from './scores';
 import * as rules from './suggestionRules';
 
-function findFittingFrontier(parts, getScore, isAcceptable) {
-  return findFrontier(parts, {
-    getPriceJpy: (part) => part.priceJpy,
-    getScore,
-    isAcceptable,
-    minRatio: rules.MIN_STEP_RATIOS.score,
-  });
+function findFittingFrontier(parts, getScore, isAcceptable, minRatio = rules.MIN_STEP_RATIOS.score) {
+  return findFrontier(parts, { getPriceJpy: (part) => part.priceJpy, getScore, isAcceptable, minRatio });
 }
 
 function isEligibleCpu(cpu, { gpu }, workload) {
@@ -41,14 +36,15 @@ function isEligibleGpu({ perfScore, specs }, workload) {
   return perfScore !== null && specs.vramGb >= (workload.gpu?.minVramGb ?? 0) && !isShortOfVram;
 }
 
-/** Returns each of `gpus` that fits `draft` and outscores every cheaper one. */
-export function findGpus(gpus, draft, workload) {
+/** Returns each of `gpus` that fits `draft` and outscores every cheaper one by `minRatio`. */
+export function findGpus(gpus, draft, workload, minRatio) {
   const eligibleGpus = gpus.filter((gpu) => isEligibleGpu(gpu, workload));
   const { cpu } = draft.partsBySlot;
   return findFittingFrontier(
     preferOptions(eligibleGpus, (gpu) => !cpu || !hasDriverBottleneck(cpu, gpu, workload)),
     (gpu) => getGpuScore(gpu, workload),
     createPurchaseCheck(draft, 'gpu'),
+    minRatio,
   );
 }
 
@@ -68,10 +64,10 @@ export function keepsUpWithGpu({ cpu, gpu }, workload) {
   );
 }
 
-/** Returns whether the new CPU of `draft` is faster than the new `gpu` can make use of. */
+/** Returns whether the new CPU of `draft` is faster than `gpu` can make use of. */
 export function isCpuExcessive(draft, gpu, workload) {
   return (
-    Boolean(workload.gpu && gpu) &&
+    Boolean(workload.gpu && gpu?.perfScore) &&
     !isKept(draft, 'cpu') &&
     getCpuIndex(draft.partsBySlot.cpu, workload) > gpu.perfScore * workload.gpu.maxCpuRatio
   );

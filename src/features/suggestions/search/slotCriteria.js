@@ -7,7 +7,7 @@ import { getEstimatedPowerW } from '../../../../redux/compatibility/power';
 import { getGpuClearanceMm } from '../../../../redux/compatibility/rules/caseRules';
 import { ENTRY_CHIPSETS } from '../../../../redux/compatibility/rules/chipsets';
 
-export function getPeakPowerW({ specs }) {
+export function getCpuPeakPowerW({ specs }) {
   return specs.maxPowerW ?? specs.tdpW;
 }
 
@@ -48,7 +48,7 @@ export const SLOT_CRITERIA = {
       (preferences.isWhite || !isWhite(cooler)) &&
       (cooler.specs.type === 'air' || rules.RADIATOR_SIZES_MM.includes(cooler.specs.radiatorSizeMm)),
     createBuildTests({ cpu, case: pcCase }) {
-      const minRatingW = getPeakPowerW(cpu) * rules.MIN_COOLER_RATING_TO_CPU_PEAK;
+      const minRatingW = getCpuPeakPowerW(cpu) * rules.MIN_COOLER_RATING_TO_CPU_PEAK;
       const isRated = ({ specs }) => specs.maxTdpW >= minRatingW;
       if (pcCase?.specs.radiatorSizesMm !== null) {
         return [isRated];

@@ -53,16 +53,17 @@ const ENTHUSIAST = {
 };
 
 /**
- * - `cpuIndex`: which of a CPU's two indexes counts, up to `maxCpuScore`.
+ * - `cpuIndex`: which of a CPU's two indexes counts, up to `maxCpuScore`, or `maxUpgradeCpuScore` in an upgrade.
  * - `gpu`: null for integrated graphics. `weight` is the card's share of the workload's time, and a GeForce counts
  *   `geForceFactor` times. The CPU's index is at least `minCpuRatio` × the card's, or `minKeptCpuRatio` × when the user
- *   has one of the two already. When both are bought, it is at most `maxCpuRatio` × the card's.
+ *   has one of the two already. A CPU that is bought has at most `maxCpuRatio` × the card's.
  * - `tiers`: the least that a build has from each total upward, in ascending order.
  */
 export const WORKLOADS = {
   gaming: {
     cpuIndex: 'cpuGaming',
     maxCpuScore: Infinity,
+    maxUpgradeCpuScore: Infinity,
     gpu: { weight: 0.7, geForceFactor: 1, minVramGb: 8, minCpuRatio: 1, minKeptCpuRatio: 0.8, maxCpuRatio: 1.6 },
     tiers: [
       { minTotalJpy: 0, memoryGb: 16, driveGb: 1000, driveReadMbPerS: 3500, ...ENTRY },
@@ -77,6 +78,7 @@ export const WORKLOADS = {
   creative: {
     cpuIndex: 'cpuMultiCore',
     maxCpuScore: Infinity,
+    maxUpgradeCpuScore: Infinity,
     gpu: { weight: 0.4, geForceFactor: 1.4, minVramGb: 12, minCpuRatio: 0.75, minKeptCpuRatio: 0.4, maxCpuRatio: 3 },
     tiers: [
       { minTotalJpy: 0, memoryGb: 32, driveGb: 1000, driveReadMbPerS: 3500, ...ENTRY },
@@ -89,6 +91,7 @@ export const WORKLOADS = {
   everyday: {
     cpuIndex: 'cpuGaming',
     maxCpuScore: 70,
+    maxUpgradeCpuScore: 55,
     gpu: null,
     tiers: [
       { minTotalJpy: 0, memoryGb: 16, driveGb: 500, driveReadMbPerS: 3500, ...OFFICE },
@@ -112,6 +115,8 @@ export const FAST_GPU = { minPerfScore: 39, minVramGb: 12 };
 export const INTEGRATED_GPU_SCORE = 3;
 
 export const MEMORY_MODULE_COUNT = 2;
+/** Kept memory below this capacity gets a note. */
+export const MIN_KEPT_MEMORY_GB = 16;
 /** From this capacity, the reason for the memory speaks of room to spare. */
 export const AMPLE_MEMORY_GB = { gaming: 32, creative: 64, everyday: 32 };
 export const MAX_BUNDLED_COOLER_CPU_PEAK_W = 125;
@@ -121,6 +126,8 @@ export const RADIATOR_SIZES_MM = [240, 280, 360];
 export const MAX_UNCONFIRMED_RADIATOR_MM = 240;
 export const MIN_PSU_GRADE = 'Bronze';
 export const HIGH_POWER_PSU = { minEstimatedPowerW: 330, minGrade: 'Gold' };
+/** A new card without a `recommendedPsuW` needs a PSU of its `boardPowerW` plus this. */
+export const PSU_MARGIN_OVER_GPU_W = 400;
 export const MIN_GPU_CLEARANCE_MM = 20;
 export const DEFAULT_CASE_COLOR = 'black';
 export const DUAL_GPU_FORM_FACTORS = ['E-ATX', 'ATX'];
@@ -148,7 +155,7 @@ export const MIN_STEP_RATIOS = { score: 1.02, total: 1.03 };
 /** Scores closer than this are a tie. */
 export const MAX_TIE_RATIO = 1.05;
 /** An upgrade multiplies the index of each replaced part, and the workload's score, by at least this. */
-export const MIN_UPGRADE_RATIOS = { cpu: 1.15, gpu: 1.4, workload: 1.1 };
+export const MIN_UPGRADE_RATIOS = { cpu: 1.2, cpuOnNewBoard: 1.3, gpu: 1.35, workload: 1.1 };
 
 /** A new DDR4 board is a stopgap, so an upgrade puts no costlier CPU on one. */
 export const MAX_DDR4_PLATFORM_CPU_PRICE_JPY = 35_000;

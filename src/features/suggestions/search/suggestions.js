@@ -40,7 +40,7 @@ function pairProcessors(platforms, gpus, workload) {
   const pairs = gpus.flatMap((gpu) =>
     platforms
       .filter((platform) => isBalanced(platform, gpu ?? platform.partsBySlot.gpu, workload))
-      .filter((platform, index) => index === 0 || !isCpuExcessive(platform, gpu, workload))
+      .filter((platform, index) => index === 0 || !isCpuExcessive(platform, gpu ?? platform.partsBySlot.gpu, workload))
       .map((platform) => ({ platform, gpu })),
   );
   const needsFallback = pairs.length === 0 && platforms.length > 0 && gpus.length > 0;

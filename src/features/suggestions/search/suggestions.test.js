@@ -214,6 +214,20 @@ describe('kept parts', () => {
     expect(suggestCheapest([], { workloadName: 'everyday', keptParts }).gpu).not.toBeNull();
   });
 
+  test('a slow card gets no top CPU', () => {
+    const cpu = createCpu();
+    const parts = [cpu, createCpu({ perfScore: 100, priceJpy: 80_000 })];
+
+    expect(suggestFor(500_000, parts, { keptParts: [createGpu({ perfScore: 20 })] }).cpu).toBe(cpu);
+  });
+
+  test('a small PSU gets no card that passes only for lack of a recommended wattage', () => {
+    const gpu = createGpu({ perfScore: 40 });
+    const parts = [gpu, createGpu({ recommendedPsuW: null, boardPowerW: 220, priceJpy: 50_000 })];
+
+    expect(suggestFor(500_000, parts, { keptParts: [createPsu({ wattage: 550 })] }).gpu).toBe(gpu);
+  });
+
   test('a CPU that holds back every card gets the slowest one', () => {
     const gpu = createGpu({ perfScore: 30 });
     const keptParts = [createCpu({ perfScore: 10 })];

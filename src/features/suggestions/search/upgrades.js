@@ -41,17 +41,18 @@ function isWorthNewBoard({ partsBySlot: { cpu, memory } }) {
 function findFasterPlatforms(currentDraft, search) {
   const { workload, offeredParts } = search;
   const currentScore = getCpuScore(currentDraft.partsBySlot.cpu, workload);
-  const cpus = offeredParts.cpu.filter((cpu) =>
-    isFaster(getCpuScore(cpu, workload), currentScore, rules.MIN_UPGRADE_RATIOS.cpu),
-  );
 
-  function replaceSlots(slots) {
+  function replaceSlots(slots, minRatio) {
+    const cpus = offeredParts.cpu.filter((cpu) => isFaster(getCpuScore(cpu, workload), currentScore, minRatio));
     const draft = omitSlots(currentDraft, ['cpu', 'cooler', 'psu', ...slots]);
     return findCpus(cpus, draft, workload).flatMap((cpu) => createPlatforms(addNewPart(draft, cpu), search));
   }
 
-  const currentBoardPlatforms = prunePlatforms(replaceSlots([]), search);
-  const platforms = [...currentBoardPlatforms, ...replaceSlots(['motherboard', 'memory']).filter(isWorthNewBoard)];
+  const currentBoardPlatforms = prunePlatforms(replaceSlots([], rules.MIN_UPGRADE_RATIOS.cpu), search);
+  const platforms = [
+    ...currentBoardPlatforms,
+    ...replaceSlots(['motherboard', 'memory'], rules.MIN_UPGRADE_RATIOS.cpuOnNewBoard).filter(isWorthNewBoard),
+  ];
   const newBoardPlatforms = Object.values(groupBy(platforms, ({ partsBySlot }) => partsBySlot.memory.specs.type))
     .flatMap((sameTypePlatforms) => prunePlatforms(sameTypePlatforms, search))
     .filter((platform) => !isKept(platform, 'motherboard'));
@@ -65,15 +66,19 @@ function addFasterGpus(platform, fasterGpus, search) {
     .map((gpu) => completePlatform(draft, gpu, search));
 }
 
-/** Returns the cards that are clearly faster, have no less VRAM, and fit the PC without `omittedSlots`. */
+/**
+ * Returns the cards that are clearly faster, have no less VRAM, and fit the PC without `omittedSlots`. A card that ties
+ * with a cheaper one is left out, even if the cheaper one is not clearly faster.
+ */
 function findFasterGpus(currentDraft, omittedSlots, { workload, offeredParts }) {
   const { gpu: currentGpu } = currentDraft.partsBySlot;
-  const gpus = offeredParts.gpu.filter(
-    (gpu) =>
-      isFaster(gpu.perfScore, getGpuIndex(currentGpu), rules.MIN_UPGRADE_RATIOS.gpu) &&
-      gpu.specs.vramGb >= (currentGpu?.specs.vramGb ?? 0),
+  const gpus = workload.gpu
+    ? offeredParts.gpu.filter((gpu) => gpu.specs.vramGb >= (currentGpu?.specs.vramGb ?? 0))
+    : [];
+  const draft = omitSlots(currentDraft, ['gpu', 'psu', ...omittedSlots]);
+  return findGpus(gpus, draft, workload, rules.MAX_TIE_RATIO).filter((gpu) =>
+    isFaster(gpu.perfScore, getGpuIndex(currentGpu), rules.MIN_UPGRADE_RATIOS.gpu),
   );
-  return workload.gpu ? findGpus(gpus, omitSlots(currentDraft, ['gpu', 'psu', ...omittedSlots]), workload) : [];
 }
 
 function getKind(build) {
@@ -91,7 +96,8 @@ function getKind(build) {
  * own", with a `kind`: 'gpu', 'cpu', 'both' or 'platform'. Within a kind they are cheapest first, and each is the best
  * for some budget.
  */
-export function createUpgrades(partsByCategory, workload, items) {
+export function createUpgrades(partsByCategory, buildWorkload, items) {
+  const workload = { ...buildWorkload, maxCpuScore: buildWorkload.maxUpgradeCpuScore };
   const currentDraft = createDraft(items.map(createKeptItem));
   const search = createSearch(currentDraft, partsByCategory, workload);
   const gpusForNewCpu = findFasterGpus(currentDraft, ['cpu'], search);
@@ -120,13 +126,25 @@ export function createUpgrades(partsByCategory, workload, items) {
   );
 }
 
+/** Returns whether `upgrade` costs more than `otherUpgrade`, gains no more, and replaces no fewer parts. */
+function isDominatedBy(upgrade, otherUpgrade) {
+  return (
+    upgrade.totalPriceJpy > otherUpgrade.totalPriceJpy &&
+    upgrade.score < otherUpgrade.score * rules.MIN_STEP_RATIOS.score &&
+    upgrade.newSlots.length >= otherUpgrade.newSlots.length
+  );
+}
+
 /** Returns the best upgrade of each kind within `budgetJpy`, highest gain first, and the cheapest one at any budget. */
 export function findUpgrades(upgrades, budgetJpy) {
-  const bestUpgrades = Object.values(groupBy(upgrades, 'kind')).map((kindUpgrades) =>
-    findLast(kindUpgrades, ({ totalPriceJpy }) => totalPriceJpy <= budgetJpy),
+  const bestUpgrades = Object.values(groupBy(upgrades, 'kind')).flatMap(
+    (kindUpgrades) => findLast(kindUpgrades, ({ totalPriceJpy }) => totalPriceJpy <= budgetJpy) ?? [],
+  );
+  const worthwhileUpgrades = bestUpgrades.filter(
+    (upgrade) => !bestUpgrades.some((otherUpgrade) => isDominatedBy(upgrade, otherUpgrade)),
   );
   return {
-    upgrades: orderBy(compact(bestUpgrades), ['score', 'totalPriceJpy'], ['desc', 'asc']).slice(
+    upgrades: orderBy(worthwhileUpgrades, ['score', 'totalPriceJpy'], ['desc', 'asc']).slice(
       0,
       rules.MAX_UPGRADE_COUNT,
     ),

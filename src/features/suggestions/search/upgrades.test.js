@@ -88,6 +88,41 @@ test('at most three kinds are ranked by gain', () => {
   expect(upgrade([fasterGpu, fasterCpu, ...am5Parts]).map(({ kind }) => kind)).toEqual(['platform', 'both', 'gpu']);
 });
 
+test('an upgrade that costs more than another, for no more gain and no fewer parts, is not listed', () => {
+  const gpus = [createGpu({ perfScore: 48, priceJpy: 60_000 }), createGpu({ perfScore: 60, priceJpy: 80_000 })];
+  const cpu = createCpu({ ...AM4, perfScore: 61, priceJpy: 30_000 });
+
+  expect(upgrade([...gpus, cpu], { budgetJpy: 100_000 }).map(({ kind }) => kind)).toEqual(['gpu']);
+});
+
+test('a new board needs a larger gain than a CPU for the current one', () => {
+  const options = { workloadName: 'creative' };
+
+  expect(upgrade([createCpu({ ...AM4, multiCoreScore: 32 })], options)).toHaveLength(1);
+  expect(upgrade([createCpu({ multiCoreScore: 32 }), createMotherboard(), createMemory()], options)).toEqual([]);
+});
+
+test('a card that ties with a cheaper one is not offered', () => {
+  const gpus = [createGpu({ perfScore: 47, priceJpy: 60_000 }), createGpu({ perfScore: 49, priceJpy: 140_000 })];
+
+  expect(upgrade(gpus)).toEqual([]);
+});
+
+test('a card without a recommended wattage brings a PSU when the current one has little margin', () => {
+  const gpu = createGpu({ recommendedPsuW: null, boardPowerW: 220 });
+
+  expect(upgrade([gpu, createPsu()])).toMatchObject([{ newSlots: ['gpu', 'psu'] }]);
+});
+
+test.each([
+  [30, 1],
+  [50, 0],
+])('for everyday use, a CPU with an index of %i has %i upgrades', (perfScore, expectedCount) => {
+  const items = createPc({ cpu: createCpu({ ...AM4, perfScore }) });
+
+  expect(upgrade([fasterCpu], { items, workloadName: 'everyday' })).toHaveLength(expectedCount);
+});
+
 test('a faster CPU is worth buying for creative work, but not for games on a slow card', () => {
   const items = createPc({ gpu: createGpu({ perfScore: 15 }) });
 

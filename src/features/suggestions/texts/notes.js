@@ -8,6 +8,8 @@ import {
 import { ADVISORY_APPEARANCE } from '../../../components/compatibility/resultAppearance';
 import { colors } from '../../../infrastructure/theme';
 import { isGpuOfMaker } from '../search/preferences';
+import { getMemoryGb } from '../search/scores';
+import { MIN_KEPT_MEMORY_GB } from '../search/suggestionRules';
 
 // A note is `{ icon, color, title?, text }`, with `**bold**` values in `text`.
 
@@ -45,16 +47,20 @@ export function getBudgetNotes(t, result, budgetJpy, workload) {
 }
 
 /**
- * Returns the notes on the new parts of a suggestion or an upgrade, and on each fit that its verdict says to confirm.
+ * Returns the notes on the new parts of a suggestion or an upgrade, on kept memory or drives that would slow them down,
+ * and on each fit that its verdict says to confirm.
  */
 export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skippedFits }, workloadName) {
-  const concernsNewPart = ({ slots }) => slots.some((slot) => newSlots.includes(slot));
+  const isRelevant = ({ code, slots }) => code === 'noSsd' || slots.some((slot) => newSlots.includes(slot));
+  const memoryGb = getMemoryGb(partsBySlot);
+  const memoryText = t('suggestions.notes.lowMemory', { memoryGb, minMemoryGb: MIN_KEPT_MEMORY_GB });
   const lacksGeForce =
     workloadName === 'creative' && newSlots.includes('gpu') && !isGpuOfMaker(partsBySlot.gpu, 'nvidia');
 
   return [
     ...(lacksGeForce ? [{ ...ADVISORY_APPEARANCE.info, text: t('suggestions.notes.needsGeForce') }] : []),
-    ...advisories.filter(concernsNewPart).map((advisory) => ({
+    ...(memoryGb < MIN_KEPT_MEMORY_GB ? [{ ...ADVISORY_APPEARANCE.info, text: memoryText }] : []),
+    ...advisories.filter(isRelevant).map((advisory) => ({
       ...ADVISORY_APPEARANCE[advisory.severity],
       title: getAdvisoryTitle(t, advisory),
       text: getExplanation(t, advisory),

@@ -4,7 +4,7 @@ import { getGpuClearanceMm } from '../../../../redux/compatibility/rules/caseRul
 import { formatSpecValue } from '../../../components/parts/specValue';
 import { isGpuOfMaker } from '../search/preferences';
 import { keepsUpWithGpu } from '../search/processors';
-import { getPeakPowerW } from '../search/slotCriteria';
+import { getCpuPeakPowerW } from '../search/slotCriteria';
 import { AMPLE_MEMORY_GB, WORKLOADS } from '../search/suggestionRules';
 
 function describeCpu({ cpu, gpu }, workloadName) {
@@ -45,7 +45,7 @@ const REASON_DESCRIBERS = {
     { capacity: formatSpecValue(t, 'storage', 'capacityGb', drive.specs.capacityGb) },
   ],
   psu: (partsBySlot) => ['psu', { wattage: partsBySlot.psu.specs.wattage, powerW: getEstimatedPowerW(partsBySlot) }],
-  cooler: ({ cpu }) => ['cooler', { powerW: getPeakPowerW(cpu) }],
+  cooler: ({ cpu }) => ['cooler', { powerW: getCpuPeakPowerW(cpu) }],
   case: ({ gpu, motherboard, case: pcCase }) =>
     gpu
       ? ['caseGpu', { clearanceMm: getGpuClearanceMm(gpu, pcCase) }]

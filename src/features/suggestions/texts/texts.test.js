@@ -2,7 +2,14 @@ import { getSuggestedBuildName } from './buildName';
 import { getCpuLossText, getDifferenceTexts, getGainText } from './differences';
 import { getBudgetNotes, getPartNotes } from './notes';
 import { evaluateBuild } from '../../../../redux/compatibility/evaluateBuild';
-import { createCompleteParts, createCpu, createGpu, createItems, createMemory } from '../../../../test/partFactories';
+import {
+  createCompleteParts,
+  createCpu,
+  createGpu,
+  createItems,
+  createMemory,
+  createStorage,
+} from '../../../../test/partFactories';
 import { createI18n } from '../../../infrastructure/i18n/createI18n';
 import { createDraft } from '../search/draft';
 import { WORKLOADS } from '../search/suggestionRules';
@@ -81,4 +88,15 @@ test.each([
   const build = createBuild(createGpu({ chipset }));
 
   expect(getPartNotes(t, build, evaluateBuild(build.items), workloadName)).toHaveLength(expectedCount);
+});
+
+test.each([
+  ['8 GB of memory', createMemory({ capacityGb: 8 }), /8 GB.*hold the new parts back/],
+  ['only a hard disk', createStorage({ kind: 'HDD' }), /only hard disks/],
+])('a new card in a PC with %s has a note on it', (_, keptPart, expectedText) => {
+  const build = { ...createBuild(keptPart), newSlots: ['gpu'] };
+
+  expect(getPartNotes(t, build, evaluateBuild(build.items), 'gaming')).toMatchObject([
+    { text: expect.stringMatching(expectedText) },
+  ]);
 });

@@ -21,6 +21,7 @@ export function WindowsAllowance({ priceJpy, onChange }) {
       <ActionRow
         icon="microsoft-windows"
         title={t('suggestions.windows.allowance')}
+        description={t('suggestions.windows.hint')}
         label={t('suggestions.budget.edit', { label: t('suggestions.windows.allowance'), budget: priceJpy })}
         trailing={
           <>
