@@ -43,7 +43,13 @@ export const PARTS = {
   evo1tb: createStorage({ maker: 'Samsung', name: '970 EVO 1TB', capacityGb: 1000 }),
   evoPlus1tb: createStorage({ maker: 'Samsung', name: '970 EVO Plus 1TB', capacityGb: 1000 }),
   evoPlus2tb: createStorage({ maker: 'Samsung', name: '970 EVO Plus 2TB', capacityGb: 2000, model: 'MZ-V7S2T0B-IT' }),
-  blueHdd: createStorage({ maker: 'Western Digital', name: 'WD Blue 4TB', capacityGb: 4000, kind: 'HDD' }),
+  blueHdd: createStorage({
+    maker: 'Western Digital',
+    name: 'WD Blue 4TB',
+    capacityGb: 4000,
+    kind: 'HDD',
+    priceJpy: 10000,
+  }),
   blueSsd: createStorage({
     maker: 'Western Digital',
     name: 'WD Blue SATA SSD 1TB',

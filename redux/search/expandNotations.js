@@ -10,6 +10,10 @@ const NOTATIONS = [
   // Graphics cards: "1660s", "4070TiS", and "16GO" for an overclocked card of 16 GB
   [/((?:\b|[gr]tx)(?:16|20|40)[5-8]0(?: ?ti)?) ?s\b(?!-)/gi, '$1 SUPER'],
   [/\b(\d\d?)GO\b/gi, 'OC $1G'],
+  // Short names of series
+  [/虎徹 ?([234]|I{2,3})(?![\da-z,.万千個台])/gi, '虎徹 Mark $1'],
+  [/\bNE(\d{3}) ?GOLD\b/gi, 'NeoECO Gold $1W'],
+  [/\bO11D\b/gi, 'O11 Dynamic'],
   [/\bwi[ -]fi/gi, 'WiFi'],
 ];
 

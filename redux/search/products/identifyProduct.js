@@ -20,7 +20,7 @@ function findPartByFullName(searchIndex, text, category) {
  * - `variants`: the parts of the product that it identifies, the one to prefer first, or none if it leaves a doubt;
  * - `closestParts`: those, and then the parts that it may mean. None has another model number;
  * - `statedSpecs`: the specs that it states;
- * - `namesMaker`: whether it has a maker of the catalog;
+ * - `namesMaker`: whether it has a maker of the catalog, and `isOnlyMaker`: whether it has nothing else;
  * - `coverage`: the fraction of its significant words that the closest name has.
  */
 export function identifyProduct(searchIndex, text, category = null) {
@@ -34,6 +34,7 @@ export function identifyProduct(searchIndex, text, category = null) {
     closestParts: union(variants, selectClosestParts(searchIndex, productText, matches, category)),
     statedSpecs: productText.specs,
     namesMaker: productText.makerTokens.length > 0,
+    isOnlyMaker: productText.isOnlyMaker,
     coverage: (matches[0]?.significantTokens.length ?? 0) / Math.max(significantTokenCount, 1),
   };
 }

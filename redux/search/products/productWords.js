@@ -19,7 +19,7 @@ export const DESCRIPTION_PATTERNS = [
   /(?:micro|mini|m|e)[ -]?[ai]tx\b|(?:mid|middle|mini|full)[ -]tower\b|power supply\b/,
   /\d{3}[ -]?pin\b/,
   /with (?:wraith \w+|radeon(?: vega)? graphics)\b|radeon graphics\b/,
-  /rev\.? ?1\.[\dx]\b|\(ms-\w{4}\)|w\/o?(?= )/,
+  /rev\.? ?1\.[\dx]\b|\(ms-\w{4}\)|w\/(?:o\b)?/,
   /co\.,? ltd\b/,
   // The stock numbers that end Amazon Japan's titles
   /(?:mb|vd|cs|ps|fn|mm|hd|sp)\d{4}$/,
@@ -33,8 +33,8 @@ export const NOISE_WORDS = createWordSet(`
   bronze gold platinum titanium atx itx sfx case chassis tower computer pc cooler cooling liquid water air aio fan
   bearing sleeve rifle ball fluid dynamic gaming series edition version model type xmp expo ecc unbuffered unlocked
   box boxed bulk tray oem retail tg tempered glass window htpc inc corp corporation
-  technology international mpk wof jp ec eu kr na uk us ww csm casefan caviar compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
-  micron the with for and from at in on of by to or is my it was
+  technology microsystems international mpk wof jp ec eu kr na uk us ww csm casefan caviar compute new used refurbished amazon newegg tsukumo dospara sofmap ark ebay
+  yodobashi joshin rakuten yahoo mercari aliexpress micron the with for and from at in on of by to or is my it was
 `);
 
 export const COLOR_WORDS = createWordSet(`

@@ -47,10 +47,13 @@ export function readProductText(searchIndex, text) {
     searchIndex.vocabulary,
   );
   const spansByText = createSpans(tokens);
-  const makerTokens = [...searchIndex.makers]
+  const allMakerTokens = [...searchIndex.makers]
     .flatMap((maker) => spansByText.get(maker) ?? [])
-    .flatMap((span) => (span.isWhole ? span.tokens : []))
-    .filter((token) => !token.isNoise);
+    .flatMap((span) => (span.isWhole ? span.tokens : []));
+  // "AMD" and "Intel" also describe other makers' boards and cards.
+  const makerTokens = allMakerTokens.filter((token) => !token.isNoise);
+  const isOnlyMaker =
+    allMakerTokens.length > 0 && tokens.every((token) => token.isNoise || makerTokens.includes(token));
   const colorWords = [...COLOR_WORDS].filter((color) => spansByText.get(color)?.some((span) => span.isWhole));
-  return { text, tokens, spansByText, makerTokens, colorWords, specs: getStatedSpecs(tokens) };
+  return { text, tokens, spansByText, makerTokens, isOnlyMaker, colorWords, specs: getStatedSpecs(tokens) };
 }

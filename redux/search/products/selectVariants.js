@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import { isInPartNumber } from './findConflicts';
 import { BRAND_WORDS, isModelNumber, isOptionalWord, YEAR_PATTERN } from './productWords';
 import { getIdentifyingSpecs, getMainFigure } from './statedSpecs';
-import { hasDigit, normalizeText } from '../normalizeText';
+import { hasDigit, isNumber, normalizeText } from '../normalizeText';
 
 /** Tells whether the text has a word of the name beyond its chip, which many products share. */
 function namesSeries({ part, nameTokens, significantTokens }) {
@@ -39,9 +39,14 @@ function isSpecific({ tokens, specs, spansByText }, match) {
  */
 function hasOnlyImpliedMissingWords({ part, nameWords, missingWords, makerTokens }, rivals) {
   const foundWords = nameWords.filter((word) => !missingWords.includes(word));
-  const isAnchored = foundWords.some(hasDigit) || (makerTokens.size > 0 && !missingWords.some(hasDigit));
   // The number of a CPU or a drive is unique, whatever stands before it.
   const hasUniqueNumber = ['cpu', 'storage'].includes(part.category) && foundWords.some(isModelNumber);
+  // A bare number, such as the 215 of a monitor's size, is not a LANCOOL 215.
+  const hasModelWord =
+    hasUniqueNumber ||
+    (foundWords.some(hasDigit) && !foundWords.filter((word) => !isOptionalWord(word, part.category)).every(isNumber));
+  const isAnchored =
+    hasModelWord || (makerTokens.size > 0 && (foundWords.some(hasDigit) || !missingWords.some(hasDigit)));
   const firstIndex = nameWords.indexOf(hasUniqueNumber ? foundWords.find(isModelNumber) : foundWords[0]);
   const isLeading = (word) => nameWords.indexOf(word) < firstIndex && !isModelNumber(word);
   const isOmissible = (word) =>
@@ -65,6 +70,21 @@ function isEquallyGood(match, bestMatch) {
   );
 }
 
+/** Tells whether the text has the whole name of another product beside that of `bestMatch`: "7600 or 7500F". */
+function isAlternative(match, bestMatch) {
+  const ownTokens = match.significantTokens.filter((token) => !bestMatch.significantTokens.includes(token));
+  return (
+    match.part.category === bestMatch.part.category &&
+    match.missingWords.length === 0 &&
+    ownTokens.some(({ text }) => isModelNumber(text) && !bestMatch.nameWords.join(' ').includes(text)) &&
+    bestMatch.significantTokens.some(
+      (token) => isModelNumber(token.text) && !match.significantTokens.includes(token),
+    ) &&
+    !ownTokens.some((token) => !match.modelSpan && isInPartNumber(token, bestMatch)) &&
+    getProductKey(match) !== getProductKey(bestMatch)
+  );
+}
+
 /**
  * Returns the parts of the one product that `productText` identifies among its ranked `matches`, or none. They differ
  * only in color, finish or memory latency.
@@ -77,6 +97,7 @@ export function selectVariants(productText, matches) {
   const bestMatches = eligibleMatches.filter((match) => isEquallyGood(match, eligibleMatches[0]));
   const isIdentified =
     uniq(bestMatches.map(getProductKey)).length === 1 &&
-    (bestMatches[0].modelSpan || isSpecific(productText, bestMatches[0]));
+    (bestMatches[0].modelSpan || isSpecific(productText, bestMatches[0])) &&
+    !matches.some((match) => isAlternative(match, bestMatches[0]));
   return isIdentified ? bestMatches.map(({ part }) => part) : [];
 }

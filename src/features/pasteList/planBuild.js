@@ -12,13 +12,14 @@ export function getLineCategory({ part, category, candidates }) {
 }
 
 /** Adds one unit of the line's part to `items`, and returns whether its slot had room. */
-function addUnit(items, { part, priceJpy, isCustom = false }) {
+function addUnit(items, { part, priceJpy, isCustom = false }, isOwned) {
   const slot = part.category;
   const slotItems = items.filter((item) => item.slot === slot);
   const sameItem = slotItems.find((item) => item.part === part && item.priceOverrideJpy === priceJpy);
 
   if (sameItem && sameItem.quantity < getMaxQuantity(slot)) {
     sameItem.quantity += 1;
+    sameItem.ownedQuantity += Number(isOwned);
     return true;
   }
   if (slotItems.length < getMaxItemCount(slot)) {
@@ -27,6 +28,7 @@ function addUnit(items, { part, priceJpy, isCustom = false }) {
       position: getNextPosition(items, slot),
       part,
       quantity: 1,
+      ownedQuantity: Number(isOwned),
       priceOverrideJpy: priceJpy,
       isCustom,
     });
@@ -37,27 +39,28 @@ function addUnit(items, { part, priceJpy, isCustom = false }) {
 
 /** Adds to `items` as many units as fit. The line's `otherItem` holds the rest. */
 function placeLine(items, line) {
-  const { name, part, quantity, priceJpy, isLeftOut } = line;
+  const { name, part, quantity, ownedQuantity = 0, priceJpy, isLeftOut } = line;
   if (isLeftOut) {
     return { ...line, outcome: 'leftOut' };
   }
   if (!part) {
     const uncheckedCategory = getLineCategory(line);
-    const otherItem = { name, priceJpy, quantity, uncheckedCategory };
+    const otherItem = { name, priceJpy, quantity, ownedQuantity, uncheckedCategory };
     return { ...line, outcome: uncheckedCategory ? 'open' : 'otherItem', otherItem };
   }
 
-  let remainingQuantity = quantity;
-  while (remainingQuantity > 0 && addUnit(items, line)) {
-    remainingQuantity -= 1;
+  let placedQuantity = 0;
+  while (placedQuantity < quantity && addUnit(items, line, placedQuantity < ownedQuantity)) {
+    placedQuantity += 1;
   }
-  if (remainingQuantity === 0) {
+  if (placedQuantity === quantity) {
     return { ...line, outcome: 'matched' };
   }
   const otherItem = {
     name: part.name,
     priceJpy: getUnitPriceJpy({ part, priceOverrideJpy: priceJpy }),
-    quantity: remainingQuantity,
+    quantity: quantity - placedQuantity,
+    ownedQuantity: Math.max(ownedQuantity - placedQuantity, 0),
     uncheckedCategory: part.category,
   };
   return { ...line, outcome: 'slotFull', otherItem };

@@ -25,6 +25,12 @@ test('gives each unit of a drive its own position', () => {
   ]);
 });
 
+test('gives the owned units of a line to its slot first', () => {
+  const plan = planBuild([createLine({ part: createGpu(), quantity: 4, ownedQuantity: 3 })]);
+
+  expect(plan).toMatchObject({ items: [{ ownedQuantity: 2 }], otherItems: [{ quantity: 2, ownedQuantity: 1 }] });
+});
+
 test('merges two lines of one memory kit', () => {
   const line = createLine({ part: createMemory() });
 

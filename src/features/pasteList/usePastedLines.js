@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { parsePartList } from './parsing/parsePartList';
+import { parsePartListInTimeSlices } from './parsing/parsePartList';
 import { useSearchIndex } from '../../components/parts/useSearchIndex';
+import { useServices } from '../../contexts/ServicesContext';
 
 /** A line's `key` is its text and occurrence, so that a choice survives an edit of other lines. */
 function addLineKeys(entries) {
@@ -13,14 +14,34 @@ function addLineKeys(entries) {
   });
 }
 
+/** Returns the entries of `text`, or null while it is being parsed. */
+function useEntries(text) {
+  const { scheduler } = useServices();
+  const searchIndex = useSearchIndex();
+  const [result, setResult] = useState(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    if (searchIndex) {
+      parsePartListInTimeSlices(searchIndex, text, scheduler).then(
+        (entries) => isCurrent && setResult({ text, entries: addLineKeys(entries) }),
+      );
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [searchIndex, text, scheduler]);
+
+  return result?.text === text ? result.entries : null;
+}
+
 /**
- * Returns the `lines` of `text`, which are null until the catalog can be searched.
+ * Returns the `lines` of `text`, which are null until it is parsed.
  * `changeLine(key, changes)` overrides what was read from a line.
  */
 export function usePastedLines(text) {
-  const searchIndex = useSearchIndex();
+  const entries = useEntries(text);
   const [changesByKey, setChangesByKey] = useState({});
-  const entries = useMemo(() => searchIndex && addLineKeys(parsePartList(searchIndex, text)), [searchIndex, text]);
   const lines = useMemo(
     () => entries?.map((entry) => ({ ...entry, ...changesByKey[entry.key] })) ?? null,
     [entries, changesByKey],

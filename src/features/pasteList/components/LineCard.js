@@ -13,17 +13,22 @@ import { colors, spacing } from '../../../infrastructure/theme';
 import { getOutcomeNote } from '../outcomeNote';
 
 /** Returns the line in the shape of an item or an other item. */
-function convertToItem({ part, quantity, priceJpy, name, otherItem }) {
+function convertToItem({ part, quantity, ownedQuantity, priceJpy, name, otherItem }) {
   return part
-    ? { slot: part.category, part, quantity, priceOverrideJpy: priceJpy }
-    : { name, quantity, priceJpy, uncheckedCategory: otherItem?.uncheckedCategory };
+    ? { slot: part.category, part, quantity, ownedQuantity, priceOverrideJpy: priceJpy }
+    : { name, quantity, ownedQuantity, priceJpy, uncheckedCategory: otherItem?.uncheckedCategory };
 }
 
 function LineResult({ line, onPress }) {
   const { t } = useTranslation();
   const item = convertToItem(line);
   const note = getOutcomeNote(t, line);
-  const tags = [line.quantity > 1 && `×${line.quantity}`, isOwned(item) && t('pasteList.line.owned')].filter(Boolean);
+  const tags = [
+    line.quantity > 1 && `×${line.quantity}`,
+    isOwned(item)
+      ? t('pasteList.line.owned')
+      : line.ownedQuantity > 0 && t('pasteList.line.partlyOwned', { count: line.ownedQuantity }),
+  ].filter(Boolean);
 
   return (
     <>

@@ -8,10 +8,18 @@ const PART_PATTERNS = Object.entries({
   cpu: /ryzen|ライゼン|\b(?:core ?)?i[3579][ -]?\d{4}|core ?(?:ultra|i[3579])|\d{4}x3d|xeon|pentium|celeron|athlon|threadripper/i,
   memory: /ddr[345]|\bpc[345]-\d|\b\d\d? ?gb? ?[x×*] ?[1248]\b|メモリ/i,
   storage: /\b(?:ssd|hdd|nvme)|\d ?tb\b/i,
-  psu: /\b\d{3,4} ?w\b|80 ?(?:plus|\+)|krpw|電源/i,
+  psu: /\b(?:[3-9]\d\d|[12]\d{3}) ?w\b|80 ?(?:plus|\+)|krpw|電源/i,
   cooler: /クーラー(?! ?マスター)|水冷|空冷|cpu cooler/i,
   case: /ケース(?!ファン)|タワー|\btower\b/i,
 });
+
+// An accessory may name the part that it is for.
+const ACCESSORY_PATTERN =
+  /(?:用.{0,10}|^電源|^グラボ|^gpu ?)(?:ステー|ホルダー|ケーブル|ヒートシンク|マウント|リテンション|ブラケット|バックプレート)(?!付|搭載|レス|同梱)|サポートステ|反り防止|contact frame|mounting kit|(?:riser|extension) cable/i;
+
+export function isAccessory(text) {
+  return ACCESSORY_PATTERN.test(text);
+}
 
 /** Returns the category that the wording of an unlabelled `text` suggests, or null. */
 export function guessCategory(text) {

@@ -1,4 +1,5 @@
 import { guessCategory } from './guessCategory';
+import { getLabelCategory } from './labels';
 import { findPrice } from './prices';
 import { MEMORY_KIT_PATTERN } from '../../../../redux/search/expandNotations';
 
@@ -7,7 +8,8 @@ function joinPatterns(...patterns) {
 }
 
 const OWNED_PATTERN =
-  /(?:流用|手持ち?|所持済?み?|使い回し|既存)(?!しない|せず|不可|でき[なず])[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+  /(?:流用|手持ち?|所持済?み?|使い回し|既存|再利用|持ってい?る|今使ってい?る(?:もの|やつ)?|今の(?:もの|やつ)?を使う|(?:もら|貰)い(?:もの|物))(?!しない|しません|せず|は?不可|でき(?:[なず]|ません))[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+const TOPIC_CLAUSE_PATTERN = /([^\s()※、。]{1,12})は[^()、。]*/g;
 // "前のPCから流用" stays whole.
 const OWNED_NOTE_PATTERN = new RegExp(`(?<![ぁ-ゖ])(?:${OWNED_PATTERN.source})`, 'i');
 const QUANTITY_PATTERNS = [
@@ -20,18 +22,23 @@ const QUANTITY_PATTERNS = [
     /(?!\d| ?(?:スロット|レーン|接続))(?= *(?:$|[(),、=@¥]|[^ -~]|\d+,?\d+円))[個台本枚]?/,
   ),
   // "2個", but not the one package "3個パック"
-  /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目]|パック|セット|搭載)/i,
+  /(?<![a-z\d.-])([1-9]\d?) ?(?:[個台本枚点基]|セット|pcs\b)(?![組入付目口]|パック|セット|搭載|あたり|[¥\d])/i,
   /(?:数量|個数|qty|quantity)[ :]*([1-9]\d?)\b/i,
   // "2x WD Blue"
   /^([1-9]) ?[x×](?: (?=\D)| ?(?=\d+ ?TB))/,
 ];
 const REMARK_PATTERN = /(?: @|@(?=[^ -~])|※|←| \/\/|価格未登録| – No price).*$/;
+// A remark about another product: "(SN850Xと迷い中)"
+const COMPARISON_PATTERN = /\((?:[^()]*(?:迷|悩|[a-z\d] ?から|より|候補|以前|was |instead of)|旧)[^()]*\)/gi;
 const EMPTY_BRACKETS_PATTERN = /[([【] *[)\]】]/g;
 const ENCLOSED_PATTERN = /^ ?[(「『]([^()]*)[)」』] ?$/;
 const EDGE_PATTERN = /^[\s:,、;/=)\]】–—―-]+|[\s:,、;/=(【[…–—―-]+$/g;
 
-export function isOwnedText(text) {
-  return OWNED_PATTERN.test(text);
+/** Tells whether `text` says that its item of `category` is owned. "メモリは流用" beside a motherboard does not. */
+export function isOwnedText(text, category = null) {
+  const isOtherTopic = (topic) =>
+    ![null, category ?? guessCategory(text.replace(TOPIC_CLAUSE_PATTERN, ''))].includes(getLabelCategory(topic));
+  return OWNED_PATTERN.test(text.replace(TOPIC_CLAUSE_PATTERN, (clause, topic) => (isOtherTopic(topic) ? '' : clause)));
 }
 
 function findQuantity(text, category) {
@@ -45,6 +52,7 @@ function cleanName(text) {
   return text
     .replace(OWNED_NOTE_PATTERN, '')
     .replace(REMARK_PATTERN, '')
+    .replace(COMPARISON_PATTERN, '')
     .replace(EMPTY_BRACKETS_PATTERN, '')
     .replace(/\s+/g, ' ')
     .replace(ENCLOSED_PATTERN, '$1')
@@ -57,12 +65,15 @@ export function readItemText(text, category = null) {
   const remainingText = quantityMatch
     ? `${text.slice(0, quantityMatch.index)} ${text.slice(quantityMatch.index + quantityMatch[0].length)}`
     : text;
-  const { priceJpy, textBefore, textAfter } = findPrice(remainingText);
+  const { priceJpy, priceRole, textBefore, textAfter } = findPrice(remainingText);
+  // "3,500円×2"
+  const isMultiplied = quantityMatch?.index > textBefore.length;
   return {
     // What follows a price is a shop or a remark, unless the line starts with the price.
     name: cleanName(textBefore) || (/[a-z\d]|[ァ-ヶ]{3}/i.test(textAfter) ? cleanName(textAfter) : ''),
     quantity: quantityMatch ? Number(quantityMatch[1]) : null,
     priceJpy,
-    isOwned: isOwnedText(text),
+    priceRole: priceRole ?? (isMultiplied ? 'unitPrice' : undefined),
+    isOwned: isOwnedText(text, category),
   };
 }

@@ -11,8 +11,8 @@ export const LABEL_PATTERNS = {
   ],
   [IGNORED]: [
     /予算|用途|目的|備考|日付|budget|purpose|\bnotes?\b|pcpartpicker|generated/,
-    /消費税|値引|割引|クーポン|ポイント|\btax|discount|promo|rebate|shipping|prices include/,
-    /(?:推定)?消費電力|互換性|ソケット|チップセット|estimated|compatibility|bios|socket|chipset|vram/,
+    /消費税|\S{0,6}(?:値引|割引)き?|セット割|送料無料|クーポン|ポイント|\btax|discount|promo|rebate|shipping|prices include/,
+    /(?:推定)?消費電力|互換性|ソケット|チップセット|estimated|compatibility|bios|socket|chipset|vram|tdp/,
   ],
   cooler: [
     /(?:cpu ?)?(?:クーラー?(?!ー? ?マスター)|cooler(?! ?master)|cooling)/,
@@ -28,6 +28,7 @@ export const LABEL_PATTERNS = {
     /光学|bdドライブ|ブルーレイ|optical|dvd|blu-?ray|\bodd\b/,
     /\bnic\b|\blan\b|ethernet|network|wi-?fi(?: ?カード| card)|無線|bluetooth/,
     /キャプチャ|capture|増設カード|拡張カード|ライザー|アダプター?|ケーブル|cables?|ステ[ーイ]|\bups\b/,
+    /電源タップ|外付け|external|カメラ|webcam|マイク(?!ロ)|microphone|デスク(?!トップ)|チェア/,
     /保証|工賃|組み?立て?(?:代|費)|送料/,
     /周辺機器|アクセサリー?|accessor(?:y|ies)|その他|others?\b|custom\b|misc/,
   ],

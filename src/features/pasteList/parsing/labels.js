@@ -2,20 +2,21 @@ import { EXTRA, LABEL_PATTERNS } from './labelPatterns';
 import { isModelNumber } from '../../../../redux/search/products/productWords';
 
 // What ends a label that has no colon or brackets: "SSD2 ...", "CPUは...", "メモリ(...)", "メモリ16GB".
-const LABEL_END_SOURCE = /$|は、?|[ .…・=→-]+|(?=[(¥]|\d+ ?[gt]b)|(?<=[^ -~])(?=[a-z\d])/.source;
+const LABEL_END_SOURCE = /$|は、?|[ .…・=→⇒/,;-]+|(?=[(¥]|\d+ ?[gt]b)|(?<=[^ -~])(?=[a-z\d])/.source;
 
 const LABELS = Object.entries(LABEL_PATTERNS).map(([category, patterns]) => {
   const source = patterns.map((pattern) => pattern.source).join('|');
   return {
     category,
     pattern: new RegExp(source, 'i'),
-    leadingPattern: new RegExp(`^((?:${source})(?:\\d(?= ))?)(?:${LABEL_END_SOURCE})`, 'i'),
+    // "グラフィックボード・ビデオカード" is one label.
+    leadingPattern: new RegExp(`^((?:${source})(?:・(?:${source}))?(?:\\d(?= ))?)(?:${LABEL_END_SOURCE})`, 'i'),
     trailingPattern: new RegExp(`(?:${source})$`, 'i'),
   };
 });
 
 const BULLET_PATTERN =
-  /^(?:[\s#>*+・•●○◯◎■□◆◇▼▽▶▷►★☆※→✓✔✅–—-]|(?:\d\d?\.){1,3} |\d\d?\) |\(\d\d?\)|\[[ x]\]|[\ud83c-\ud83e][\udc00-\udfff])+/;
+  /^(?:[\s#>*+・•●○◯◎■□◆◇▼▽▶▷►※→\u2600-\u27bf–—-]|\.(?=-)|(?:\d\d?\.){1,3} |\d\d?[.、)](?![\dx])|\(\d\d?\)|\[[ x]\]|[\ud83c-\ud83e][\udc00-\udfff])+/;
 const DELIMITED_LABEL_PATTERN = /^(?:[【[<《〈〔「『(]([^】\]>》〉〕」』)]{1,30})[】\]>》〉〕」』)] ?:?|([^:]{1,40}):)/;
 // A label on a line of its own may be qualified: "データ用SSD", "CPUグリス".
 const LABEL_ONLY_PATTERN = /^[^\d ]{1,12}$/;

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 
-import { guessCategory } from './guessCategory';
+import { guessCategory, isAccessory } from './guessCategory';
 import { EXTRA } from './labelPatterns';
 import { hasDigit } from '../../../../redux/search/normalizeText';
 import { identifyProduct } from '../../../../redux/search/products/identifyProduct';
@@ -43,8 +43,8 @@ function matchUnlabelled(searchIndex, name) {
  */
 export function createProductMatcher(searchIndex) {
   function matchProduct(name, category) {
-    if (category === EXTRA) {
-      return createEmptyMatch(category);
+    if (category === EXTRA || (!category && isAccessory(name))) {
+      return createEmptyMatch(EXTRA);
     }
     return category ? matchInCategory(searchIndex, name, category) : matchUnlabelled(searchIndex, name);
   }

@@ -1,5 +1,6 @@
-import { parsePartList } from './parsePartList';
+import { parsePartList, parsePartListInTimeSlices } from './parsePartList';
 import { getPartKey, searchIndex } from '../../../../test/partListFixtures';
+import { scheduler } from '../../../infrastructure/services/scheduler';
 
 function parseLines(...lines) {
   return parsePartList(searchIndex, lines.join('\n'));
@@ -27,7 +28,12 @@ describe('labels', () => {
     'Cooler Master Hyper 212': ['hyper212'],
     'Power 12 850W be quiet Pure': ['purePower'],
     'SSD: WD Blue 1TB\nHDD: WD Blue 1TB\nHDD: 970 EVO 1TB': ['blueSsd', 'blueHdd1tb', 'evo1tb'],
-    'GPU: なし\nCooler: stock': [],
+    '1.CPU Ryzen 5 7600\n２、電源／Acme 1': ['ryzen7600', 'psu: Acme 1'],
+    'グラフィックボード・ビデオカード\nZOTAC\nRTX 5080 SOLID': ['solid5080'],
+    'メモリ\nDDR5 64GB なるべくやすいものがよさそう': ['memory: DDR5 64GB'],
+    '外付けHDD: Acme 4TB\n電源タップ: Acme 6個口': ['extra: Acme 4TB', 'extra: Acme 6個口'],
+    'Monitor Acme 21.2"': ['extra: Monitor Acme 21.2"'],
+    'GPU: とりあえず無し\nCooler: stock\nHDD: 後で買う': [],
   });
 });
 
@@ -37,6 +43,8 @@ describe('markup', () => {
     'Type|Item\n:--|:--\n**CPU** | [Ryzen 5 7600X](https://example.com/a_(b))': ['ryzen7600x'],
     '<table><tr>\n<th>SSD</th>\n<td>970 EVO 1TB<br>WD Blue 4TB</td></tr></table>': ['evo1tb', 'blueHdd'],
     'CPU: ~~Ryzen 5 7600~~ Core i5-14400F https://example.com/7600x': ['core14400f'],
+    '<iframe style="a:1;" src="//example.com/?id=7600;x"></iframe>': [],
+    '21:05\tともだち\t"CPU 7600X\nケース Terra\nMugen 6"': ['ryzen7600x', 'terraBlack', 'mugen6'],
     '21:05\tともだち\tMugen 6': ['mugen6'],
   });
 });
@@ -49,6 +57,11 @@ describe('several products on a line', () => {
     'CPUは7600Xで、グラボはRTX 5080です。': ['ryzen7600x', 'gpu: RTX 5080'],
     '今は7600X、B450 Acme、メモリ16GBです': ['ryzen7600x', 'motherboard: B450 Acme', 'memory: 16GB'],
     'SSD: 970 EVO Plus 2TB, Graphics and Gaming, Heat Control for Long Sessions, Max Speed, MZ-V7S2T0B': ['evoPlus2tb'],
+    'ryzen5 7600 B850M MORTAR rtx5080 電源850w': ['ryzen7600', 'mortar', 'gpu: rtx5080', 'psu: 850w'],
+    '970 EVO 1TB/RM750e/Hyper 212': ['evo1tb', 'psu: RM750e', 'hyper212'],
+    'AMD Ryzen 5 7600 6コア / 12スレッド 100-100001015BOX': ['ryzen7600'],
+    '7600X・B850M MORTAR・RTX5080': ['ryzen7600x', 'mortar', 'gpu: RTX5080'],
+    'CPU: 14400F or 7600X': ['cpu: 14400F or 7600X'],
     'CPU: Ryzen 5 7600, 6 cores / BIOS: 3.10': ['ryzen7600'],
   });
 });
@@ -56,6 +69,8 @@ describe('several products on a line', () => {
 describe('old and new', () => {
   testEntries({
     'CPU: Ryzen 5 7600 → Core i5-14400F': ['core14400f'],
+    'CPU: Ryzen 5 7600から14400Fに変更': ['core14400f'],
+    'SSD: 970 EVO 1TB（Plusと迷い中）': ['evo1tb'],
     'クーラー: Hyper 212 → 静かになった': ['hyper212'],
     'M/B: B850M MORTAR (BIOS 1.0 -> 2.0)': ['mortar'],
     '|パーツ|変更前|変更後|\n|CPU|Ryzen 5 7600|Ryzen 5 7600X|': ['ryzen7600x'],
@@ -66,6 +81,8 @@ describe('lines without a label', () => {
   testEntries({
     'Windows 11 Pro\nグリス\nMugen 6': ['extra: Windows 11 Pro', 'extra: グリス', 'mugen6'],
     'DDR5 64GB\nZ890 Acme\n1000W': ['memory: DDR5 64GB', 'motherboard: Z890 Acme', 'psu: 1000W'],
+    'NH-U12S用 マウントキット': ['extra: NH-U12S用 マウントキット'],
+    '212ポイント\nTDP: 120W': [],
     '机 9,800円\nAcme XZ-400': ['null: 机', 'null: Acme XZ-400'],
   });
 });
@@ -75,6 +92,9 @@ describe('headings, totals and chatter', () => {
     '# RTX 5080 構成案\n予算 30万円\nMugen 6\n合計: 5,000円\nどう思いますか？': ['mugen6'],
     'Ryzen 5 7600X\nRyzen 5 7600 とも迷っています。': ['ryzen7600x'],
     '合計金額 123,400円\n全部で12万円\n推定消費電力 400 W': [],
+    'Ryzen 5 7600X\nひとつ下の7600とは3千円しか変わりません。': ['ryzen7600x'],
+    'Pure Power 12 850W\n電源は850Wで足りますか？': ['purePower'],
+    'セット割 -3,000円\n送料無料': [],
     'I think it is a good case for the money': [],
   });
 });
@@ -86,9 +106,16 @@ test.each([
   ['1万2千円くらい', 12000],
   ['5,480', 5480],
   ['12800', 12800],
+  ['5980', 5980],
   ['税抜5,000円 税込5,500円', 5500],
   ['¥6,000 → ¥5,000', 5000],
   ['(500円引き) 5,000円', 5000],
+  ['5,000円(税抜) 5,500円(税込)', 5500],
+  ['通常価格6,000円 特価5,000円', 5000],
+  ['送料550円 5,000円', 5000],
+  ['5000〜6000円', null],
+  ['5,480円 ※グリスは手持ち', 5480],
+  ['持ってる', 0],
   ['5,480円（流用）', 0],
   ['(already own)', 0],
   ['($54.80 @ Shop)', null],
@@ -113,8 +140,41 @@ test.each([
   expect(parseLines(text)).toMatchObject([{ part: expect.any(Object), quantity }]);
 });
 
+test.each([
+  ['×2 計9,000円', 4500],
+  ['2台で9,000円', 4500],
+  ['×2 60,000円（1台30,000円）', 30000],
+  ['30,000円×2', 30000],
+  ['×2 11,000円', 11000],
+  ['×2 22,000円', 11000],
+  ['×2 22,000円\n合計 44,000円', 22000],
+])('reads the unit price in "%s" of a part whose reference price is ¥10,000', (text, priceJpy) => {
+  expect(parseLines(`WD Blue 4TB ${text}`)).toMatchObject([{ quantity: 2, priceJpy }]);
+});
+
+test('keeps an owned part that has no name under its label', () => {
+  expect(parseLines('電源は流用します。', 'ケースは流用できますか？')).toMatchObject([{ name: '電源', priceJpy: 0 }]);
+});
+
 describe('tables', () => {
-  test.each(['\t', ',', ' | '])('reads columns by their headings, separated by %j', (separator) => {
+  test.each([',', ';'])('reads labelled rows without headings, separated by %j', (separator) => {
+    const text = 'CPU|Ryzen 5 7600|29800\nケース|Acme Cube|4980'.replaceAll('|', separator);
+
+    expect(parseLines(text)).toMatchObject([{ priceJpy: 29800 }, { name: 'Acme Cube', priceJpy: 4980 }]);
+  });
+
+  test.each(['3 WD Blue 4TB 9,000 2 18,000', 'WD Blue 4TB 2 ¥9,000 ¥18,000'])(
+    'reads the row "%s" of a quote',
+    (row) => {
+      expect(parseLines(row)).toMatchObject([{ name: 'WD Blue 4TB', quantity: 2, priceJpy: 9000 }]);
+    },
+  );
+
+  test('takes a capacity from another column', () => {
+    expect(describeEntries('SSD | 970 EVO Plus | Gen3 2TB')).toEqual(['evoPlus2tb']);
+  });
+
+  test.each(['\t', ',', ';', ' | '])('reads columns by their headings, separated by %j', (separator) => {
     const rows = [
       ['種類', '数量', 'メーカー', '製品名', '小計', '備考'],
       ['SSD', '2', 'Samsung', '970 EVO 1TB', '18000', 'Plusは高い'],
@@ -140,6 +200,19 @@ describe('tables', () => {
 
 test('gives a price and a quantity on lines of their own to the item above', () => {
   expect(parseLines('WD Blue 4TB', '価格: 12,000円', '数量: 2')).toMatchObject([{ quantity: 2, priceJpy: 12000 }]);
+});
+
+test('gives a price to the item above the stock line of a cart, unless that item has one', () => {
+  expect(parseLines('WD Blue 4TB', '在庫あり', '¥12,000', '机', '¥9,800')).toMatchObject([
+    { name: 'WD Blue 4TB', priceJpy: 12000 },
+    { name: '机', priceJpy: 9800 },
+  ]);
+});
+
+test('gives the same entries in time slices', async () => {
+  const text = 'CPU\nRyzen 5 7600\n¥29,800\nRTX 5080';
+
+  expect(await parsePartListInTimeSlices(searchIndex, text, scheduler)).toEqual(parseLines(text));
 });
 
 test('keeps the line, and offers three candidates for a name that identifies no part', () => {
@@ -175,6 +248,18 @@ describe('a share text', () => {
     ];
 
     expect(describeEntries(lines.join('\n'))).toEqual(['ryzen7600', 'motherboard: MAG B850M MORTAR…']);
+  });
+
+  test('keeps the owned units of a line', () => {
+    const entries = parseLines(
+      '机',
+      '',
+      '【その他】ファン ×3（うち1点は手持ち） ¥2,000',
+      '',
+      '合計 ¥2,000（参考価格）',
+    );
+
+    expect(entries).toMatchObject([{ quantity: 3, ownedQuantity: 1, priceJpy: 1000 }]);
   });
 
   test('keeps a line that someone added', () => {

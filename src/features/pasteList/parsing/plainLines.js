@@ -7,6 +7,8 @@ const BBCODE_TAG_NAMES = 'url|b|i|u|size|color|font|quote|code|list|\\*|table|tr
 
 /** Turns the rows of HTML and BBCode tables into lines, and their cells into tab-separated text. */
 const STRUCTURE_REPLACEMENTS = [
+  // The time and sender of a message in an exported chat, and the quotes around one of several lines
+  [/^\d\d?:\d\d[\t ][^\t\n ]+[\t ](?:"([^"]*)"$)?/gm, '$1'],
   // A spreadsheet quotes a cell that has a line break.
   [/(?<=^|[\t,])"[^"]*"(?=[\t,]|$)/gm, (cell) => cell.replace(/\s+/g, ' ')],
   [/[<[]tr\b[^]*?(?:[<[]\/tr[>\]]|$)/gi, (row) => `\n${row.replace(/\s+/g, ' ').replace(/<br ?\/?>/gi, ' ; ')}\n`],
@@ -18,18 +20,17 @@ const STRUCTURE_REPLACEMENTS = [
 const INLINE_REPLACEMENTS = [
   [/[\u200b-\u200f\u2060\ufe0f\ufeff™]/g, ''],
   [new RegExp(`</?(?:${HTML_TAG_NAMES})(?: [^<>]*)?>`, 'gi'), ''],
+  [/<\/[a-z]+>|<[a-z]+ [a-z-]+=[^<>]*>/gi, ''],
   [new RegExp(`\\[/?(?:${BBCODE_TAG_NAMES})(?:=[^\\]]*)?\\]`, 'gi'), ''],
   // Markdown: images, links, text that is struck out, and emphasis
   [/!\[[^[\]]*\]\([^()]*\)/g, ''],
   [/\[((?:[^[\]]|\[[^[\]]*\])*)\]\((?:https?:|\/|#)(?:[^()]|\([^()]*\))*\)/g, '$1'],
   [/~~[^~]*~~|<(?:s|del)>[^<]*<\/(?:s|del)>/g, ''],
-  [/\*\*|__|`|\\(?=[_*|])/g, ''],
+  [/\*\*|__|`|\\(?=[_*|[\]()])/g, ''],
   [/https?:\/\/[!-{}~]*/g, ''],
   [/&nbsp;/g, ' '],
   [/&yen;/g, '¥'],
   [/&times;/g, '×'],
-  // The time and sender of a message in an exported chat
-  [/^\d\d?:\d\d[\t ][^\t ]+[\t ]/, ''],
   [/[①-⑳]/g, '・'],
 ];
 

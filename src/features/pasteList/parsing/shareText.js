@@ -44,6 +44,8 @@ function readItemLine(line) {
     category,
     isOpen: category === EXTRA || Boolean(unchecked) || name.endsWith('…'),
     quantity: Number(quantity),
+    ownedQuantity: Math.min(ownedQuantity, quantity - 1),
+    priceRole: 'unitPrice',
     priceJpy: owned
       ? 0
       : totalPriceJpy && Math.min(Math.round(totalPriceJpy / purchaseQuantity), MAX_ENTERED_AMOUNT_JPY),

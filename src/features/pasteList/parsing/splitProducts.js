@@ -5,11 +5,13 @@ import { splitLabel } from './labels';
 import { hasDigit } from '../../../../redux/search/normalizeText';
 
 const UNSPLIT_SOURCE = '\\([^()]*\\)|\\[[^[\\]]*\\]|\\d,\\d{3}|m/b|/m\\.2';
-const PUNCTUATION_SOURCE = '[、,;/&。]|\\+(?! )|(?<= )\\+|(?<=[a-z\\d)] ?)[とに](?= ?[a-z])';
+const PUNCTUATION_SOURCE = '[、,;/&。]|\\+(?! )|(?<= )\\+|(?<=[a-z\\d)] ?)(?:[とに](?= ?[a-z])|・(?!・))';
 const LABEL_START_SOURCE = '(?=【)| (?=\\S{2,12} ?:)';
 const BOUNDARY_PATTERN = new RegExp(`(${UNSPLIT_SOURCE})|${PUNCTUATION_SOURCE}|${LABEL_START_SOURCE}`, 'gi');
-// "5700X RTX4060"
-const CPU_BEFORE_GPU_PATTERN = /(\d{4,5}(?:x3d|[a-z]{0,2})) (?=(?:geforce |radeon )?(?:[gr]tx|rx) ?\d{4})/i;
+const LEADING_CPU_PATTERN =
+  /^((?:amd |intel )?(?:ryzen ?\d?|core ?(?:i\d|ultra ?\d)|[ri]\d)?[ -]?\d{3,5}(?:x3d|[a-z]{0,2})) (?=[^(、,/+:]*?(?:(?:[gr]tx|rx) ?\d{4}|\b[abhxz][3-8][1-9]0|グラボ|マザ))(?!ti|super|xt)(.+)/i;
+const SPACED_PRODUCT_PATTERN =
+  /(?<![、,/+:]|geforce|radeon|グラボ|gpu|メモリ) (?=(?:geforce |radeon )?(?:[gr]tx|rx) ?\d{4}|グラボ|マザ|メモリ|電源|ケース|クーラー|gpu |(?:ssd|hdd) ?\d)/gi;
 const CHIP_PATTERN = /(?:[gr]tx|rx) ?(\d{3,4})/i;
 const CAPACITY_PATTERN = /\d ?[gt]b/i;
 const MAX_SEGMENT_COUNT = 16;
@@ -49,19 +51,28 @@ function startsLabelledProduct(segment, previous, separator, matchProduct) {
 }
 
 function startsUnlabelledProduct(segment, previous, matchProduct) {
-  const category = segment.category ?? guessCategory(segment.value);
-  if (!category) {
-    return matchLine(segment, matchProduct).part !== null;
+  const match = matchLine(segment, matchProduct);
+  const statedCategory = segment.category ?? guessCategory(segment.value);
+  const isName = match.part !== null || (match.coverage === 1 && hasDigit(segment.value));
+  const category = statedCategory ?? (isName ? match.category : null);
+  const previousMatch = matchLine(previous, matchProduct);
+  if (!category || (match.part && match.part === previousMatch.part)) {
+    return false;
   }
-  const previousCategory =
-    previous.category ?? guessCategory(previous.value) ?? matchLine(previous, matchProduct).category;
-  if (category === previousCategory) {
-    return category === 'storage' && areTwoDrives(previous, segment);
+  if (category === previousMatch.category) {
+    const areTwoParts = !statedCategory && Boolean(match.part && previousMatch.part);
+    return areTwoParts || (category === 'storage' && areTwoDrives(previous, segment));
   }
   // "DDR4" alone is what a motherboard takes.
   return category === 'memory'
-    ? CAPACITY_PATTERN.test(segment.value)
-    : hasDigit(segment.value) || Boolean(segment.category && segment.value);
+    ? CAPACITY_PATTERN.test(segment.value) || match.part !== null
+    : isName || hasDigit(segment.value) || Boolean(segment.category && segment.value);
+}
+
+/** Puts commas between the products of a line that starts with a CPU: "5700X B550M RTX4060 メモリ16GB". */
+function separateSpacedProducts({ category, value }) {
+  const [, cpuText, otherText] = ((category ?? 'cpu') === 'cpu' && value.match(LEADING_CPU_PATTERN)) || [];
+  return otherText ? `${cpuText}、${otherText.replace(SPACED_PRODUCT_PATTERN, '、')}` : value;
 }
 
 function startsProduct(segment, previous, separator, matchProduct) {
@@ -80,9 +91,7 @@ function startsProduct(segment, previous, separator, matchProduct) {
 
 /** Splits a line that `splitLabel` has read into one such line for each product that it names. */
 export function splitProducts(line, matchProduct) {
-  const [firstSegment, ...otherSegments] = splitSegments(
-    line.category ? line.value : line.value.replace(CPU_BEFORE_GPU_PATTERN, '$1、'),
-  );
+  const [firstSegment, ...otherSegments] = splitSegments(separateSpacedProducts(line));
   const products = [{ ...line, value: firstSegment.text }];
   for (const { separator, text } of otherSegments) {
     const previous = products.at(-1);

@@ -4,7 +4,9 @@ import { MAX_ENTERED_AMOUNT_JPY } from '../../../../redux/builds/limits';
 import { parseInteger, parseYen } from '../../../infrastructure/parseNumber';
 
 const CELL_SEPARATOR_PATTERN = /[\t|]/;
-const CSV_CELL_PATTERN = /(?:^|,)( *"[^"]*"|[^,]*)/g;
+const CSV_CELL_PATTERNS = { ';': /(?:^|;)( *"[^"]*"|[^;]*)/g, ',': /(?:^|,)( *"[^"]*"|[^,]*)/g };
+// A row number, a name, and then a unit price and a quantity in either order before their product
+const QUOTE_ROW_PATTERN = /^(?:\d\d? )?(.+) ¥?([\d,]+)[円個点]? ¥?([\d,]+)[円個点]? ¥?([\d,]+)円?$/;
 const RULE_PATTERN = /^[\s|:=+-]*$/;
 const MAKER_PATTERN = /^[^\d ]+(?: [^\d ]+)?$/;
 const MIN_BARE_PRICE_JPY = 100;
@@ -16,19 +18,29 @@ const COLUMN_PATTERNS = Object.entries({
     /^(?:備考|メモ|コメント|判定|状態|理由|(?:購入|販売)(?:店舗?|先|日|元)|店舗?|ショップ|リンク|url|links?|notes?|shop|store|where|source|status|comments?)$/i,
   quantity: /^(?:数量|個数|数|qty\.?|quantity|count)$/i,
   unitPrice: /^(?:単価|unit price)/i,
-  lineTotal: /^(?:小計|合計|(?:sub)?total)/i,
+  lineTotal: /^(?:小計|合計|金額|(?:sub)?total)/i,
   price: /^\D{0,6}(?:価格|金額|値段|費用|price|cost)\D{0,8}$/i,
-  name: /^(?:メーカー?名?|ブランド|(?:製品|商品|品|型|モデル)(?:名|番|式)?|名称|名前|内容|構成|仕様|詳細|スペック|新.{0,3}|変更後|交換後|更新後.*|今回|maker|brand|manufacturer|item|product|model|name|spec(?:ification)?s?|details?|description|after|new)$/i,
-  other: /^(?:パーツ名?|部品名?|種類|種別|区分|項目|分類|カテゴリー?|type|parts?|components?|category|hardware)$/i,
+  name: /^(?:メーカー?名?|ブランド|(?:製品|商品|品|型|モデル)(?:名|番|式|型番|型式)?|名称|名前|内容|構成|仕様|詳細|スペック|新.{0,3}|変更後|交換後|更新後.*|今回|maker|brand|manufacturer|item|product|model|name|spec(?:ification)?s?|details?|description|after|new)$/i,
+  other:
+    /^(?:パーツ(?:名|種別)?|部品名?|種類|種別|区分|項目|分類|カテゴリー?|type|parts?|components?|category|hardware)$/i,
 });
 
 /** Returns the cells of `line`, or null if it is no row of a table. */
-export function splitCells(line, { isCsv }) {
-  const rawCells = isCsv
-    ? [...` ${line}`.matchAll(CSV_CELL_PATTERN)].map(([, cell]) => cell)
+export function splitCells(line, csvSeparator) {
+  const rawCells = csvSeparator
+    ? [...` ${line}`.matchAll(CSV_CELL_PATTERNS[csvSeparator])].map(([, cell]) => cell)
     : line.replace(/^ *\||\| *$/g, '').split(CELL_SEPARATOR_PATTERN);
   const cells = rawCells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
   return cells.filter(Boolean).length > 1 ? cells : null;
+}
+
+/** Returns ',' or ';' if it separates a row of headings, or the labels of two rows from their products. */
+export function findCsvSeparator(lines) {
+  const isLabelCell = (cell) => splitLabel(cell).value === '' && cell !== '';
+  return Object.keys(CSV_CELL_PATTERNS).find((separator) => {
+    const rows = lines.map((line) => line.includes(separator) && splitCells(line, separator)).filter(Boolean);
+    return rows.some(readColumnRoles) || rows.filter(([cell]) => isLabelCell(cell)).length > 1;
+  });
 }
 
 export function isRuleLine(line) {
@@ -90,6 +102,21 @@ export function readRow(cells, columnRoles) {
     remark: [...getCells('remark'), ...getCells('other'), priceCell].join(' '),
     quantity: parseInteger(getCells('quantity')[0]?.match(/^\D?(\d\d?)(?!\d)/)?.[1] ?? ''),
     priceJpy: readPriceCell(priceCell),
-    priceRole,
+    priceRole: priceRole === 'price' ? undefined : priceRole,
+  };
+}
+
+/** Reads a row of a quote whose columns only spaces separate, as a copy from a PDF has them. Returns null otherwise. */
+export function readQuoteRow(text) {
+  const [, name, ...numberTexts] = text.match(QUOTE_ROW_PATTERN) ?? [];
+  const [first, second, totalJpy] = numberTexts.map((numberText) => parseInteger(numberText));
+  if (!(first * second === totalJpy && totalJpy >= MIN_BARE_PRICE_JPY && totalJpy <= MAX_ENTERED_AMOUNT_JPY)) {
+    return null;
+  }
+  return {
+    ...splitLabel(name),
+    quantity: Math.min(first, second),
+    priceJpy: Math.max(first, second),
+    priceRole: 'unitPrice',
   };
 }
