@@ -46,11 +46,18 @@ export function getBudgetNotes(t, result, budgetJpy, workload) {
   return [getSameSpeedNote(t, result, workload), getUnspentNote(t, result, budgetJpy)].filter(Boolean);
 }
 
+// The rule's own text is for a board that is still in the shop. That of an upgrade is in the user's PC.
+function getAdvisoryText(t, advisory, { kind }) {
+  const isCurrentBoardBios = advisory.code === 'biosUpdate' && (kind === 'cpu' || kind === 'both');
+  return isCurrentBoardBios ? t('suggestions.upgrade.biosUpdate', advisory.messageParams) : getExplanation(t, advisory);
+}
+
 /**
  * Returns the notes on the new parts of a suggestion or an upgrade, on kept memory or drives that would slow them down,
  * and on each fit that its verdict says to confirm.
  */
-export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skippedFits }, workloadName) {
+export function getPartNotes(t, suggestion, { advisories, skippedFits }, workloadName) {
+  const { partsBySlot, newSlots } = suggestion;
   const isRelevant = ({ code, slots }) => code === 'noSsd' || slots.some((slot) => newSlots.includes(slot));
   const memoryGb = getMemoryGb(partsBySlot);
   const memoryText = t('suggestions.notes.lowMemory', { memoryGb, minMemoryGb: MIN_KEPT_MEMORY_GB });
@@ -63,7 +70,7 @@ export function getPartNotes(t, { partsBySlot, newSlots }, { advisories, skipped
     ...advisories.filter(isRelevant).map((advisory) => ({
       ...ADVISORY_APPEARANCE[advisory.severity],
       title: getAdvisoryTitle(t, advisory),
-      text: getExplanation(t, advisory),
+      text: getAdvisoryText(t, advisory, suggestion),
     })),
     ...skippedFits.flatMap((skippedFit) =>
       skippedFit.unknownSlots.map((slot) => ({

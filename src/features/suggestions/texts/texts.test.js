@@ -8,6 +8,7 @@ import {
   createGpu,
   createItems,
   createMemory,
+  createMotherboard,
   createStorage,
 } from '../../../../test/partFactories';
 import { createI18n } from '../../../infrastructure/i18n/createI18n';
@@ -97,6 +98,21 @@ test.each([
   const build = { ...createBuild(keptPart), newSlots: ['gpu'] };
 
   expect(getPartNotes(t, build, evaluateBuild(build.items), 'gaming')).toMatchObject([
+    { text: expect.stringMatching(expectedText) },
+  ]);
+});
+
+test.each([
+  ['cpu', /before you take out your current CPU/],
+  ['platform', /Ask the shop/],
+])('the BIOS note of a %s upgrade says who updates the board', (kind, expectedText) => {
+  const parts = createCompleteParts({
+    cpu: createCpu({ generation: 'Ryzen 9000' }),
+    motherboard: createMotherboard({ chipset: 'B650', hasBiosFlashback: false }),
+  });
+  const upgrade = { ...createDraft(createItems(parts)), kind };
+
+  expect(getPartNotes(t, upgrade, evaluateBuild(upgrade.items), 'gaming')).toMatchObject([
     { text: expect.stringMatching(expectedText) },
   ]);
 });

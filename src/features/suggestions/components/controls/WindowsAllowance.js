@@ -19,7 +19,6 @@ export function WindowsAllowance({ priceJpy, onChange }) {
   return (
     <Card style={styles.card}>
       <ActionRow
-        icon="microsoft-windows"
         title={t('suggestions.windows.allowance')}
         description={t('suggestions.windows.hint')}
         label={t('suggestions.budget.edit', { label: t('suggestions.windows.allowance'), budget: priceJpy })}
