@@ -113,6 +113,13 @@ describe('notes', () => {
     expect(getCellFields('price', 'notes', [createCompleteBuild({ storage: null })])).toEqual([['Incomplete']]);
   });
 
+  test('name a power estimate that omits an unchecked card', () => {
+    const otherItems = [{ name: 'RTX 4060', priceJpy: null, quantity: 1, uncheckedCategory: 'gpu' }];
+    const build = createEvaluatedBuild(createCompleteParts({ gpu: null }), { otherItems });
+
+    expect(getCellFields('power', 'notes', [build])).toEqual([['Omits unchecked parts']]);
+  });
+
   test('count the unpriced items of a total', () => {
     const build = createCompleteBuild({ gpu: createGpu({ priceJpy: null }) });
 

@@ -22,6 +22,10 @@ function getIncompleteNote(t, { items, evaluation }) {
   return !isBuildComplete(items, evaluation) && t('compare.notes.incomplete');
 }
 
+function getUncheckedNote(t, { otherItems }) {
+  return otherItems.some(({ uncheckedCategory }) => uncheckedCategory) && t('compare.notes.omitsUnchecked');
+}
+
 /**
  * A metric's `getValue(build)` is null when unknown, and `getNotes(t, build)` qualifies a known value.
  * `isComparable(bestBuild, otherBuild)` is false when the best value may be best only for what it leaves out.
@@ -63,7 +67,7 @@ export const BUILD_METRICS = [
     getValue: ({ items, evaluation }) => (items.length > 0 ? evaluation.estimatedPowerW : null),
     getBestValue: min,
     formatValue: (powerW) => `${formatInteger(powerW)} W`,
-    getNotes: (t, build) => [getIncompleteNote(t, build)],
+    getNotes: (t, build) => [getUncheckedNote(t, build), getIncompleteNote(t, build)],
   },
 ];
 
