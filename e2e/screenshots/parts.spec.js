@@ -34,6 +34,12 @@ function openPicker(app, slot) {
   return app.press(`${app.t(`common.categories.${slot}`)}: ${app.t('editor.slots.choose')}`);
 }
 
+// The scheduler continues after a timeout of 0 ms.
+function suspendTimeSlices() {
+  const { setTimeout } = window;
+  window.setTimeout = (callback, delayMs, ...args) => delayMs !== 0 && setTimeout(callback, delayMs, ...args);
+}
+
 test('list', async ({ app, page }) => {
   await app.launch();
   await app.capture('parts-list');
@@ -52,6 +58,15 @@ test('list', async ({ app, page }) => {
   await app.capture('parts-list-unpriced');
   await app.press(app.t('parts.toggles.pricedOnly'), 'checkbox');
   await app.capture('parts-list-hidden-unpriced');
+});
+
+test('loading', async ({ app, page }) => {
+  await app.launch();
+  await app.press(app.t('parts.sort.button', { sortTitle: app.t('parts.sort.orders.bestMatch') }));
+  await page.evaluate(suspendTimeSlices);
+  await app.press(app.t('parts.sort.orders.name'), 'radio');
+  await page.getByRole('progressbar', { name: app.t('parts.list.loading') }).waitFor();
+  await app.capture('parts-list-loading');
 });
 
 test('rows', async ({ app, page }) => {

@@ -3,7 +3,7 @@ import xor from 'lodash/xor';
 import { getBuildParts, getFilledSlots, putPart } from './buildParts';
 import { evaluateBuild } from './evaluateBuild';
 import { isPartInvolved } from './itemProblems';
-import { isProblemRule, RULES_BY_CODE, RULES_BY_SLOT } from './rules/rules';
+import { getInputSlots, isProblemRule, RULES_BY_CODE, RULES_BY_SLOT } from './rules/rules';
 import { findFindings, getOutcome, hasRuleSlots, isRuleActive } from './rules/runRules';
 import { findItem, getReplacementQuantity, putItem, updateItem } from '../builds/buildItems';
 
@@ -95,6 +95,15 @@ export function createChangeAssessor(items, address, otherItems = []) {
       evaluation: evaluateBuild(nextItems, otherItems),
     };
   };
+}
+
+/** Returns the items of other slots that can cause a problem together with a part in `slot`. */
+export function getRelatedItems(items, slot) {
+  const inputSlots = getAffectedRules(getBuildParts(items), slot)
+    .map(({ rule }) => rule)
+    .filter(isProblemRule)
+    .flatMap(getInputSlots);
+  return items.filter((item) => item.slot !== slot && inputSlots.includes(item.slot));
 }
 
 export function hasFindings({ problems, advisories, skippedFits }) {

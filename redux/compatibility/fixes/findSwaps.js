@@ -14,6 +14,15 @@ function hasCode(findings, code) {
   return findings.some((finding) => finding.code === code);
 }
 
+/** Returns whether `part` is a PSU or cooler that does not pass its check, or a PSU below the card's recommendation. */
+function isUnderpowered({ category }, { problems, advisories }) {
+  const hasCheckProblem = problems.some(({ code }) => RULES_BY_CODE[code].checkName === category);
+  if (category === 'psu') {
+    return hasCheckProblem || hasCode(advisories, 'psuBelowGpuRecommendation');
+  }
+  return category === 'cooler' && hasCheckProblem;
+}
+
 /**
  * Returns a function that describes replacing `item` with a part, or gives null if that must not be offered.
  * `nextSlots` holds a slot to change for each problem or missing part that the swap adds.
@@ -24,11 +33,10 @@ function createSwapDescriber(items, item, otherItems) {
 
   return function describeSwap(part) {
     const { problems, advisories, skippedFits } = getFindings(part);
-    const isWeakPsu =
-      item.slot === 'psu' &&
-      (problems.some(({ code }) => RULES_BY_CODE[code].checkName === 'psu') ||
-        hasCode(advisories, 'psuBelowGpuRecommendation'));
-    if (isWeakPsu || skippedFits.some(({ code }) => !hasCode(before.skippedFits, code))) {
+    if (
+      isUnderpowered(part, { problems, advisories }) ||
+      skippedFits.some(({ code }) => !hasCode(before.skippedFits, code))
+    ) {
       return null;
     }
     const addedFindings = [

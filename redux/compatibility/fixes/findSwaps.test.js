@@ -31,6 +31,12 @@ test('prefers fewer remaining problems to a smaller shortfall', () => {
   expect(findReplacements(parts, [longGpu, shortGpu])).toEqual([shortGpu, longGpu]);
 });
 
+test('offers no cooler that fits the case but is too weak for the CPU', () => {
+  const parts = [createCooler({ heightMm: 160 }), createCase({ maxCoolerHeightMm: 75 }), createCpu({ tdpW: 170 })];
+
+  expect(findReplacements(parts, [createCooler({ heightMm: 40, maxTdpW: 65 })])).toEqual([]);
+});
+
 test.each([
   ['cpu', 'perfScore', createCpu, [createCpu({ perfScore: 100, socket: 'AM4' }), createMotherboard()]],
   ['gpu', 'perfScore', createGpu, [createGpu({ perfScore: 100, lengthMm: 999 }), createCase()]],

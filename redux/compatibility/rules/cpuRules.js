@@ -62,7 +62,7 @@ export const CPU_RULES = [
     severity: 'info',
     slots: ['gpu', 'cpu'],
     // A custom card has no chipset, so its name stands in.
-    isApplicable: ({ gpu }) => /\bArc\b/i.test(gpu.specs.chipset ?? gpu.name),
+    isApplicable: ({ gpu }) => /\bArc(\b|[AB]\d)/i.test(gpu.specs.chipset ?? gpu.name.normalize('NFKC')),
     getValues: ({ cpu }) => ({ generation: cpu.specs.generation }),
     isViolated: ({ generation }) => GENERATIONS_WITHOUT_RESIZABLE_BAR.includes(generation),
   },

@@ -155,6 +155,9 @@ test.each([
   [{ chipset: 'Arc B580' }, null, false],
   [{ chipset: 'Radeon RX 7600', name: 'Arctic Edition' }, 'Core 9th Gen', false],
   [{ chipset: null, name: 'Intel ARC A750' }, 'Core 9th Gen', true],
+  [{ chipset: null, name: 'インテルＡｒｃ　Ｂ５８０' }, 'Core 9th Gen', true],
+  [{ chipset: null, name: 'ArcB580' }, 'Core 9th Gen', true],
+  [{ chipset: null, name: 'RX 7600 Arctic' }, 'Core 9th Gen', false],
 ])('resizableBarRequired for a card with %j and generation %s: %s', (gpuFields, generation, expected) => {
   expect(isAdvised('resizableBarRequired', [createGpu(gpuFields), createCpu({ generation })])).toBe(expected);
 });

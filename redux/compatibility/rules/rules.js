@@ -47,7 +47,7 @@ export const RULES = sortBy(
 
 export const RULES_BY_CODE = keyBy(RULES, 'code');
 
-function getInputSlots({ slots, otherInputSlots = [] }) {
+export function getInputSlots({ slots, otherInputSlots = [] }) {
   return [...slots, ...otherInputSlots];
 }
 
@@ -58,10 +58,4 @@ export const RULES_BY_SLOT = Object.fromEntries(
 
 export function isProblemRule({ severity }) {
   return PROBLEM_SEVERITIES.includes(severity);
-}
-
-/** Returns the other slots whose part can cause a problem together with a part in `slot`. */
-export function getRelatedSlots(slot) {
-  const inputSlots = RULES_BY_SLOT[slot].filter(isProblemRule).flatMap(getInputSlots);
-  return CATEGORIES.filter((otherSlot) => otherSlot !== slot && inputSlots.includes(otherSlot));
 }

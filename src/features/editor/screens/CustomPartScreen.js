@@ -55,7 +55,8 @@ export function CustomPartScreen({ navigation, route }) {
     const customPart = createCustomPart(slot, values, editedPart);
     // A catalog part that is saved unchanged stays a catalog part.
     if (mode === 'add' || (editedPart && isDirty)) {
-      editBuild(buildId, setCustomPart({ buildId, position, customPart, otherItemId }));
+      const message = editedPart && t('customPart.saved', { name: customPart.name });
+      editBuild(buildId, setCustomPart({ buildId, position, customPart, otherItemId }), { message });
     }
     setSubmittedPart(customPart);
   }

@@ -67,7 +67,7 @@ test('a custom part can be edited', async () => {
 test('the form starts with the query that matched no part', async () => {
   await renderEditor({ otherParts: [createPsu()] });
   await pressControl('Power supply: Choose…');
-  await typeText('Search parts', 'Old unit');
+  await typeText('Search parts', 'Old unit ');
 
   await pressControl('Add a custom part');
 
@@ -112,6 +112,7 @@ test('correcting a bought part keeps its quantity, price and mark', async () => 
   await pressControl('Memory type: DDR4', 'radio');
   await pressControl('Save');
 
+  expect(screen.getByText('Saved the specs of Kit')).toBeOnTheScreen();
   const itemRow = screen.getByRole('button', { name: /^Memory: Kit, .*¥18,000/ });
   expect(itemRow).toHaveAccessibleName(/Bought/);
   expect(itemRow).toHaveAccessibleName(/Custom/);
@@ -142,16 +143,7 @@ describe('"Correct the specs" of a case whose radiator mounts are unknown', () =
   });
 });
 
-test('closing the form asks before typed text is lost', async () => {
-  await openCustomForm('Power supply');
-  await typeText('Power supply name', 'Old PSU');
-
-  await pressControl('Close');
-
-  expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
-});
-
-test('the keyboard closes before the discard dialog opens', async () => {
+test('closing the form dismisses the keyboard and asks before typed text is lost', async () => {
   await openCustomForm('Power supply');
   await typeText('Power supply name', 'Old PSU');
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
@@ -159,6 +151,15 @@ test('the keyboard closes before the discard dialog opens', async () => {
   await pressControl('Close');
 
   expect(dismissKeyboard).toHaveBeenCalled();
+  expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
+test('the form scrolls a focused field above the iOS keyboard', async () => {
+  await openCustomForm('Power supply');
+
+  const [scrollView] = screen.container.queryAll(({ props }) => props.automaticallyAdjustKeyboardInsets);
+
+  expect(scrollView).toContainElement(screen.getByLabelText('Wattage'));
 });
 
 test('discarding returns to the picker', async () => {

@@ -8,8 +8,9 @@ import { selectBuildItems, selectOtherItems } from '../../../../redux/builds/sel
 import { createChangeAssessor } from '../../../../redux/compatibility/assessChange';
 
 /**
- * Describes where a picked part would go: the build's `items` and `otherItems`, the `address` with the quantity that the part gets,
- * the `currentItem` there, and `assess(part)`. `otherItemId` names an unchecked line that the part takes over.
+ * Describes where a picked part would go: the build's `items` and `otherItems`, the `address` with the quantity that
+ * the part gets, the `currentItem` there, and `assess(part)`. `otherItemId` names an unchecked line that the part takes
+ * over.
  */
 export function usePickTarget({ buildId, slot, position, otherItemId }) {
   const items = useSelector((state) => selectBuildItems(state, buildId));

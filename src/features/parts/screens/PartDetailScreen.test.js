@@ -103,11 +103,8 @@ describe('a custom part of a build', () => {
     await pressControl(/GTX.*¥/);
   });
 
-  test('shows its name as typed', () => {
+  test('shows its name as typed, and only the specs that were entered', () => {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
-  });
-
-  test('shows only the specs that were entered', () => {
     expect(screen.getByText('250 mm')).toBeOnTheScreen();
     expect(screen.queryByText('Video memory')).not.toBeOnTheScreen();
   });

@@ -91,21 +91,14 @@ describe('filters', () => {
     expect(screen.getByRole('checkbox', { name: 'LGA1700, 0 parts' })).toBeDisabled();
   });
 
-  test('narrow the list', async () => {
-    await openCpuFilters();
-    await pressControl('AM4, 1 part', 'checkbox');
-    await pressControl('Show 1 part');
-
-    expect(getListedNames(PARTS)).toEqual(['Ryzen 5']);
-  });
-
-  test('are removed one at a time by their chips', async () => {
+  test('narrow the list, and are removed one at a time by their chips', async () => {
     await openCpuFilters();
     await pressControl('AMD, 2 parts', 'checkbox');
     await pressControl('AM4, 1 part', 'checkbox');
-    await pressControl('Close');
-    await pressControl('Remove filter Socket: AM4');
+    await pressControl('Show 1 part');
+    expect(getListedNames(PARTS)).toEqual(['Ryzen 5']);
 
+    await pressControl('Remove filter Socket: AM4');
     expect(getListedNames(PARTS).sort()).toEqual(['Ryzen 5', 'Ryzen 7']);
   });
 
