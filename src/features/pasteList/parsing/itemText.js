@@ -8,7 +8,7 @@ function joinPatterns(...patterns) {
 }
 
 const OWNED_PATTERN =
-  /(?:流用|手持ち?|所持済?み?|使い回し|既存|再利用|持ってい?る|今使ってい?る(?:もの|やつ)?|今の(?:もの|やつ)?を使う|(?:もら|貰)い(?:もの|物))(?!しない|しません|せず|は?不可|でき(?:[なず]|ません))[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
+  /(?:流用|手持ち?|所持済?み?|使い(?:回|まわ)し|既存|再利用|持ってい?る|今使ってい?る(?:もの|やつ)?|今の(?:もの|やつ)?を使う|(?:もら|貰)い(?:もの|物))(?!しない|しません|せず|は?不可|でき(?:[なず]|ません))[品の]?|\b(?:already (?:own(?:ed)?|have)|owned|re-?used?)\b/i;
 const TOPIC_CLAUSE_PATTERN = /([^\s()※、。]{1,12})は[^()、。]*/g;
 // "前のPCから流用" stays whole.
 const OWNED_NOTE_PATTERN = new RegExp(`(?<![ぁ-ゖ])(?:${OWNED_PATTERN.source})`, 'i');

@@ -1,4 +1,5 @@
 import { EXTRA, LABEL_PATTERNS } from './labelPatterns';
+import { CATEGORIES } from '../../../../redux/catalog/categories';
 import { isModelNumber } from '../../../../redux/search/products/productWords';
 
 // What ends a label that has no colon or brackets: "SSD2 ...", "CPUは...", "メモリ(...)", "メモリ16GB".
@@ -27,6 +28,12 @@ export function getLabelCategory(labelText) {
   return isModelNumber(text) ? null : (LABELS.find(({ pattern }) => pattern.test(text))?.category ?? null);
 }
 
+/** "CPU + Motherboard" labels a bundle, whose products are told apart by their names. */
+function namesSeveralCategories(labelText) {
+  const categories = labelText.split(/[+&・]|と/).map(getLabelCategory);
+  return new Set(categories.filter((category) => CATEGORIES.includes(category))).size > 1;
+}
+
 /** Returns the word of `text` that names a kind of other item, or undefined. */
 export function findExtraWord(text) {
   return text.match(LABELS.find(({ category }) => category === EXTRA).pattern)?.[0];
@@ -45,6 +52,9 @@ export function splitLabel(line) {
   const delimitedMatch = text.match(DELIMITED_LABEL_PATTERN);
   const delimitedLabel = delimitedMatch && (delimitedMatch[1] ?? delimitedMatch[2]).trim();
   const delimitedCategory = delimitedLabel && getLabelCategory(delimitedLabel);
+  if (delimitedCategory && namesSeveralCategories(delimitedLabel)) {
+    return { label: '', category: null, value: text.slice(delimitedMatch[0].length).trim() };
+  }
   if (delimitedCategory) {
     return { label: delimitedLabel, category: delimitedCategory, value: text.slice(delimitedMatch[0].length).trim() };
   }

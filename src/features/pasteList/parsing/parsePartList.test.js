@@ -61,6 +61,7 @@ describe('several products on a line', () => {
     '970 EVO 1TB/RM750e/Hyper 212': ['evo1tb', 'psu: RM750e', 'hyper212'],
     'AMD Ryzen 5 7600 6コア / 12スレッド 100-100001015BOX': ['ryzen7600'],
     '7600X・B850M MORTAR・RTX5080': ['ryzen7600x', 'mortar', 'gpu: RTX5080'],
+    'CPU + M/B: Ryzen 5 7600 + B850M MORTAR': ['ryzen7600', 'mortar'],
     'CPU: 14400F or 7600X': ['cpu: 14400F or 7600X'],
     'CPU: Ryzen 5 7600, 6 cores / BIOS: 3.10': ['ryzen7600'],
   });
@@ -71,6 +72,8 @@ describe('old and new', () => {
     'CPU: Ryzen 5 7600 → Core i5-14400F': ['core14400f'],
     'CPU: Ryzen 5 7600から14400Fに変更': ['core14400f'],
     'SSD: 970 EVO 1TB（Plusと迷い中）': ['evo1tb'],
+    'SSD: 970 EVO 1TB → backup pool': ['evo1tb'],
+    'ケース: Terra → Acme Cube': ['case: Acme Cube'],
     'クーラー: Hyper 212 → 静かになった': ['hyper212'],
     'M/B: B850M MORTAR (BIOS 1.0 -> 2.0)': ['mortar'],
     '|パーツ|変更前|変更後|\n|CPU|Ryzen 5 7600|Ryzen 5 7600X|': ['ryzen7600x'],

@@ -4,6 +4,7 @@ import { deniesItem, isHeading, isQuestion, isSentence } from './chatter';
 import { isOwnedText, readItemText } from './itemText';
 import { EXTRA } from './labelPatterns';
 import { MAX_OTHER_ITEM_QUANTITY } from '../../../../redux/builds/limits';
+import { hasDigit } from '../../../../redux/search/normalizeText';
 
 const ARROW_PATTERN = / ?(?:[→⇒➡]|[-=]{1,2}>|(?<=[a-zA-Z\d] ?)から(?=.*(?:変更|換装|交換|替え|換え))) ?(?![^()]*\))/;
 const SENTENCE_END_PATTERN = /(?<=[a-z\d]) ?[ぁ-ゖ][^a-z\d]*$/i;
@@ -11,6 +12,7 @@ const SENTENCE_END_PATTERN = /(?<=[a-z\d]) ?[ぁ-ゖ][^a-z\d]*$/i;
 const FIGURE_PATTERN = /[a-z][ -]?\d|\d ?(?:[gt]b?|w)\b/i;
 const CAPACITY_PATTERN = /\b\d+ ?[gt]b\b(?: ?[x×*] ?\d| ?\d枚)?/i;
 const NAME_CHARACTER_PATTERN = /[a-z\d]|[ァ-ヶ]|^[一-鿿]{2}/i;
+const PROPER_NAME_PATTERN = /^[A-Z][A-Za-z]{3}/;
 const DRIVE_KIND_PATTERN = /ssd|hdd/i;
 // Four digits are more often a model number or a speed, unless they end like a price.
 const BARE_PRICE_PATTERN = /^(.+)[ ,;]([1-9]\d{3,4}0|[1-9][49]80)$/;
@@ -21,7 +23,8 @@ const PRODUCT_NAME_PATTERN = /^[^\s:ぁ-ゖ]+ [^:ぁ-ゖ]{0,30}\b[a-z]+-?\d{2}[^
 function getNewestText({ value, category }, matchProduct) {
   const texts = value.split(ARROW_PATTERN);
   const name = texts.length > 1 && readItemText(texts.at(-1), category).name;
-  const isProduct = name && (/[a-z\d]/i.test(name) || matchProduct(name, category).candidates.length > 0);
+  const isProduct =
+    name && (hasDigit(name) || PROPER_NAME_PATTERN.test(name) || matchProduct(name, category).candidates.length > 0);
   return isProduct ? texts.at(-1) : texts.join(' → ');
 }
 
