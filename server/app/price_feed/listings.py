@@ -28,14 +28,16 @@ ESTABLISHED_SELLER_IDS = {
 # A bundle or a used item can carry the JAN of the new, boxed product.
 EXCLUDED_TITLE_PATTERN = re.compile(
     r"""
-    中古 | 未使用 | ジャンク | 展示品 | 再生品 | 整備済 | リファービッシュ | アウトレット
-    | (?<!未)開封[済品] | (?:訳|わけ|ワケ)(?:あり|有|アリ) | 箱(?:難|潰|つぶ|破損|なし|無)
+    [中新]古 | リユース | 未使用 | ジャンク | 展示品 | 再生品 | 整備済 | リファービッシュ
+    | アウトレット | (?<!未)開封[済品] | (?:訳|わけ|ワケ)(?:あり|有|アリ)
+    | 箱(?:難|潰|つぶ|破損|傷|不良|なし|無)
     | バルク | (?<![ァ-ー])トレ[イー](?![ァ-ー])
-    | [並平]行輸入 | 輸入[品版] | 海外版
+    | (?:[並平]行|[直逆])輸入 | 輸入[品版] | 海外(?:版|リテール|パッケージ)
     | バンドル | まとめ[買売] | (?<!チップ)(?<!オフ)(?<!リ)セット
-    | \d[個台](?:組|パック) | [×x]\s?\d+[個台](?!\w)
-    | (?<!(?<!\d)[89]0)(?<!nitro)(?:\+|\s\+\s)[a-zァ-ー]  # Two products, but not 80+Gold.
-    | (?<![a-z0-9-])(?:used|refurbished|outlet|bulk|tray|import|bundle|set)(?![a-z0-9-])
+    | \d[個台](?:組|入|パック) | [×x]\s?\d+[個台](?!\w)
+    # A plus sign joins two products, except in 80+Gold, NITRO+ and AM3+.
+    | (?<!(?<!\d)[89]0)(?<!nitro)(?<![af]m\d)(?:\+|\s\+\s)[a-zァ-ー一-龯]
+    | (?<![a-z0-9-])(?:used|refurbished|outlet|bulk|tray|mpk|oem|import|bundle|set)(?![a-z0-9-])
     """,
     re.VERBOSE | re.IGNORECASE,
 )

@@ -40,6 +40,7 @@ def test_rejects_a_listing(overrides):
         "オフセットマウント対応 リセットボタン付き",
         "750W 80+Gold",
         "NITRO+RX9070XT",
+        "AM4/AM3+対応",
         "H6 RGB+ Black",
         "着脱式マザーボードトレイ ファン×3個搭載",
         "Intel Chipset",
@@ -68,6 +69,14 @@ def test_accepts_the_title_of_a_boxed_product(title):
         "Z890 + Test CPU",
         "Test SSD 2枚セット",
         "Test CPU ×2個",
+        "Test CPU 2個入り",
+        "Test CPU＋簡易水冷クーラー",
+        "Test CPU 海外リテール品",
+        "Test CPU 直輸入",
+        "新古品 Test CPU",
+        "リユース品 Test CPU",
+        "Test CPU 外箱傷み",
+        "Test CPU (MPK)",
     ],
 )
 def test_rejects_the_title_of_anything_else(title):
