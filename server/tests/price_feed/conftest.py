@@ -11,6 +11,8 @@ def yahoo(monkeypatch):
     with run_yahoo_stand_in() as stand_in:
         monkeypatch.setenv("YAHOO_API_URL", stand_in.url)
         monkeypatch.setenv("YAHOO_CLIENT_ID", CLIENT_ID)
+        # The stand-in has no TLS, and each client would parse the whole certificate bundle.
+        monkeypatch.delenv("SSL_CERT_FILE", raising=False)
         yield stand_in
 
 
