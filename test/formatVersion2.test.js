@@ -6,7 +6,13 @@ import { launchTestStore } from './launchTestStore';
 import { selectBuildLines, selectSavedBuilds } from '../redux/builds/selectors';
 
 const EXPECTED_LINES = [
-  { slot: 'cpu', isBought: true, boughtPriceJpy: 47800, shopNote: '駅前の店', part: { name: 'Ryzen 7 9700X' } },
+  {
+    slot: 'cpu',
+    isBought: true,
+    purchases: [{ priceJpy: 47800 }],
+    shopNote: '駅前の店',
+    part: { name: 'Ryzen 7 9700X' },
+  },
   { slot: 'motherboard', addedPriceJpy: null, part: { priceJpy: null } },
   { slot: 'memory', quantity: 2, ownedQuantity: 1 },
   { slot: 'gpu', quantity: 2, priceOverrideJpy: 99800 },

@@ -52,3 +52,18 @@ test('a finished list with a seven-digit total', async ({ app, page }) => {
   });
   await app.capture('shopping-finished');
 });
+
+test('a second purchase and free shipping', async ({ app, page }) => {
+  const { name, parts } = getSampleBuilds(app.language).gaming;
+  const otherItems = [{ name: app.t('editor.otherItems.presets.shipping'), priceJpy: 0 }];
+  const memoryParts = parts.filter((part) => part.category === 'memory');
+  await openShoppingList(app, page, { name, parts: memoryParts, otherItems, boughtLineCount: 1 });
+  await app.press(app.t('common.back'));
+  await app.press(app.t('editor.quantity.memory.increase'));
+  await app.press(new RegExp(`^${app.t('builds.shopping.open')}`));
+  await app.press(new RegExp(`^${app.t('shopping.editPrice')}`));
+  await page.getByRole('textbox').fill('49800');
+  await app.capture('shopping-added-unit-price');
+  await app.press(app.t('common.save'));
+  await app.capture('shopping-added-unit');
+});

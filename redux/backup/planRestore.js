@@ -49,8 +49,7 @@ function getBuildSignature({ name, items, otherItems }, partsById) {
     getProductKey(line),
     line.part ? line.priceOverrideJpy : line.priceJpy,
     line.ownedQuantity,
-    line.boughtQuantity,
-    line.boughtPriceJpy,
+    line.purchases,
     line.shopNote,
   ]);
   return JSON.stringify([name, choices]);

@@ -100,7 +100,7 @@ describe('compared with a saved build', () => {
     ['name', { name: 'Other' }],
     ['parts', { items: build.items.slice(1) }],
     ['entered prices', { items: build.items.map((item) => ({ ...item, enteredPriceJpy: 1 })) }],
-    ['bought marks', { items: build.items.map((item) => ({ ...item, boughtQuantity: 1 })) }],
+    ['bought marks', { items: build.items.map((item) => ({ ...item, purchases: [{ quantity: 1, priceJpy: 1 }] })) }],
     ['shop notes', { items: build.items.map((item) => ({ ...item, shopNote: 'Shop A' })) }],
     ['other items', { otherItems: createSavedBuild({ otherItems: [{ name: 'Windows' }] }).otherItems }],
   ])('adds a build that differs in its %s', async (_, overrides) => {

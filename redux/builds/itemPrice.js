@@ -1,6 +1,7 @@
 import sumBy from 'lodash/sumBy';
 
 import { getReplacementQuantity } from './buildItems';
+import { countBoughtUnits, slicePurchases } from './purchases';
 
 // A line is a part's item or an other item, which has no `part`. An unknown price is null, never 0.
 // `priceOverrideJpy` is per unit: null or missing selects the reference price, and 0 means "Already own".
@@ -9,11 +10,12 @@ export function hasReferencePrice(part) {
   return part.priceJpy !== null;
 }
 
+/** Returns the unit price of the units to buy or, when there are none, of the last purchase. */
 export function getUnitPriceJpy(line) {
-  if (!line.part) {
-    return line.priceJpy;
+  if (line.purchases?.length > 0 && line.isBought) {
+    return line.purchases.at(-1).priceJpy;
   }
-  return line.priceOverrideJpy ?? (line.boughtQuantity > 0 ? line.boughtPriceJpy : line.part.priceJpy);
+  return line.part ? (line.priceOverrideJpy ?? line.part.priceJpy) : line.priceJpy;
 }
 
 /** Returns the number of units that cost money. */
@@ -21,15 +23,31 @@ export function getPurchaseQuantity(line) {
   return isOwned(line) ? 0 : Math.max(line.quantity - (line.ownedQuantity ?? 0), 0);
 }
 
+/** Splits the units that cost money into `[{ quantity, priceJpy }]`: the purchases, then the units to buy, if any. */
+export function getPriceGroups(line) {
+  const purchaseQuantity = getPurchaseQuantity(line);
+  const purchases = slicePurchases(line.purchases ?? [], 0, purchaseQuantity);
+  const quantity = purchaseQuantity - countBoughtUnits({ purchases });
+  return quantity > 0 ? [...purchases, { quantity, priceJpy: getUnitPriceJpy(line) }] : purchases;
+}
+
+/** Returns null when the price of any unit is unknown. */
 export function getItemPriceJpy(line) {
+  if (line.purchases?.length > 0) {
+    const priceGroups = getPriceGroups(line);
+    return countUnpricedItems(priceGroups) > 0 ? null : getTotalPriceJpy(priceGroups);
+  }
   const unitPriceJpy = getUnitPriceJpy(line);
   const quantity = getPurchaseQuantity(line);
   return unitPriceJpy === null && quantity > 0 ? null : (unitPriceJpy ?? 0) * quantity;
 }
 
-/** Sums the known prices. */
+/** Sums the known prices, including those within a partly unpriced line. */
 export function getTotalPriceJpy(lines) {
-  return sumBy(lines, (line) => getItemPriceJpy(line) ?? 0);
+  return sumBy(
+    lines,
+    (line) => getItemPriceJpy(line) ?? sumBy(getPriceGroups(line), (group) => getItemPriceJpy(group) ?? 0),
+  );
 }
 
 export function countUnpricedItems(lines) {
@@ -55,7 +73,7 @@ export function hasEnteredPrice(item) {
 
 /** True when the units still to buy follow the catalog's reference price. */
 export function usesReferencePrice(item) {
-  return !item.isCustom && item.priceOverrideJpy === null && item.boughtQuantity === 0;
+  return !item.isCustom && item.priceOverrideJpy === null && !item.isBought;
 }
 
 /** True when the line's cost is not the catalog's reference price: entered, owned, paid or of a custom part. */

@@ -4,7 +4,7 @@ import { getCurrentPart } from './currentPart';
 import { editBuild } from './editBuild';
 import { MAX_OTHER_ITEM_COUNT, MAX_SHOP_NOTE_LENGTH } from './limits';
 import { changeOtherItem, createOtherItem } from './storedItems';
-import { changeBought, changeOwned, changePrice, changeQuantity } from './storedLines';
+import { addPurchase, changeOwned, changePrice, changeQuantity, removeLastPurchase } from './storedLines';
 import { truncateText } from './userText';
 import { selectPartsById } from '../catalog/selectors';
 
@@ -29,14 +29,16 @@ export function setOwned({ buildId, line, isOwned }) {
   return editLine(buildId, line, (storedLine) => changeOwned(storedLine, isOwned));
 }
 
-/** Does nothing to a fully owned line. */
+/** Ticking records the units to buy as a purchase, and unticking removes the last purchase. */
 export function setBought({ buildId, line, isBought }) {
   return (dispatch, getState) => {
     const partsById = selectPartsById(getState());
     const getReferencePriceJpy = (storedLine) =>
       storedLine.slot ? getCurrentPart(storedLine, partsById).priceJpy : null;
     dispatch(
-      editLine(buildId, line, (storedLine) => changeBought(storedLine, isBought, getReferencePriceJpy(storedLine))),
+      editLine(buildId, line, (storedLine) =>
+        isBought ? addPurchase(storedLine, getReferencePriceJpy(storedLine)) : removeLastPurchase(storedLine),
+      ),
     );
   };
 }

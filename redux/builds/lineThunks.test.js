@@ -110,6 +110,49 @@ describe('a bought line', () => {
     expect(getTotalJpy()).toBe(9500);
   });
 
+  test('keeps what was paid when an added kit gets a price', async () => {
+    const { edit, getShoppingFigures } = await launchWithBoughtMemory(10000);
+    edit(setQuantity, { line, quantity: 2 });
+
+    edit(setLinePrice, { line, priceJpy: 13000 });
+
+    expect(getShoppingFigures()).toMatchObject({
+      paid: { totalPriceJpy: 10000 },
+      stillToBuy: { totalPriceJpy: 13000 },
+    });
+  });
+
+  test("prices an added kit at today's reference price", async () => {
+    const { edit, reprice, getTotalJpy } = await launchWithBoughtMemory(10000);
+    await reprice(12000);
+
+    edit(setQuantity, { line, quantity: 2 });
+
+    expect(getTotalJpy()).toBe(22000);
+  });
+
+  test('keeps what was paid in the total when an added kit has no price', async () => {
+    const { edit, reprice, getEvaluation } = await launchWithBoughtMemory(10000);
+    await reprice(null);
+
+    edit(setQuantity, { line, quantity: 2 });
+
+    expect(getEvaluation()).toMatchObject({ totalPriceJpy: 10000, unpricedItemCount: 1 });
+  });
+
+  test.each([
+    ['corrects', setLinePrice, { priceJpy: 13000 }, 23000],
+    ['unticks', setBought, { isBought: false }, 10000],
+  ])('%s only the second of two purchases', async (_, createThunk, params, expectedPaidJpy) => {
+    const { edit, getShoppingFigures } = await launchWithBoughtMemory(10000);
+    edit(setQuantity, { line, quantity: 2 });
+    edit(setBought, { line, isBought: true });
+
+    edit(createThunk, { line, ...params });
+
+    expect(getShoppingFigures().paid.totalPriceJpy).toBe(expectedPaidJpy);
+  });
+
   test('leaves an added kit still to buy', async () => {
     const { edit, getShoppingFigures } = await launchWithBoughtMemory(10000);
 
@@ -147,6 +190,26 @@ describe('other items', () => {
     edit(updateOtherItem, { line: getLines()[0], name: 'Fan', priceJpy: 1000, quantity: 3 });
 
     expect(getEvaluation().totalPriceJpy).toBe(3000);
+  });
+
+  test('keep what was paid when units at another price are added and removed', async () => {
+    const { edit, getLines, getEvaluation } = await launchWithBuild({ otherItems: [{ name: 'Fan', priceJpy: 1000 }] });
+    const fields = { line: getLines()[0], name: 'Fan', priceJpy: 1200 };
+    edit(setBought, { line: fields.line, isBought: true });
+
+    edit(updateOtherItem, { ...fields, quantity: 3 });
+    edit(updateOtherItem, { ...fields, quantity: 1 });
+
+    expect(getEvaluation().totalPriceJpy).toBe(1000);
+  });
+
+  test('keep their owned units when they are renamed', async () => {
+    const fields = { name: 'Fan', priceJpy: 1000, quantity: 3 };
+    const { edit, getLines, getEvaluation } = await launchWithBuild({ otherItems: [{ ...fields, ownedQuantity: 1 }] });
+
+    edit(updateOtherItem, { ...fields, line: getLines()[0], name: 'Case fan' });
+
+    expect(getEvaluation().totalPriceJpy).toBe(2000);
   });
 
   test('that are owned are not lines to buy', async () => {

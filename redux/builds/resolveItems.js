@@ -1,7 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getCurrentPart } from './currentPart';
-import { isFullyOwned } from './storedLines';
+import { countBoughtUnits } from './purchases';
+import { countUnitsToBuy, isFullyOwned } from './storedLines';
 import { CATEGORIES } from '../catalog/categories';
 
 function sortItems(items) {
@@ -13,9 +14,10 @@ function getUserPriceJpy(line) {
   return isFullyOwned(line) ? 0 : line.enteredPriceJpy;
 }
 
-function resolveLineFields({ quantity, ownedQuantity, boughtQuantity, shopNote }) {
-  const isBought = boughtQuantity > 0 && ownedQuantity + boughtQuantity === quantity;
-  return { quantity, ownedQuantity, boughtQuantity, isBought, shopNote };
+function resolveLineFields(line) {
+  const { quantity, ownedQuantity, purchases, shopNote } = line;
+  const isBought = purchases.length > 0 && countUnitsToBuy(line) === 0;
+  return { quantity, ownedQuantity, purchases, boughtQuantity: countBoughtUnits(line), isBought, shopNote };
 }
 
 const resolveItem = weakMapMemoize((item, part, isDiscontinued) => ({
@@ -24,7 +26,6 @@ const resolveItem = weakMapMemoize((item, part, isDiscontinued) => ({
   part: item.customPart ? { ...part, priceJpy: getUserPriceJpy(item) } : part,
   ...resolveLineFields(item),
   priceOverrideJpy: getUserPriceJpy(item),
-  boughtPriceJpy: item.boughtPriceJpy,
   addedPriceJpy: item.addedPriceJpy,
   isCustom: Boolean(item.customPart),
   isDiscontinued,

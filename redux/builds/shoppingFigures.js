@@ -1,17 +1,15 @@
-import { countUnpricedItems, getPurchaseQuantity, getTotalPriceJpy, isOwned } from './itemPrice';
+import { countUnpricedItems, getPriceGroups, getTotalPriceJpy, isOwned } from './itemPrice';
 
-/** Returns the totals of `getUnitCount(line)` units of each line. */
-function getTotals(lines, getUnitCount) {
-  const countedLines = lines.map((line) => ({ ...line, quantity: getUnitCount(line), ownedQuantity: 0 }));
-  return { totalPriceJpy: getTotalPriceJpy(countedLines), unpricedItemCount: countUnpricedItems(countedLines) };
+function getTotals(priceGroups) {
+  return { totalPriceJpy: getTotalPriceJpy(priceGroups), unpricedItemCount: countUnpricedItems(priceGroups) };
 }
 
 /** `paid` and `stillToBuy` add up to the build's total. A fully owned line counts nowhere. */
 export function getShoppingFigures(lines) {
   const purchaseLines = lines.filter((line) => !isOwned(line));
   return {
-    paid: getTotals(purchaseLines, (line) => line.boughtQuantity),
-    stillToBuy: getTotals(purchaseLines, (line) => getPurchaseQuantity(line) - line.boughtQuantity),
+    paid: getTotals(purchaseLines.flatMap((line) => line.purchases)),
+    stillToBuy: getTotals(purchaseLines.flatMap((line) => getPriceGroups(line).slice(line.purchases.length))),
     boughtLineCount: purchaseLines.filter((line) => line.isBought).length,
     purchaseLineCount: purchaseLines.length,
   };

@@ -13,6 +13,7 @@ import {
   MAX_SHOP_NOTE_LENGTH,
 } from './limits';
 import { migrateBuild } from './migrateBuild';
+import { countUnitsToBuy } from './storedLines';
 import { zStoredPart } from './storedPart';
 import { countCodePoints } from './userText';
 import { CATEGORIES } from '../catalog/categories';
@@ -39,15 +40,11 @@ const zLine = z
   .object({
     quantity: z.int().min(1).max(MAX_OTHER_ITEM_QUANTITY),
     ownedQuantity: z.int().min(0),
-    boughtQuantity: z.int().min(0),
+    purchases: z.array(z.object({ quantity: z.int().min(1), priceJpy: z.int().min(1).nullable() })),
     enteredPriceJpy: z.int().min(1).max(MAX_ENTERED_AMOUNT_JPY).nullable(),
-    boughtPriceJpy: z.int().min(1).nullable(),
     shopNote: createTextSchema(MAX_SHOP_NOTE_LENGTH),
   })
-  .refine(
-    (line) => line.ownedQuantity + line.boughtQuantity <= line.quantity,
-    'ownedQuantity + boughtQuantity exceeds quantity',
-  );
+  .refine((line) => countUnitsToBuy(line) >= 0, 'ownedQuantity and purchases exceed quantity');
 
 const zItem = zLine.safeExtend({
   slot: z.enum(CATEGORIES),

@@ -3,7 +3,8 @@ import pick from 'lodash/pick';
 
 import { findItem, getNextPosition, putItem, updateItem } from './buildItems';
 import { getMaxQuantity, MAX_DRIVE_COUNT, MAX_OTHER_ITEM_NAME_LENGTH } from './limits';
-import { changeOwned, changePrice, changeQuantity, NEW_LINE_FIELDS } from './storedLines';
+import { countBoughtUnits, slicePurchases } from './purchases';
+import { changeOwned, changePrice, changeQuantity, isFullyOwned, NEW_LINE_FIELDS } from './storedLines';
 import { truncateText } from './userText';
 
 export function getItemPartId(item) {
@@ -36,7 +37,6 @@ export function changeCustomPart(item, customPart) {
   const customItem = {
     ...omit(item, ['partId', 'cachedPart']),
     addedPriceJpy: null,
-    boughtPriceJpy: null,
     customPart: { ...customPart, priceJpy: null },
   };
   return changePrice(customItem, customPart.priceJpy);
@@ -71,7 +71,7 @@ export function mergeOtherItem({ items, otherItems }, otherItemId, address) {
     ...otherItem,
     quantity: otherItem.quantity - item.quantity,
     ownedQuantity: otherItem.ownedQuantity - item.ownedQuantity,
-    boughtQuantity: otherItem.boughtQuantity - item.boughtQuantity,
+    purchases: slicePurchases(otherItem.purchases, countBoughtUnits(item)),
   };
   return {
     items: updateItem(items, address, () => item),
@@ -80,21 +80,27 @@ export function mergeOtherItem({ items, otherItems }, otherItemId, address) {
 }
 
 /** Adds an entry of `createBuild`'s `items`. A fifth drive is ignored. */
-export function addItem(items, { part, quantity = 1, priceOverrideJpy = null, isCustom = false }) {
+export function addItem(items, { part, quantity = 1, ownedQuantity = 0, priceOverrideJpy = null, isCustom = false }) {
   const address = resolveAddress(items, part.category);
   if (!address) {
     return items;
   }
   const priceJpy = priceOverrideJpy ?? (isCustom ? part.priceJpy : null);
   const nextItems = isCustom ? putCustomPart(items, { ...part, priceJpy: null }) : putCatalogPart(items, part);
-  return updateItem(nextItems, address, (item) => changePrice(changeQuantity(item, quantity), priceJpy));
+  return updateItem(nextItems, address, (item) =>
+    changePrice(changeQuantity({ ...item, ownedQuantity }, quantity), priceJpy),
+  );
 }
 
 export function changeOtherItem(otherItem, { name, priceJpy = null, quantity = 1 }) {
   const renamedItem = { ...otherItem, name: truncateText(name, MAX_OTHER_ITEM_NAME_LENGTH) };
-  return changePrice(changeQuantity(changeOwned(renamedItem, false), quantity), priceJpy);
+  const purchasableItem = isFullyOwned(otherItem) ? changeOwned(renamedItem, false) : renamedItem;
+  // Units are added before and removed after the change of price, so that `priceJpy` reaches no earlier purchase.
+  const enlargedItem = changeQuantity(purchasableItem, Math.max(quantity, otherItem.quantity));
+  return changeQuantity(changePrice(enlargedItem, priceJpy), quantity);
 }
 
-export function createOtherItem({ id, uncheckedCategory = null, ...fields }) {
-  return changeOtherItem({ id, ...NEW_LINE_FIELDS, uncheckedCategory }, fields);
+export function createOtherItem({ id, uncheckedCategory = null, ownedQuantity = 0, quantity = 1, ...fields }) {
+  const otherItem = { id, ...NEW_LINE_FIELDS, quantity, ownedQuantity, uncheckedCategory };
+  return changeOtherItem(otherItem, { ...fields, quantity });
 }

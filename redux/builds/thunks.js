@@ -49,8 +49,8 @@ export function createDraftBuild({ baseName }) {
 /**
  * Returns the id, or null at the limit. Without `name`, the build is named `baseName` and a number.
  *
- * @param {{ part, quantity?, priceOverrideJpy?, isCustom? }[]} contents.items follow `parts`
- * @param {{ name, priceJpy?, quantity?, uncheckedCategory? }[]} contents.otherItems
+ * @param {{ part, quantity?, ownedQuantity?, priceOverrideJpy?, isCustom? }[]} contents.items follow `parts`
+ * @param {{ name, priceJpy?, quantity?, ownedQuantity?, uncheckedCategory? }[]} contents.otherItems
  */
 export function createBuild({ name, baseName, parts = [], items = [], otherItems = [] }) {
   return (dispatch, getState, { idGenerator }) => {

@@ -5,6 +5,7 @@ import range from 'lodash/range';
 import { countSlotItems, findItem, insertItem, omitItem } from './buildItems';
 import { editBuild } from './editBuild';
 import { getMaxItemCount, MAX_DRIVE_COUNT, MAX_OTHER_ITEM_COUNT } from './limits';
+import { countBoughtUnits } from './purchases';
 import { selectBuildById } from './selectors';
 import { getItemPartId } from './storedItems';
 import { CATEGORIES } from '../catalog/categories';
@@ -29,26 +30,38 @@ function findSlotChange(previousItems, nextItems, slot) {
   };
 }
 
-/** Returns the previous state of each other item that an edit changed or removed. */
+/** Returns the previous and the next state of each other item that an edit changed or removed. */
 function findOtherItemChanges(previousOtherItems, nextOtherItems) {
   return previousOtherItems.flatMap((otherItem, index) => {
     const nextOtherItem = nextOtherItems.find(({ id }) => id === otherItem.id);
-    return isEqual(otherItem, nextOtherItem) ? [] : { otherItem, index, isRemoved: !nextOtherItem };
+    return isEqual(otherItem, nextOtherItem) ? [] : { otherItem, nextOtherItem, index };
   });
 }
 
-/** Returns the name of the first line that the changes removed or replaced, or undefined. */
-function findLostName(slotChanges, otherItemChanges) {
-  const lostItem = slotChanges.find(
-    ({ removedItem, addedItem }) => removedItem && !hasSamePart(removedItem, addedItem),
-  )?.removedItem;
-  const lostPart = lostItem?.cachedPart ?? lostItem?.customPart;
-  return (lostPart ?? otherItemChanges.find(({ isRemoved }) => isRemoved)?.otherItem)?.name;
+function hasLostMarkOrPrice(line, nextLine) {
+  return (
+    nextLine.ownedQuantity < line.ownedQuantity ||
+    countBoughtUnits(nextLine) < countBoughtUnits(line) ||
+    (line.enteredPriceJpy !== null && nextLine.enteredPriceJpy === null)
+  );
+}
+
+/** Returns `{ name, kind: 'removed' | 'replaced' | 'changed' }` for the first line that lost data, or undefined. */
+function findLoss(slotChanges, otherItemChanges) {
+  const removalKind = slotChanges.some(({ addedItem }) => addedItem) ? 'replaced' : 'removed';
+  const linePairs = [
+    ...slotChanges
+      .filter(({ removedItem }) => removedItem)
+      .map(({ removedItem, addedItem }) => [removedItem, hasSamePart(removedItem, addedItem) ? addedItem : undefined]),
+    ...otherItemChanges.map(({ otherItem, nextOtherItem }) => [otherItem, nextOtherItem]),
+  ];
+  const [line, nextLine] = linePairs.find((pair) => !pair[1] || hasLostMarkOrPrice(...pair)) ?? [];
+  return line && { name: (line.cachedPart ?? line.customPart ?? line).name, kind: nextLine ? 'changed' : removalKind };
 }
 
 /**
- * Dispatches `thunk`, which edits at most one item a slot. Returns null when the edit removed or replaced no line, or
- * else the record that `undoEdit` takes, with the `name` of the first such line and whether it `isReplaced`.
+ * Dispatches `thunk`, which edits at most one item a slot. Returns the record that `undoEdit` takes, with the `name` and
+ * `kind` of `findLoss`, or null when the edit discarded no line, purchase, owned mark or entered price.
  */
 export function recordEdit(buildId, thunk) {
   return (dispatch, getState) => {
@@ -61,9 +74,8 @@ export function recordEdit(buildId, thunk) {
 
     const slotChanges = CATEGORIES.flatMap((slot) => findSlotChange(previousBuild.items, nextBuild.items, slot) ?? []);
     const otherItemChanges = findOtherItemChanges(previousBuild.otherItems, nextBuild.otherItems);
-    const name = findLostName(slotChanges, otherItemChanges);
-    const isReplaced = slotChanges.some(({ addedItem }) => addedItem);
-    return name === undefined ? null : { buildId, name, isReplaced, slotChanges, otherItemChanges };
+    const loss = findLoss(slotChanges, otherItemChanges);
+    return loss ? { buildId, ...loss, slotChanges, otherItemChanges } : null;
   };
 }
 

@@ -1,12 +1,13 @@
 import times from 'lodash/times';
 
-import { addOtherItem, removeOtherItem, setLinePrice } from './lineThunks';
+import { addOtherItem, removeOtherItem, setBought, setLinePrice, setOwned, setQuantity } from './lineThunks';
 import { deleteBuild, removeItem, setPart } from './thunks';
 import { recordEdit, undoEdit } from './undo';
-import { createCpu, createGpu, createStorage } from '../../test/partFactories';
+import { createCpu, createGpu, createMemory, createStorage } from '../../test/partFactories';
 import { launchWithBuild } from '../../test/savedBuildsStore';
 
 const CPU = { slot: 'cpu', position: 0 };
+const MEMORY = { slot: 'memory', position: 0 };
 
 async function launchWithRecorder(contents) {
   const build = await launchWithBuild(contents);
@@ -30,10 +31,30 @@ test.each([
 test('recordEdit names the replaced part', async () => {
   const { record } = await launchWithRecorder({ parts: [createCpu({ name: 'Old chip' })] });
 
-  expect(record(setPart, { part: createCpu() })).toMatchObject({ name: 'Old chip', isReplaced: true });
+  expect(record(setPart, { part: createCpu() })).toMatchObject({ name: 'Old chip', kind: 'replaced' });
 });
 
 describe('undoEdit', () => {
+  test.each([
+    ['unticking it', setBought, { isBought: false }],
+    ['marking it as owned', setOwned, { isOwned: true }],
+    ['unmarking its owned kit', setOwned, { isOwned: false }],
+    ['removing its bought kit', setQuantity, { quantity: 1 }],
+    ['clearing its price', setLinePrice, { priceJpy: null }],
+  ])('restores a partly owned, bought line after %s', async (_, createThunk, params) => {
+    const { record, edit, undo, getLines } = await launchWithRecorder({
+      items: [{ part: createMemory(), priceOverrideJpy: 0 }],
+    });
+    edit(setQuantity, { line: MEMORY, quantity: 2 });
+    edit(setLinePrice, { line: MEMORY, priceJpy: 9000 });
+    edit(setBought, { line: MEMORY, isBought: true });
+    const expectedLines = getLines();
+
+    undo(record(createThunk, { line: MEMORY, ...params }));
+
+    expect(getLines()).toEqual(expectedLines);
+  });
+
   test('keeps a later edit of another slot', async () => {
     const [cpu, gpu] = [createCpu(), createGpu()];
     const { record, edit, undo, getLines } = await launchWithRecorder({ parts: [cpu] });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getLineCaption } from './lineCaption';
 import { OtherItemThumbnail } from './OtherItemThumbnail';
 import { getPriceText } from './priceTexts';
 import { getItemPriceJpy } from '../../../redux/builds/itemPrice';
@@ -41,7 +42,7 @@ export function ItemSummary({ item, detail, spokenNotes = [], style, children, .
       <View style={styles.texts}>
         {category && (
           <Text variant="caption" color={colors.textMuted}>
-            {[categoryTitle, item.part?.maker].filter(Boolean).join(' · ')}
+            {getLineCaption(t, item)}
           </Text>
         )}
         <Text weight="semibold" numberOfLines={3}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { validatePriceText } from './validatePriceText';
-import { getUnitPriceJpy, hasReferencePrice } from '../../../redux/builds/itemPrice';
+import { getPriceGroups, getUnitPriceJpy, hasReferencePrice } from '../../../redux/builds/itemPrice';
 import { getLineName } from '../../../redux/builds/lineIdentity';
 import { parseYen } from '../../infrastructure/parseNumber';
 import { PromptDialog } from '../ui/PromptDialog';
@@ -13,17 +13,26 @@ function getFieldLabel(t, line) {
   return t(line.quantity > 1 ? 'editor.price.labelPerUnit' : 'editor.price.label');
 }
 
+function getHint(t, line) {
+  const priceGroups = getPriceGroups(line);
+  if (priceGroups.length > 1) {
+    const { quantity } = priceGroups.at(-1);
+    return t(line.isBought ? 'editor.price.hintLastPurchase' : 'editor.price.hintUnitsToBuy', { quantity });
+  }
+  const isReferencePriceKnown = line.part && !line.isCustom && hasReferencePrice(line.part);
+  return isReferencePriceKnown ? t('editor.price.hint', { priceJpy: line.part.priceJpy }) : null;
+}
+
 /** Asks for the unit price of an item or an other item. */
 export function LinePriceDialog({ line, title, onSubmit, onClose }) {
   const { t } = useTranslation();
-  const isReferencePriceKnown = line.part && !line.isCustom && hasReferencePrice(line.part);
 
   return (
     <PromptDialog
       title={title ?? t('editor.menu.enterPrice')}
       message={getLineName(line)}
       label={getFieldLabel(t, line)}
-      hint={isReferencePriceKnown ? t('editor.price.hint', { priceJpy: line.part.priceJpy }) : null}
+      hint={getHint(t, line)}
       prefix="¥"
       inputMode="numeric"
       defaultValue={String(getUnitPriceJpy(line) || '')}

@@ -1,3 +1,5 @@
+import { LANGUAGES } from '../../../redux/settings/settingsSlice';
+
 export const SLOT_ICONS = {
   cpu: 'cpu-64-bit',
   motherboard: 'developer-board',
@@ -20,10 +22,10 @@ export const PRESET_ICONS = {
   shipping: 'truck-outline',
 };
 
-/** Returns the key of the preset whose name `name` contains, or undefined. */
+/** Returns the key of the preset whose name in any language `name` contains, or undefined. */
 export function findPresetKey(t, name) {
   const lowerCaseName = name.toLowerCase();
   return Object.keys(PRESET_ICONS).find((key) =>
-    lowerCaseName.includes(t(`editor.otherItems.presets.${key}`).toLowerCase()),
+    LANGUAGES.some((lng) => lowerCaseName.includes(t(`editor.otherItems.presets.${key}`, { lng }).toLowerCase())),
   );
 }

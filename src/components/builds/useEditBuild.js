@@ -9,7 +9,7 @@ import { showToast } from '../ui/showToast';
 
 /**
  * Returns `editBuild(buildId, thunk, { message?, detail?, action? })`, which dispatches `thunk` at once and shows
- * `message` when the edit is stored. An edit that removes or replaces a line always has a toast, with Undo as its action.
+ * `message` when the edit is stored. An edit that discards data always has a toast, with Undo as its action.
  */
 export function useEditBuild() {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function useEditBuild() {
       }
 
       const undoAction = { title: t('builds.undo.action'), onPress: once(undoAndReport) };
-      const defaultMessage = t(edit.isReplaced ? 'builds.undo.replaced' : 'builds.undo.removed', { name: edit.name });
+      const defaultMessage = t(`builds.undo.${edit.kind}`, { name: edit.name });
       if (!(await showSavedToast(message ?? defaultMessage, { detail, action: undoAction }))) {
         showToast(t('builds.undo.unsaved'), { type: 'error', action: undoAction });
       }

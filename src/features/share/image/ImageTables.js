@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getItemPriceJpy, isOwned } from '../../../../redux/builds/itemPrice';
+import { getOwnedContext } from '../../../components/builds/ownedContext';
 import { getPriceText } from '../../../components/builds/priceTexts';
 import { Card, ListCard } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
@@ -22,7 +23,9 @@ function getDescription(t, line) {
 function LinePrice({ line, variant }) {
   const { t } = useTranslation();
   const priceJpy = getItemPriceJpy(line);
-  const text = isOwned(line) ? t('share.image.owned') : getPriceText(t, priceJpy);
+  const text = isOwned(line)
+    ? t('share.image.owned', { context: getOwnedContext(t, line) })
+    : getPriceText(t, priceJpy);
 
   return priceJpy > 0 ? (
     <Text variant={variant} weight="bold">

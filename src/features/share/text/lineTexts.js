@@ -1,5 +1,6 @@
 import { isOwned } from '../../../../redux/builds/itemPrice';
 import { getLineName } from '../../../../redux/builds/lineIdentity';
+import { getOwnedContext } from '../../../components/builds/ownedContext';
 
 // A line is a part's item or an other item. Its name is concatenated, because i18next would interpret `{{` in it.
 
@@ -34,7 +35,7 @@ export function getQuantitySuffix(line) {
 
 export function getOwnedSuffix(t, line) {
   if (isOwned(line)) {
-    return t('share.text.ownedSuffix');
+    return t('share.text.ownedSuffix', { context: getOwnedContext(t, line) });
   }
   return line.ownedQuantity > 0 ? t('share.text.partlyOwnedSuffix', { count: line.ownedQuantity }) : '';
 }

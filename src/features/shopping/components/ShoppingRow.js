@@ -1,18 +1,19 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 
 import { getItemPriceJpy, isOwned } from '../../../../redux/builds/itemPrice';
 import { getLineName } from '../../../../redux/builds/lineIdentity';
 import { setBought } from '../../../../redux/builds/lineThunks';
+import { getLineCaption } from '../../../components/builds/lineCaption';
 import { getPriceText } from '../../../components/builds/priceTexts';
+import { useEditBuild } from '../../../components/builds/useEditBuild';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useServices } from '../../../contexts/ServicesContext';
 import { colors, radii, sizes, spacing } from '../../../infrastructure/theme';
-import { getLineCaption, getQuantityText } from '../lineTexts';
+import { getQuantityText } from '../lineTexts';
 
 const TICK_SIZE = 44;
 
@@ -23,7 +24,7 @@ function LineDescription({ line }) {
   return (
     <View style={styles.texts}>
       <Text variant="caption" color={colors.textMuted}>
-        {getLineCaption(t, line)}
+        {getLineCaption(t, line) ?? t('shopping.otherItem')}
       </Text>
       <Text variant="name" color={line.isBought ? colors.textSecondary : colors.text}>
         {getLineName(line)}
@@ -44,12 +45,12 @@ function LineDescription({ line }) {
 
 /** The whole description is the target, so that a thumb of either hand reaches it. */
 function BoughtToggle({ buildId, line }) {
-  const dispatch = useDispatch();
+  const editBuild = useEditBuild();
   const { haptics } = useServices();
 
   function toggleBought() {
     haptics.signalSelection();
-    dispatch(setBought({ buildId, line, isBought: !line.isBought }));
+    editBuild(buildId, setBought({ buildId, line, isBought: !line.isBought }));
   }
 
   return (

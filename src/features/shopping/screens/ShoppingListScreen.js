@@ -2,16 +2,16 @@ import partition from 'lodash/partition';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { isOwned } from '../../../../redux/builds/itemPrice';
 import { getLineAddress } from '../../../../redux/builds/lineIdentity';
 import { setLinePrice } from '../../../../redux/builds/lineThunks';
 import { selectBuildLines } from '../../../../redux/builds/selectors';
 import { LinePriceDialog } from '../../../components/builds/LinePriceDialog';
-import { Button } from '../../../components/ui/Button';
+import { getOwnedContext } from '../../../components/builds/ownedContext';
+import { useEditBuild } from '../../../components/builds/useEditBuild';
 import { ListCard } from '../../../components/ui/Card';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen, ScreenScrollView } from '../../../components/ui/Screen';
 import { StackHeader } from '../../../components/ui/ScreenHeader';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
@@ -21,15 +21,17 @@ import { ShopNoteDialog } from '../components/ShopNoteDialog';
 import { ShoppingRow } from '../components/ShoppingRow';
 import { ShoppingTotals } from '../components/ShoppingTotals';
 
-export function ShoppingListScreen({ navigation, route }) {
+export function ShoppingListScreen({ route }) {
   const { buildId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const editBuild = useEditBuild();
   const allLines = useSelector((state) => selectBuildLines(state, buildId));
   const [priceLine, setPriceLine] = useState(null);
   const [noteLine, setNoteLine] = useState(null);
-  const [ownedLines, purchaseLines] = partition(allLines, isOwned);
-  const header = <StackHeader title={t('builds.shopping.open')} />;
+  const [ownedLines, purchaseLines] = partition(
+    allLines,
+    (line) => isOwned(line) && getOwnedContext(t, line) !== 'free',
+  );
 
   function renderRows(lines) {
     return (
@@ -47,18 +49,8 @@ export function ShoppingListScreen({ navigation, route }) {
     );
   }
 
-  if (allLines.length === 0) {
-    return (
-      <Screen header={header}>
-        <EmptyState icon="cart-outline" title={t('shopping.empty.title')} message={t('shopping.empty.message')}>
-          <Button title={t('shopping.empty.action')} onPress={() => navigation.goBack()} />
-        </EmptyState>
-      </Screen>
-    );
-  }
-
   return (
-    <Screen header={header}>
+    <Screen header={<StackHeader title={t('builds.shopping.open')} />}>
       <ShoppingTotals buildId={buildId} />
       <ScreenScrollView>
         {purchaseLines.length > 0 && renderRows(purchaseLines)}
@@ -72,7 +64,7 @@ export function ShoppingListScreen({ navigation, route }) {
         <LinePriceDialog
           line={priceLine}
           title={priceLine.isBought ? t('shopping.paidPrice') : undefined}
-          onSubmit={(priceJpy) => dispatch(setLinePrice({ buildId, line: priceLine, priceJpy }))}
+          onSubmit={(priceJpy) => editBuild(buildId, setLinePrice({ buildId, line: priceLine, priceJpy }))}
           onClose={() => setPriceLine(null)}
         />
       )}

@@ -21,16 +21,10 @@ function getTotalLabels() {
   return screen.getAllByLabelText(/^(Paid|Still to buy): /).map((figure) => figure.props['aria-label']);
 }
 
-test('shows the part number of a line', async () => {
+test('a tick on the line with the part number moves its price from still to buy to paid', async () => {
   await launchShoppingList();
 
-  expect(screen.getByText('Part no. 100-1404')).toBeOnTheScreen();
-});
-
-test('a tick moves the price from still to buy to paid', async () => {
-  await launchShoppingList();
-
-  await pressControl(/Eight/, 'checkbox');
+  await pressControl(/Eight.*Part no. 100-1404/, 'checkbox');
 
   expect(getTotalLabels()).toEqual(['Paid: ¥40,000', 'Still to buy: ¥90,000']);
 });
@@ -46,12 +40,13 @@ test('a corrected price changes what was paid', async () => {
   expect(getTotalLabels()[0]).toBe('Paid: ¥38,000');
 });
 
-test('a ticked line without a price is not counted as ¥0', async () => {
-  await launchShoppingList({ parts: [createCpu({ name: 'Eight', priceJpy: null })] });
-
+test('Undo restores a tick that was removed', async () => {
+  await launchShoppingList({ boughtLineCount: 1 });
   await pressControl(/Eight/, 'checkbox');
 
-  expect(getTotalLabels()[0]).toBe('Paid: ¥0 + 1 unpriced');
+  await pressControl('Undo');
+
+  expect(getTotalLabels()[0]).toBe('Paid: ¥40,000');
 });
 
 test('an owned line has no tick', async () => {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasEnteredPrice, hasReferencePrice, isOwned } from '../../../../../redux/builds/itemPrice';
 import { getLineName } from '../../../../../redux/builds/lineIdentity';
+import { getOwnedContext } from '../../../../components/builds/ownedContext';
 import { ActionRow } from '../../../../components/ui/ActionRow';
 import { ListCard } from '../../../../components/ui/Card';
 import { Sheet } from '../../../../components/ui/Sheet';
@@ -30,15 +31,16 @@ function getPriceActions(t, line, itemActions, onOpenOverlay) {
   const isReferencePriceKnown = hasEnteredPrice(line) && hasReferencePrice(line.part);
   return [
     { icon: 'tag-outline', title: t('editor.menu.enterPrice'), onPress: () => onOpenOverlay({ type: 'price', line }) },
-    hasEnteredPrice(line) && {
-      icon: 'restore',
-      title: t(isReferencePriceKnown && !line.isBought ? 'editor.menu.useReferencePrice' : 'editor.menu.clearPrice'),
-      description: isReferencePriceKnown && !line.isBought ? formatYen(line.part.priceJpy) : undefined,
-      onPress: () => itemActions.setPrice(line, null),
-    },
+    hasEnteredPrice(line) &&
+      !line.isBought && {
+        icon: 'restore',
+        title: t(isReferencePriceKnown ? 'editor.menu.useReferencePrice' : 'editor.menu.clearPrice'),
+        description: isReferencePriceKnown ? formatYen(line.part.priceJpy) : undefined,
+        onPress: () => itemActions.setPrice(line, null),
+      },
     !isOwned(line) && {
       icon: 'package-variant-closed-check',
-      title: t('editor.menu.markOwned'),
+      title: t('editor.menu.markOwned', { context: getOwnedContext(t, line) }),
       description: t('editor.menu.markOwnedDescription'),
       onPress: () => itemActions.setOwned(line, true),
     },

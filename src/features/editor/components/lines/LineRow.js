@@ -6,6 +6,7 @@ import { getItemPriceJpy } from '../../../../../redux/builds/itemPrice';
 import { getLineName } from '../../../../../redux/builds/lineIdentity';
 import { ItemSummary } from '../../../../components/builds/ItemSummary';
 import { NoteLine } from '../../../../components/builds/NoteLine';
+import { getOwnedContext } from '../../../../components/builds/ownedContext';
 import { Badge } from '../../../../components/ui/Badge';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { TextButton } from '../../../../components/ui/TextButton';
@@ -61,7 +62,9 @@ export function LineRow({ line, detail, notes = [], control, itemActions, onPres
       {isUnpriced && (
         <View style={styles.priceButtons}>
           {renderPriceButton(t('editor.item.enterPrice'), () => onOpenOverlay({ type: 'price', line }))}
-          {renderPriceButton(t('editor.menu.markOwned'), () => itemActions.setOwned(line, true))}
+          {renderPriceButton(t('editor.menu.markOwned', { context: getOwnedContext(t, line) }), () =>
+            itemActions.setOwned(line, true),
+          )}
         </View>
       )}
     </View>

@@ -7,6 +7,7 @@ import {
   isOwned,
   usesReferencePrice,
 } from '../../../../../redux/builds/itemPrice';
+import { getOwnedContext } from '../../../../components/builds/ownedContext';
 import { getSlotNote } from '../../../../components/compatibility/findingTexts';
 import { RESULT_APPEARANCE } from '../../../../components/compatibility/resultAppearance';
 import { formatDate, formatYenDifference } from '../../../../infrastructure/formatters';
@@ -15,7 +16,9 @@ import { colors } from '../../../../infrastructure/theme';
 const MAX_RECENT_PRICE_AGE_DAYS = 60;
 
 function getOwnedText(t, line) {
-  return isOwned(line) ? t('editor.item.owned') : t('editor.item.partlyOwned', { quantity: line.ownedQuantity });
+  return isOwned(line)
+    ? t('editor.item.owned', { context: getOwnedContext(t, line) })
+    : t('editor.item.partlyOwned', { quantity: line.ownedQuantity });
 }
 
 function getBoughtText(t, line) {

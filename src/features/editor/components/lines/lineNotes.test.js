@@ -23,7 +23,7 @@ test.each([
   ['an old price behind an entered one', { priceDate: '2026-12-31', priceOverrideJpy: 9000 }, []],
   ['a price rise', { priceJpy: 11000 }, ['+¥2,000 since added']],
   ['a price rise with one kit owned', { priceJpy: 11000, ownedQuantity: 1 }, ['+¥1,000 since added']],
-  ['a price rise after the purchase', { priceJpy: 11000, boughtQuantity: 2, boughtPriceJpy: 10000 }, []],
+  ['a price rise after the purchase', { priceJpy: 11000, boughtQuantity: 2, isBought: true }, []],
   ['a part that has gained its first price', { addedPriceJpy: null }, []],
   ['a part that has lost its price', { priceJpy: null, priceDate: null }, []],
 ])('the notes for %s are %j', (_, fields, expectedTexts) => {
@@ -40,4 +40,14 @@ test.each([
   [{ boughtQuantity: 1 }, ['Bought 1']],
 ])('the badges for %j are %j', (fields, expectedTexts) => {
   expect(getLineBadges(t, createItem(fields)).map(({ text }) => text)).toEqual(expectedTexts);
+});
+
+test.each([
+  ['Shipping', 'Free'],
+  ['送料', 'Free'],
+  ['Monitor', 'Already own'],
+])('the other item %s at ¥0 has the badge %s', (name, expectedText) => {
+  expect(getLineBadges(t, { name, priceJpy: 0, quantity: 1, ownedQuantity: 1 })).toMatchObject([
+    { text: expectedText },
+  ]);
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getUnitPriceJpy } from '../../../../../redux/builds/itemPrice';
 import { MAX_OTHER_ITEM_NAME_LENGTH, MAX_OTHER_ITEM_QUANTITY } from '../../../../../redux/builds/limits';
 import { validateName } from '../../../../../redux/builds/userText';
 import { validatePriceText } from '../../../../components/builds/validatePriceText';
@@ -14,7 +15,7 @@ import { QuantityStepper } from '../lines/QuantityStepper';
 export function OtherItemDialog({ otherItem, onSubmit, onClose }) {
   const { t } = useTranslation();
   const initialName = otherItem?.name ?? '';
-  const initialPriceText = String(otherItem?.priceJpy ?? '');
+  const initialPriceText = String((otherItem && getUnitPriceJpy(otherItem)) ?? '');
   const [name, setName] = useState(initialName);
   const [priceText, setPriceText] = useState(initialPriceText);
   const [quantity, setQuantity] = useState(otherItem?.quantity ?? 1);

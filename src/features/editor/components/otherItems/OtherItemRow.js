@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { resolveAddress } from '../../../../../redux/builds/storedItems';
+import { getUnitPricesText } from '../../../../components/builds/priceTexts';
 import { Button } from '../../../../components/ui/Button';
-import { formatYen } from '../../../../infrastructure/formatters';
 import { LineRow } from '../lines/LineRow';
-
-function getQuantityText({ priceJpy, quantity }) {
-  return priceJpy ? `${formatYen(priceJpy)} × ${quantity}` : `× ${quantity}`;
-}
 
 export function OtherItemRow({ otherItem, items, itemActions, onOpenOverlay }) {
   const { t } = useTranslation();
@@ -17,7 +13,7 @@ export function OtherItemRow({ otherItem, items, itemActions, onOpenOverlay }) {
   return (
     <LineRow
       line={otherItem}
-      detail={otherItem.quantity > 1 ? getQuantityText(otherItem) : undefined}
+      detail={otherItem.quantity > 1 ? (getUnitPricesText(t, otherItem) ?? `× ${otherItem.quantity}`) : undefined}
       control={
         canBecomePart && (
           <Button

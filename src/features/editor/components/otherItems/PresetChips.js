@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { findPresetKey, PRESET_ICONS } from '../../../../components/builds/itemIcons';
 import { Chip } from '../../../../components/ui/Chip';
+import { ChipRow } from '../../../../components/ui/ChipRow';
 import { spacing } from '../../../../infrastructure/theme';
 
 /** Offers each preset that `otherItems` lacks. */
@@ -12,12 +13,7 @@ export function PresetChips({ otherItems, onAdd }) {
   const offeredKeys = Object.keys(PRESET_ICONS).filter((key) => !usedKeys.has(key));
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipRow style={styles.row}>
       {offeredKeys.map((key) => {
         const name = t(`editor.otherItems.presets.${key}`);
         return (
@@ -31,11 +27,10 @@ export function PresetChips({ otherItems, onAdd }) {
           />
         );
       })}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  row: { marginHorizontal: -spacing.lg },
 });
