@@ -97,6 +97,7 @@ describe('headings, totals and chatter', () => {
     '合計金額 123,400円\n全部で12万円\n推定消費電力 400 W': [],
     'Ryzen 5 7600X\nひとつ下の7600とは3千円しか変わりません。': ['ryzen7600x'],
     'Pure Power 12 850W\n電源は850Wで足りますか？': ['purePower'],
+    '970 EVO 1TB\nあとWD Blue 4TBも追加したいです。': ['evo1tb', 'blueHdd'],
     'セット割 -3,000円\n送料無料': [],
     'I think it is a good case for the money': [],
   });
@@ -134,6 +135,7 @@ test.each([
   ['970 EVO 1TBx2 9,800円', 2],
   ['2x WD Blue 4TB', 2],
   ['WD Blue 4TB 4台', 4],
+  ['WD Blue 4TB 3台27,000円', 3],
   ['970 EVO 1TB PCIe 3.0 x4', 1],
   ['MSI RTX 5060 VENTUS 2X 8G OC', 1],
   ['Vengeance DDR5-5600 16GB×2', 1],

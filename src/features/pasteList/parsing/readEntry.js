@@ -13,6 +13,7 @@ const FIGURE_PATTERN = /[a-z][ -]?\d|\d ?(?:[gt]b?|w)\b/i;
 const CAPACITY_PATTERN = /\b\d+ ?[gt]b\b(?: ?[x×*] ?\d| ?\d枚)?/i;
 const NAME_CHARACTER_PATTERN = /[a-z\d]|[ァ-ヶ]|^[一-鿿]{2}/i;
 const PROPER_NAME_PATTERN = /^[A-Z][A-Za-z]{3}/;
+const ADDITION_PATTERN = /追加|増設|\badd/i;
 const DRIVE_KIND_PATTERN = /ssd|hdd/i;
 // Four digits are more often a model number or a speed, unless they end like a price.
 const BARE_PRICE_PATTERN = /^(.+)[ ,;]([1-9]\d{3,4}0|[1-9][49]80)$/;
@@ -113,9 +114,10 @@ function getEntryName(line, item, match) {
 
 /** Tells whether prose only talks about the product: a question, or a sentence without a label. */
 function isMention(line, item, match) {
-  // A build may have several drives, so one with a price is no remark on another.
-  const isStated = Boolean(line.category) || (item.priceJpy !== null && match.category === 'storage');
-  return isProse(line, item) && (!isStated || isQuestion(line.text));
+  // A build may have several drives, so one that is labelled, priced or added is no remark on another.
+  const isFurtherDrive =
+    match.part?.category === 'storage' && (line.category || item.priceJpy !== null || ADDITION_PATTERN.test(line.text));
+  return isProse(line, item) && !isFurtherDrive && (!line.category || isQuestion(line.text));
 }
 
 /** Returns the entry for a line with one product, with `priceRole` and `isMention`, or null if it is no item. */
