@@ -20,17 +20,15 @@ describe('with the server unreachable and the last sync two days old', () => {
     await openTab('Parts');
   });
 
-  test('the banner appears', () => {
-    expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
-  });
-
   test('existing parts remain usable', async () => {
     await pressControl(/Saved CPU/);
 
     expect(screen.getByRole('button', { name: 'Add to build' })).toBeOnTheScreen();
   });
 
-  test('the banner follows the user to another tab', async () => {
+  test('the banner appears, and follows the user to another tab', async () => {
+    expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
+
     await openTab('Builds');
 
     expect(screen.getByText(BANNER_TEXT)).toBeOnTheScreen();
