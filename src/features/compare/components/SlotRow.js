@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Figure } from './Figure';
 import { CellText, TableCell, TableRow } from './TableRow';
 import { getItemPriceJpy, hasUserPrice, isOwned } from '../../../../redux/builds/itemPrice';
+import { getOwnedContext } from '../../../components/builds/ownedContext';
 import { getPriceText } from '../../../components/builds/priceTexts';
 import { fitFontSize } from '../../../components/ui/fitFontSize';
 import { colors, spacing } from '../../../infrastructure/theme';
@@ -16,7 +17,7 @@ const MAX_NAME_FONT_SIZE = 13;
 function getLineTexts(t, line) {
   const { part, name = part.name, quantity, isDiscontinued, uncheckedCategory } = line;
   const notes = [
-    isOwned(line) && t('compare.parts.owned'),
+    isOwned(line) && t('compare.parts.owned', { context: getOwnedContext(t, line) }),
     part && !isOwned(line) && hasUserPrice(line) && t('compare.parts.enteredPrice'),
     isDiscontinued && t('compare.parts.discontinued'),
     uncheckedCategory && t('compare.parts.unchecked'),
