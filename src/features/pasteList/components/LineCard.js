@@ -5,6 +5,7 @@ import { CandidateRow } from './CandidateRow';
 import { isOwned } from '../../../../redux/builds/itemPrice';
 import { ItemSummary } from '../../../components/builds/ItemSummary';
 import { NoteLine } from '../../../components/builds/NoteLine';
+import { getOwnedContext } from '../../../components/builds/ownedContext';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -26,7 +27,7 @@ function LineResult({ line, onPress }) {
   const tags = [
     line.quantity > 1 && `×${line.quantity}`,
     isOwned(item)
-      ? t('pasteList.line.owned')
+      ? t('pasteList.line.owned', { context: getOwnedContext(t, item) })
       : line.ownedQuantity > 0 && t('pasteList.line.partlyOwned', { count: line.ownedQuantity }),
   ].filter(Boolean);
 

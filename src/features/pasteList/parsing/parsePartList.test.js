@@ -267,6 +267,12 @@ describe('a share text', () => {
     expect(entries).toMatchObject([{ quantity: 3, ownedQuantity: 1, priceJpy: 1000 }]);
   });
 
+  test('keeps free shipping', () => {
+    expect(parseLines('机', '', '【その他】送料 ¥0', '', '合計 ¥0（参考価格）')).toMatchObject([
+      { name: '送料', priceJpy: 0 },
+    ]);
+  });
+
   test('keeps a line that someone added', () => {
     const lines = ['Desk', '', '[CPU] AMD Ryzen 5 7600 – No price', 'Mugen 6', '', 'Total: ¥0 (reference prices)'];
 
