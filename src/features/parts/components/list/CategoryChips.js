@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipRow } from './ChipRow';
 import { CATEGORIES } from '../../../../../redux/catalog/categories';
 import { Chip } from '../../../../components/ui/Chip';
+import { ChipRow } from '../../../../components/ui/ChipRow';
 
 // Leaves part of the previous chip visible, which shows that the row scrolls.
 const SELECTED_CHIP_INSET = 96;

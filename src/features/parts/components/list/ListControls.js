@@ -2,11 +2,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from './ChipRow';
 import { ResultCount } from './ResultCount';
 import { SearchField } from './SearchField';
 import { SortButton } from './SortButton';
 import { Chip } from '../../../../components/ui/Chip';
+import { ChipRow } from '../../../../components/ui/ChipRow';
 import { colors, spacing } from '../../../../infrastructure/theme';
 import { getActiveFilters } from '../../listing/activeFilters';
 import { FilterButton } from '../filters/FilterButton';

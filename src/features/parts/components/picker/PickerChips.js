@@ -1,4 +1,4 @@
-import { ChipRow } from '../list/ChipRow';
+import { ChipRow } from '../../../../components/ui/ChipRow';
 import { ToggleChip } from '../list/ToggleChip';
 
 export function PickerChips({ listing }) {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../../../components/ui/Chip';
+import { ChipRow } from '../../../../components/ui/ChipRow';
 import { OptionSheet } from '../../../../components/ui/OptionSheet';
 import { spacing } from '../../../../infrastructure/theme';
 import { GPU_SERIES_BY_MAKER } from '../../search/preferences';
@@ -46,14 +47,7 @@ export function PreferenceRow({ names, preferences, onChange, children }) {
   const { t } = useTranslation();
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      scrollsToTop={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow style={styles.row}>
       {names.map((name) =>
         name === 'gpuMaker' ? (
           <GpuMakerChip
@@ -72,11 +66,10 @@ export function PreferenceRow({ names, preferences, onChange, children }) {
         ),
       )}
       {children}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginTop: spacing.sm, marginHorizontal: -spacing.lg },
-  content: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.lg },
+  row: { marginTop: spacing.sm, marginHorizontal: -spacing.lg },
 });
