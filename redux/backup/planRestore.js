@@ -62,6 +62,8 @@ function getBuildSignature({ name, items, otherItems }, partsById) {
 export function planRestore(file) {
   return async (dispatch, getState, { scheduler }) => {
     const { builds: records, formatVersion } = parseBackup(await readFileText(file));
+    // Parsing the file is the one step that cannot be split.
+    await scheduler.yieldToEventLoop();
     const savedBuilds = selectSavedBuilds(getState());
     const partsById = selectPartsById(getState());
 

@@ -1,19 +1,17 @@
+import mapValues from 'lodash/mapValues';
 import * as z from 'zod';
 
 import { findItem } from './buildItems';
 import { getCatalogPart, isSameCopy } from './currentPart';
 import {
-  getMaxQuantity,
   MAX_BUILD_NAME_LENGTH,
-  MAX_DRIVE_COUNT,
-  MAX_ENTERED_AMOUNT_JPY,
   MAX_OTHER_ITEM_COUNT,
   MAX_OTHER_ITEM_NAME_LENGTH,
   MAX_OTHER_ITEM_QUANTITY,
-  MAX_SHOP_NOTE_LENGTH,
 } from './limits';
+import { isValidItem, isValidLine } from './lineValidation';
 import { migrateBuild } from './migrateBuild';
-import { countUnitsToBuy } from './storedLines';
+import { NEW_LINE_FIELDS } from './storedLines';
 import { zStoredPart } from './storedPart';
 import { countCodePoints } from './userText';
 import { CATEGORIES } from '../catalog/categories';
@@ -36,37 +34,27 @@ function createTextSchema(maxLength) {
     .refine((text) => countCodePoints(text) <= maxLength, `text exceeds maxLength=${maxLength}`);
 }
 
-const zLine = z
+const zOtherItem = z
   .object({
-    quantity: z.int().min(1).max(MAX_OTHER_ITEM_QUANTITY),
-    ownedQuantity: z.int().min(0),
-    purchases: z.array(z.object({ quantity: z.int().min(1), priceJpy: z.int().min(1).nullable() })),
-    enteredPriceJpy: z.int().min(1).max(MAX_ENTERED_AMOUNT_JPY).nullable(),
-    shopNote: createTextSchema(MAX_SHOP_NOTE_LENGTH),
+    id: zId,
+    name: createTextSchema(MAX_OTHER_ITEM_NAME_LENGTH).min(1),
+    uncheckedCategory: z.enum(CATEGORIES).nullable(),
+    ...mapValues(NEW_LINE_FIELDS, () => z.unknown()),
   })
-  .refine((line) => countUnitsToBuy(line) >= 0, 'ownedQuantity and purchases exceed quantity');
+  .refine(
+    (otherItem) => isValidLine(otherItem, MAX_OTHER_ITEM_QUANTITY),
+    'an other item has an invalid quantity, price or shopNote',
+  );
 
-const zItem = zLine.safeExtend({
-  slot: z.enum(CATEGORIES),
-  position: z.int().min(0).lt(MAX_DRIVE_COUNT),
-  addedPriceJpy: z.int().min(0).nullable(),
-  // An item has either partId and cachedPart, or customPart. parseItemPart validates the part.
-  partId: z.string().optional(),
-  cachedPart: z.unknown().optional(),
-  customPart: z.unknown().optional(),
-});
+function hasValidAddress(item, items) {
+  const { slot, position } = item;
+  return (
+    findItem(items, item) === item && (position === 0 || Boolean(findItem(items, { slot, position: position - 1 })))
+  );
+}
 
-const zOtherItem = zLine.safeExtend({
-  id: zId,
-  name: createTextSchema(MAX_OTHER_ITEM_NAME_LENGTH).min(1),
-  uncheckedCategory: z.enum(CATEGORIES).nullable(),
-});
-
-function fitsSlot(item, items) {
-  const { slot, position, quantity } = item;
-  const isAddressUnique = findItem(items, item) === item;
-  const followsDrive = slot === 'storage' && Boolean(findItem(items, { slot, position: position - 1 }));
-  return isAddressUnique && (position === 0 || followsDrive) && quantity <= getMaxQuantity(slot);
+function areValidItems(items) {
+  return Array.isArray(items) && items.every(isValidItem) && items.every((item) => hasValidAddress(item, items));
 }
 
 /** A build of the current format, except for the parts of its items. */
@@ -76,15 +64,14 @@ export const zBuild = z.object({
   createdAt: zTimestamp,
   updatedAt: zTimestamp,
   inCompare: z.boolean(),
-  items: z
-    .array(zItem)
-    .refine((items) => items.every((item) => fitsSlot(item, items)), 'position or quantity does not fit slot'),
+  items: z.custom(areValidItems, 'an item has an invalid slot, position, quantity, price or shopNote'),
   otherItems: z
     .array(zOtherItem)
     .max(MAX_OTHER_ITEM_COUNT)
     .refine((otherItems) => new Set(otherItems.map(({ id }) => id)).size === otherItems.length, 'id is not unique'),
 });
 
+// An item has either partId and cachedPart, or customPart.
 function parseItemPart(item, partsById) {
   if (item.partId === undefined) {
     return { ...item, customPart: zStoredPart.safeParse(item.customPart).data };
