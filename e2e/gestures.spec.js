@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import times from 'lodash/times';
 
 import { assembleBuild, findCatalogPart, openTab } from './appActions';
+import { getSampleBuilds } from '../dev/sampleBuilds';
 import { createStorageEntries } from './support/createStorageEntries';
 import { dragBy } from './support/dragBy';
 
@@ -49,6 +50,22 @@ test('the total stays in view at the end of the editor', async ({ page }) => {
 
   await expect(page.getByText('Reference total')).not.toBeInViewport();
   await expect(page.getByText('Incomplete').last()).toBeInViewport();
+});
+
+test('the memory stepper stays under the finger when a warning appears above it', async ({ page }) => {
+  const builds = [{ ...getSampleBuilds('en').gaming, name: 'PC', memoryQuantity: 2 }];
+  await page.evaluate((entries) => Object.assign(localStorage, entries), await createStorageEntries({ builds }));
+  await page.reload();
+  await openTab(page, 'Builds');
+  await page.getByText('PC', { exact: true }).click();
+  const increaseButton = page.getByRole('button', { name: 'More memory kits' });
+  await increaseButton.click({ trial: true });
+  const { x, y, width, height } = await increaseButton.boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height / 2, { delay: 150 });
+
+  await expect(page.getByLabel('3 kits')).toBeVisible();
+  await expect.poll(async () => (await increaseButton.boundingBox()).y).toBeCloseTo(y, -1);
 });
 
 test('a card stays in view when its new name sorts it to the end', async ({ page }) => {

@@ -19,6 +19,7 @@ import { Text } from '../../../components/ui/Text';
 import { colors, spacing } from '../../../infrastructure/theme';
 import { useFailureHaptics } from '../useFailureHaptics';
 import { useItemActions } from '../useItemActions';
+import { useScrollAnchor } from '../useScrollAnchor';
 import { useScrollToCheck } from '../useScrollToCheck';
 
 // The scroll offset at which the summary card's verdict leaves the viewport.
@@ -32,6 +33,7 @@ export const EditorBody = memo(function EditorBody({ buildId }) {
   const evaluation = useSelector((state) => selectBuildEvaluation(state, buildId));
   const itemActions = useItemActions(buildId);
   const { scrollViewRef, contentRef, registerCheckRow, scrollToCheck } = useScrollToCheck();
+  const { anchorView, recordScrollOffset } = useScrollAnchor({ scrollViewRef, contentRef, items });
   const [isSummaryPinned, setIsSummaryPinned] = useState(false);
   const [lineOverlay, setLineOverlay] = useState(null);
   const [problemCodeToFix, setProblemCodeToFix] = useState(null);
@@ -43,13 +45,14 @@ export const EditorBody = memo(function EditorBody({ buildId }) {
   const isShopping = shoppingFigures.boughtLineCount > 0;
   const shoppingListLink = <ShoppingListLink buildId={buildId} shoppingFigures={shoppingFigures} />;
 
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    recordScrollOffset(contentOffset.y);
+    setIsSummaryPinned(contentOffset.y > PINNED_SUMMARY_OFFSET);
+  }
+
   return (
     <>
-      <ScreenScrollView
-        ref={scrollViewRef}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsSummaryPinned(nativeEvent.contentOffset.y > PINNED_SUMMARY_OFFSET)}
-      >
+      <ScreenScrollView ref={scrollViewRef} scrollEventThrottle={32} onScroll={handleScroll}>
         <View ref={contentRef} collapsable={false}>
           <BuildSummaryCard
             items={items}
@@ -58,7 +61,13 @@ export const EditorBody = memo(function EditorBody({ buildId }) {
             onPressCheck={scrollToCheck}
           />
           {isShopping && shoppingListLink}
-          <SlotSection items={items} evaluation={evaluation} itemActions={itemActions} onOpenOverlay={setLineOverlay} />
+          <SlotSection
+            items={items}
+            onTouchStepper={anchorView}
+            evaluation={evaluation}
+            itemActions={itemActions}
+            onOpenOverlay={setLineOverlay}
+          />
           {hasLines && (
             <OtherItemSection
               items={items}

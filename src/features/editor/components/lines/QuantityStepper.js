@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,14 +7,23 @@ import { Text } from '../../../../components/ui/Text';
 import { useAnnouncement } from '../../../../components/ui/useAnnouncement';
 import { colors, radii } from '../../../../infrastructure/theme';
 
-/** @param {'memory' | 'gpu' | 'other'} props.unit selects the spoken texts under `editor.quantity` */
-export function QuantityStepper({ unit, quantity, maxQuantity, onChange }) {
+/**
+ * @param {'memory' | 'gpu' | 'other'} props.unit selects the spoken texts under `editor.quantity`
+ * @param {Function} [props.onTouch] receives the stepper's view when a finger touches a button, before `onChange`
+ */
+export function QuantityStepper({ unit, quantity, maxQuantity, onTouch, onChange }) {
   const { t } = useTranslation();
   const spokenQuantity = t(`editor.quantity.${unit}.value`, { count: quantity });
   useAnnouncement(spokenQuantity);
+  const viewRef = useRef(null);
+
+  function reportTouch() {
+    onTouch?.(viewRef.current);
+    return false;
+  }
 
   return (
-    <View style={styles.stepper}>
+    <View ref={viewRef} onStartShouldSetResponderCapture={reportTouch} style={styles.stepper}>
       <IconButton
         isRepeatable
         icon="minus"

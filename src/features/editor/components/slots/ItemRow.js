@@ -9,7 +9,7 @@ import { LineRow } from '../lines/LineRow';
 import { QuantityStepper } from '../lines/QuantityStepper';
 
 // Compared by value, because every evaluation creates new problem objects.
-export const ItemRow = memo(function ItemRow({ item, problems, today, itemActions, onOpenOverlay }) {
+export const ItemRow = memo(function ItemRow({ item, problems, today, itemActions, onTouchStepper, onOpenOverlay }) {
   const { t, i18n } = useTranslation();
   // A second graphics card is rare, so it starts from the menu.
   const hasStepper = item.slot === 'memory' || item.quantity > 1;
@@ -25,6 +25,7 @@ export const ItemRow = memo(function ItemRow({ item, problems, today, itemAction
             unit={item.slot}
             quantity={item.quantity}
             maxQuantity={getMaxQuantity(item.slot)}
+            onTouch={onTouchStepper}
             onChange={(quantity) => itemActions.setQuantity(item, quantity)}
           />
         )

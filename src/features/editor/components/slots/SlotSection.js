@@ -23,7 +23,7 @@ function getEmptySlotHint(t, slot, { items, evaluation }) {
   return hasHint[slot] ? t(`editor.slots.hints.${slot}`, { recommendedPsuW }) : null;
 }
 
-export function SlotSection({ items, evaluation, itemActions, onOpenOverlay }) {
+export function SlotSection({ items, evaluation, itemActions, onTouchStepper, onOpenOverlay }) {
   const { t } = useTranslation();
   const today = useToday();
   const filledSlotCount = new Set(items.map((item) => item.slot)).size;
@@ -48,6 +48,7 @@ export function SlotSection({ items, evaluation, itemActions, onOpenOverlay }) {
         problems={getItemProblems(evaluation.problems, item)}
         itemActions={itemActions}
         today={today}
+        onTouchStepper={onTouchStepper}
         onOpenOverlay={onOpenOverlay}
       />
     ));
