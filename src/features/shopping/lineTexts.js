@@ -16,5 +16,5 @@ export function getQuantityText(t, line) {
     boughtQuantity > 0 && !isBought && t('shopping.boughtUnits', { count: boughtQuantity }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
