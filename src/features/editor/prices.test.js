@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressMenuAction, renderEditor } from '../../../test/editorActions';
 import { createCpu, createGpu } from '../../../test/partFactories';
@@ -72,8 +72,11 @@ test('a second graphics card doubles the price of its row', async () => {
 
 test('the total and the verdict stay in view while the editor scrolls', async () => {
   await renderEditor({ parts });
+  const [scrollView] = screen.container.queryAll(
+    (element) => element.type === 'RCTScrollView' && within(element).queryByText('Reference total'),
+  );
 
-  await fireEvent.scroll(screen.getByText('Reference total'), { nativeEvent: { contentOffset: { y: 500 } } });
+  await fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: 500 } } });
 
   expect(screen.getAllByText(/^(¥145,000|Incomplete)$/)).toHaveLength(4);
 });
