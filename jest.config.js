@@ -12,20 +12,32 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`];
+
+// These tests and those in dev/ and redux/ render nothing, so they run once, without React Native's environment.
+const LOGIC_TEST_GLOBS = ['**/src/features/*/{listing,parsing,search,text}/*.test.js', '**/*.property.test.js'];
+
+const logicProject = {
+  displayName: 'logic',
+  roots: ['<rootDir>/dev', '<rootDir>/redux', '<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/{dev,redux}/**/*.test.js', ...LOGIC_TEST_GLOBS],
+  transformIgnorePatterns,
+};
+
+function createPlatformProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/dev', '<rootDir>/redux', '<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['**/*.test.js'],
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.js', ...LOGIC_TEST_GLOBS.map((glob) => `!${glob}`)],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setupJest.js'],
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns,
   };
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [logicProject, ...['ios', 'android'].map(createPlatformProject)],
   globalSetup: '<rootDir>/scripts/packCatalog.cjs',
   testTimeout: 120_000,
 };
