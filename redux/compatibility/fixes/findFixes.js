@@ -19,20 +19,29 @@ function getInvolvedItems(items, problem) {
   return sortBy(involvedItems, (item) => slotOrder.indexOf(item.slot));
 }
 
-function findItemFixes(involvedItems, { items, otherItems, problem, partsByCategory }) {
-  // Identical drives would repeat the same fixes.
-  const distinctItems = uniqBy(involvedItems, getLineKey);
-  const groups = distinctItems.map((item) => ({
+function hasBoughtUnits(item) {
+  return item.boughtQuantity > 0;
+}
+
+// Identical drives would repeat the same fixes.
+function getDistinctItems(items) {
+  return uniqBy(items, getLineKey);
+}
+
+function findItemFixes({ reducibleItems, swappableItems }, { items, otherItems, problem, partsByCategory }) {
+  const groups = getDistinctItems(swappableItems).map((item) => ({
     item,
     swaps: findSwaps({ items, otherItems, item, problem, candidates: partsByCategory[item.slot] }),
   }));
   const hasSolvingPart = (item) => partsByCategory[item.slot].some(createSolutionPredicate(items, item, problem.code));
 
   return {
-    reductions: distinctItems.map((item) => findReduction({ items, otherItems, item, problem })).filter(Boolean),
+    reductions: getDistinctItems(reducibleItems)
+      .map((item) => findReduction({ items, otherItems, item, problem }))
+      .filter(Boolean),
     swapGroups: sortBy(
       groups.filter(({ swaps }) => swaps.length > 0),
-      [({ swaps }) => !swaps.every(isCleanSwap), ({ item }) => Boolean(item.isBought), ({ item }) => isOwned(item)],
+      [({ swaps }) => !swaps.every(isCleanSwap), ({ item }) => hasBoughtUnits(item), ({ item }) => isOwned(item)],
     ),
     pickerItems: groups.filter(({ item, swaps }) => swaps.length === 0 && hasSolvingPart(item)).map(({ item }) => item),
   };
@@ -46,10 +55,14 @@ function findItemFixes(involvedItems, { items, otherItems, problem, partsByCateg
 export function findFixes({ items, otherItems = [], problemCode, partsByCategory }) {
   const problem = evaluateBuild(items).problems.find(({ code }) => code === problemCode);
   const involvedItems = problem ? getInvolvedItems(items, problem) : [];
-  const unboughtItems = involvedItems.filter((item) => !item.isBought);
   const context = { items, otherItems, problem, partsByCategory };
 
-  const fixes = findItemFixes(unboughtItems, context);
-  const isSolved = fixes.reductions.length > 0 || fixes.swapGroups.length > 0;
-  return isSolved || unboughtItems.length === involvedItems.length ? fixes : findItemFixes(involvedItems, context);
+  // A reduction of a partly bought item removes the units that are still to buy.
+  const reducibleItems = involvedItems.filter((item) => !item.isBought);
+  const swappableItems = involvedItems.filter((item) => !hasBoughtUnits(item));
+  const fixes = findItemFixes({ reducibleItems, swappableItems }, context);
+  if (fixes.reductions.length > 0 || fixes.swapGroups.length > 0 || !involvedItems.some(hasBoughtUnits)) {
+    return fixes;
+  }
+  return findItemFixes({ reducibleItems: involvedItems, swappableItems: involvedItems }, context);
 }

@@ -137,14 +137,14 @@ describe('with a CPU and a motherboard of different sockets', () => {
   }
 
   test('a bought part is not offered while another swap solves the problem', () => {
-    expect(findSocketFixes([cpu, motherboard], { isBought: true })).toMatchObject({
+    expect(findSocketFixes([cpu, motherboard], { isBought: true, boughtQuantity: 1 })).toMatchObject({
       swapGroups: [{ item: { slot: 'cpu' } }],
       pickerItems: [],
     });
   });
 
   test('a bought part is offered when nothing else solves the problem', () => {
-    expect(findSocketFixes([motherboard], { isBought: true }).swapGroups).toMatchObject([
+    expect(findSocketFixes([motherboard], { isBought: true, boughtQuantity: 1 }).swapGroups).toMatchObject([
       { item: { slot: 'motherboard' } },
     ]);
   });
@@ -230,5 +230,18 @@ describe('reductions', () => {
     ],
   ])('are not offered when %s', (_, problemCode, parts) => {
     expect(findFixesAmong([], createItems(parts), problemCode).reductions).toEqual([]);
+  });
+});
+
+test('a bought kit with an added one is reduced, not swapped', () => {
+  const [memoryItem, motherboardItem] = createItems([
+    createMemory({ modules: 2 }),
+    createMotherboard({ memorySlots: 2 }),
+  ]);
+  const items = [{ ...memoryItem, quantity: 2, boughtQuantity: 1 }, motherboardItem];
+
+  expect(findFixesAmong([createMemory({ modules: 1 })], items, 'memorySlotsExceeded')).toMatchObject({
+    reductions: [{ quantity: 1 }],
+    swapGroups: [],
   });
 });
