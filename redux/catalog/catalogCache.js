@@ -4,6 +4,7 @@ import mapValues from 'lodash/mapValues';
 import times from 'lodash/times';
 import * as z from 'zod';
 
+import { CATEGORIES } from './categories';
 import { zCatalogResponse } from '../../src/infrastructure/api/generated/schemas';
 import { parseJson } from '../storage/parseJson';
 
@@ -12,7 +13,8 @@ const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
 // About 60 kB of parts, and under 1 MB even of the largest that the API allows.
 const CHUNK_LENGTH = 100;
 
-const zParts = zCatalogResponse.shape.parts;
+// This app version validated each part on receipt. Doing so again would add 100 ms to a launch after a price import.
+const zParts = z.array(z.custom((part) => typeof part?.id === 'string' && CATEGORIES.includes(part.category)));
 const zIds = z.array(z.string());
 const LIST_SCHEMAS = {
   initialParts: zParts,
