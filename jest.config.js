@@ -39,5 +39,6 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [logicProject, ...['ios', 'android'].map(createPlatformProject)],
   globalSetup: '<rootDir>/scripts/packCatalog.cjs',
+  maxWorkers: '100%',
   testTimeout: 120_000,
 };
