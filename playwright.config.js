@@ -35,7 +35,7 @@ export default defineConfig({
     },
     {
       name: 'App',
-      command: `expo export --platform web --max-workers 2 --output-dir ${EXPORT_DIRECTORY} && expo serve ${EXPORT_DIRECTORY} --port ${APP_PORT}`,
+      command: `expo export --platform web --output-dir ${EXPORT_DIRECTORY} && expo serve ${EXPORT_DIRECTORY} --port ${APP_PORT}`,
       env: { EXPO_PUBLIC_API_URL: `http://127.0.0.1:${API_PORT}`, EXPO_PUBLIC_PRICE_FEED: 'yahoo' },
       port: APP_PORT,
       timeout: 900_000,
