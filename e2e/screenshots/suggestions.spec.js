@@ -1,10 +1,11 @@
 import { test } from './fixtures';
 import catalogSnapshot from '../../assets/catalog.json';
+import { getCatalogPart, getSampleBuilds } from '../../dev/sampleBuilds';
 import { MAX_BUILD_COUNT } from '../../redux/builds/limits';
 import { createSavedBuilds, createStorageWithBuilds } from '../../test/storedDataFactories';
 import { createCatalogResponse } from '../support/catalogResponse';
 
-const getParts = (...partIds) => partIds.map((partId) => catalogSnapshot.parts.find(({ id }) => id === partId));
+const getParts = (...partIds) => partIds.map(getCatalogPart);
 
 const OLD_PC_PARTS = getParts(
   'cpu-ryzen-5-3600',
@@ -158,16 +159,7 @@ test('upgrade', async ({ app, page }) => {
 });
 
 test('nothing to upgrade', async ({ app, page }) => {
-  const parts = getParts(
-    'cpu-9800x3d',
-    'motherboard-msi-mag-b850-tomahawk-max-wifi',
-    'memory-gskill-flare-x5-ddr5-6000-2x16gb',
-    'gpu-msi-rtx-5070-ti-ventus-3x-oc-16gb',
-    'storage-wd-black-sn7100-1tb',
-    'psu-corsair-rm850x-2024',
-    'case-nzxt-h5-flow-2024-black',
-    'cooler-deepcool-ak620',
-  );
+  const { parts } = getSampleBuilds(app.language).gaming;
   await openFromEditor(app, page, 'upgrade', { parts });
   await chooseWorkload(app, 'everyday');
   await app.capture('upgrade-nothing');

@@ -7,90 +7,8 @@ import { createUpgrades, findUpgrades } from './upgrades';
 import { getBuildParts } from '../../../../redux/compatibility/buildParts';
 import { evaluateBuild } from '../../../../redux/compatibility/evaluateBuild';
 import { PROPERTY_SEED } from '../../../../test/buildArbitraries';
-import { groupPartsByCategory } from '../../../../test/groupPartsByCategory';
-import * as factories from '../../../../test/partFactories';
-
-const { constantFrom: oneOf } = fc;
-const between = (min, max) => fc.noBias(fc.integer({ min, max }));
-const orUnknown = (arbitrary) => fc.option(arbitrary, { freq: 8 });
-
-function createPartsArbitrary(createPart, maxPriceJpy, fields) {
-  const partArbitrary = fc
-    .record({ priceJpy: orUnknown(between(2_000, maxPriceJpy)), color: oneOf('black', 'white'), ...fields })
-    .map(createPart);
-  return fc.array(partArbitrary, { minLength: 14, maxLength: 14 });
-}
-
-const catalogArbitrary = fc
-  .tuple(
-    createPartsArbitrary(factories.createCpu, 120_000, {
-      socket: oneOf('AM5', 'LGA1700'),
-      memoryTypes: oneOf(['DDR5'], ['DDR4', 'DDR5']),
-      generation: oneOf('Ryzen 7000', 'Ryzen 9000'),
-      perfScore: orUnknown(between(30, 100)),
-      multiCoreScore: orUnknown(between(20, 100)),
-      maxPowerW: orUnknown(oneOf(88, 162, 250)),
-      hasIgpu: fc.boolean(),
-      includesCooler: orUnknown(fc.boolean()),
-    }),
-    createPartsArbitrary(factories.createMotherboard, 60_000, {
-      socket: oneOf('AM5', 'LGA1700'),
-      memoryType: oneOf('DDR5', 'DDR5', 'DDR4'),
-      formFactor: oneOf('ATX', 'microATX', 'Mini-ITX'),
-      chipset: oneOf('B850', 'B650', 'A620'),
-      m2Slots: orUnknown(between(1, 4)),
-      hasWifi: orUnknown(fc.boolean()),
-      hasBiosFlashback: fc.boolean(),
-    }),
-    createPartsArbitrary(factories.createMemory, 150_000, {
-      type: oneOf('DDR5', 'DDR4'),
-      capacityGb: oneOf(16, 32, 64),
-    }),
-    createPartsArbitrary(factories.createGpu, 400_000, {
-      chipset: oneOf('GeForce RTX', 'Radeon RX'),
-      perfScore: orUnknown(between(10, 100)),
-      vramGb: oneOf(8, 12, 16),
-      boardPowerW: between(100, 400),
-      lengthMm: between(200, 340),
-      slotCount: orUnknown(between(2, 4)),
-      has16Pin: fc.boolean(),
-    }),
-    createPartsArbitrary(factories.createStorage, 100_000, {
-      kind: oneOf('NVMe', 'NVMe', 'HDD'),
-      capacityGb: oneOf(1000, 2000, 4000),
-      readSpeedMbPerS: orUnknown(oneOf(3500, 7000)),
-    }),
-    createPartsArbitrary(factories.createPsu, 30_000, {
-      wattage: oneOf(550, 750, 1000, 1200),
-      pcie8PinCount: orUnknown(between(1, 4)),
-      has16Pin: orUnknown(fc.boolean()),
-    }),
-    createPartsArbitrary(factories.createCase, 30_000, {
-      supportedFormFactors: oneOf(['ATX', 'microATX', 'Mini-ITX'], ['microATX', 'Mini-ITX'], ['Mini-ITX']),
-      maxGpuLengthMm: between(300, 420),
-      maxCoolerHeightMm: orUnknown(between(150, 180)),
-    }),
-    createPartsArbitrary(factories.createCooler, 20_000, {
-      maxTdpW: oneOf(150, 220, 300),
-      heightMm: orUnknown(between(140, 165)),
-    }),
-  )
-  .map((partLists) => groupPartsByCategory(partLists.flat()));
-
-const rarely = (value, otherValue) => oneOf(otherValue, otherValue, otherValue, value);
-
-const requestArbitrary = fc.record({
-  partsByCategory: catalogArbitrary,
-  workloadName: oneOf(...Object.keys(WORKLOADS)),
-  preferences: fc.record({
-    isWhite: rarely(true, false),
-    isCompact: rarely(true, false),
-    gpuMaker: rarely('nvidia', null),
-    hasWifi: rarely(true, false),
-  }),
-  keptSlots: fc.subarray(['cpu', 'motherboard', 'memory', 'gpu', 'storage', 'psu', 'case', 'cooler'], { maxLength: 3 }),
-  budgetsJpy: fc.array(between(0, 900_000), { minLength: 12, maxLength: 12 }),
-});
+import { createItems } from '../../../../test/partFactories';
+import { suggestionRequestArbitrary } from '../../../../test/suggestionArbitraries';
 
 function runSearch(request) {
   const { partsByCategory, workloadName, preferences, keptSlots, budgetsJpy } = request;
@@ -103,11 +21,11 @@ function runSearch(request) {
 // Each sample is searched once, and every test reads the results.
 let samples;
 beforeAll(async () => {
-  samples = (await fc.sample(requestArbitrary, { seed: PROPERTY_SEED, numRuns: 120 })).map(runSearch);
+  samples = (await fc.sample(suggestionRequestArbitrary, { seed: PROPERTY_SEED, numRuns: 120 })).map(runSearch);
 });
 
 const getCodes = (findings) => findings.map(({ code }) => code);
-const evaluateParts = (parts) => evaluateBuild(factories.createItems(parts));
+const evaluateParts = (parts) => evaluateBuild(createItems(parts));
 const getNewParts = (parts, keptParts) => parts.filter((part) => !keptParts.includes(part));
 const sumPrices = (parts) => parts.reduce((sum, part) => sum + (part.priceJpy ?? NaN), 0);
 const listPairs = (list) => list.slice(1).map((element, index) => [list[index], element]);
@@ -199,7 +117,7 @@ describe('an upgrade', () => {
       .filter(({ suggestions }) => suggestions.length > 0)
       .map((sample) => {
         const currentParts = sample.suggestions[0].parts;
-        const items = factories.createItems(currentParts);
+        const items = createItems(currentParts);
         const upgrades = createUpgrades(sample.partsByCategory, sample.workload, items);
         return { ...sample, currentParts, current: getBuildParts(items), upgrades };
       });
