@@ -1,3 +1,5 @@
+import { getMaxQuantity } from './limits';
+
 // An item is addressed by `{ slot, position }`. `position` orders the drives and is 0 in every other slot.
 
 export function findItem(items, { slot, position }) {
@@ -16,6 +18,11 @@ export function getNextPosition(items, slot) {
 /** Returns the quantity of a part that replaces `item`, which is undefined at an empty address. */
 export function getReplacementQuantity(item) {
   return item?.quantity ?? 1;
+}
+
+/** Returns the quantity of a part chosen for `slot`: that of the `otherItem` it takes over, else of `currentItem`. */
+export function getChosenQuantity(slot, { currentItem, otherItem }) {
+  return otherItem ? Math.min(otherItem.quantity, getMaxQuantity(slot)) : getReplacementQuantity(currentItem);
 }
 
 /** Returns `items` with `newItem` at its address. Only the quantity of a replaced item carries over. */

@@ -9,3 +9,8 @@ export function validatePriceText(t, text) {
   }
   return priceJpy > MAX_ENTERED_AMOUNT_JPY ? t('editor.price.errors.tooHigh', { limit: MAX_ENTERED_AMOUNT_JPY }) : null;
 }
+
+/** Like `validatePriceText`, but accepts blank `text`, which stands for an unknown price. */
+export function validateOptionalPriceText(t, text) {
+  return text.trim() === '' ? null : validatePriceText(t, text);
+}

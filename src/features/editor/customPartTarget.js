@@ -1,6 +1,5 @@
-import { findItem, getReplacementQuantity } from '../../../redux/builds/buildItems';
+import { findItem, getChosenQuantity } from '../../../redux/builds/buildItems';
 import { getUnitPriceJpy } from '../../../redux/builds/itemPrice';
-import { getMaxQuantity } from '../../../redux/builds/limits';
 import { selectBuildItems, selectOtherItems } from '../../../redux/builds/selectors';
 import { getUnknownSpecNames } from '../../../redux/compatibility/rules/runRules';
 import { selectBuildEvaluation } from '../../../redux/compatibility/selectors';
@@ -26,7 +25,7 @@ export function getCustomPartTarget(state, params) {
   return {
     mode: buildId ? 'add' : 'paste',
     initialValues: { name: initialName, priceJpy: initialPriceJpy },
-    quantity: otherItem ? Math.min(otherItem.quantity, getMaxQuantity(slot)) : getReplacementQuantity(item),
+    quantity: getChosenQuantity(slot, { currentItem: item, otherItem }),
     neededSpecNames: [],
   };
 }

@@ -1,7 +1,6 @@
 import { getSpecFields, isFieldApplicable, isTypedField } from './customPartFields';
 import { zStoredPart } from '../../../redux/builds/storedPart';
-import { validateName as findNameError } from '../../../redux/builds/userText';
-import { validatePriceText } from '../../components/builds/validatePriceText';
+import { validateNameText } from '../../components/builds/validateNameText';
 import { parseInteger, parseYen } from '../../infrastructure/parseNumber';
 
 // In the form, a typed field holds text, and a chosen field holds null until something is chosen.
@@ -62,12 +61,7 @@ export function createCustomPart(category, { name, price, specs: specValues }, e
 // Each validate function returns an error message, or null.
 
 export function validateName(t, text) {
-  const error = findNameError(text, MAX_NAME_LENGTH);
-  return error && t(`builds.rename.errors.${error}`, { limit: MAX_NAME_LENGTH });
-}
-
-export function validatePrice(t, text) {
-  return isBlank(text) ? null : validatePriceText(t, text);
+  return validateNameText(t, text, MAX_NAME_LENGTH);
 }
 
 export function validateSpec(t, field, value) {

@@ -1,7 +1,8 @@
 import { getSpecFields, isTypedField } from './customPartFields';
-import { createCustomPart, createFormValues, validateName, validatePrice, validateSpec } from './customPartValues';
+import { createCustomPart, createFormValues, validateName, validateSpec } from './customPartValues';
 import { CATEGORIES } from '../../../redux/catalog/categories';
 import { createCompleteParts, createCooler, createCpu, createPsu } from '../../../test/partFactories';
+import { validateOptionalPriceText } from '../../components/builds/validatePriceText';
 import { createI18n } from '../../infrastructure/i18n/createI18n';
 
 const { t } = createI18n('en');
@@ -51,7 +52,7 @@ test.each([
   ['0', 0],
   ['1.8万', 18000],
 ])('the price %j is valid and read as %p', (price, priceJpy) => {
-  expect(validatePrice(t, price)).toBeNull();
+  expect(validateOptionalPriceText(t, price)).toBeNull();
   expect(editPart(createPsu(), {}, { price }).priceJpy).toBe(priceJpy);
 });
 

@@ -2,8 +2,7 @@ import without from 'lodash/without';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { findItem, getReplacementQuantity } from '../../../../redux/builds/buildItems';
-import { getMaxQuantity } from '../../../../redux/builds/limits';
+import { findItem, getChosenQuantity } from '../../../../redux/builds/buildItems';
 import { selectBuildItems, selectOtherItems } from '../../../../redux/builds/selectors';
 import { createChangeAssessor } from '../../../../redux/compatibility/assessChange';
 
@@ -19,10 +18,7 @@ export function usePickTarget({ buildId, slot, position, otherItemId }) {
   return useMemo(() => {
     const currentItem = findItem(items, { slot, position });
     const otherItem = otherItems.find(({ id }) => id === otherItemId);
-    const quantity = otherItem
-      ? Math.min(otherItem.quantity, getMaxQuantity(slot))
-      : getReplacementQuantity(currentItem);
-    const address = { slot, position, quantity };
+    const address = { slot, position, quantity: getChosenQuantity(slot, { currentItem, otherItem }) };
     const remainingOtherItems = without(otherItems, otherItem);
     const assess = createChangeAssessor(items, address, remainingOtherItems);
     return { items, otherItems: remainingOtherItems, address, currentItem, otherItem, assess };

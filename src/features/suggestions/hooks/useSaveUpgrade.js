@@ -8,6 +8,7 @@ import { selectComparedBuildIds } from '../../../../redux/builds/selectors';
 import { toggleCompare } from '../../../../redux/builds/thunks';
 import { useCreateBuild } from '../../../components/builds/useCreateBuild';
 import { useSavedToast } from '../../../components/builds/useSavedToast';
+import { useViewCompareAction } from '../../../components/builds/useViewCompareAction';
 import { ROUTES } from '../../../infrastructure/routes';
 
 function convertToOwned({ name, quantity, uncheckedCategory }) {
@@ -24,6 +25,7 @@ export function useSaveUpgrade(build, otherItems) {
   const comparedBuildCount = useSelector(selectComparedBuildIds).length;
   const { saveNewBuild } = useCreateBuild();
   const showSavedToast = useSavedToast();
+  const viewCompareAction = useViewCompareAction();
 
   function compareWithOriginal(copyId) {
     const buildIds = build.inCompare ? [copyId] : [build.id, copyId];
@@ -31,8 +33,7 @@ export function useSaveUpgrade(build, otherItems) {
       return { detail: t('suggestions.upgrade.compareFull') };
     }
     buildIds.forEach((buildId) => dispatch(toggleCompare(buildId)));
-    const onPress = () => navigation.navigate(ROUTES.tabs, { screen: ROUTES.compare }, { pop: true });
-    return { detail: t('suggestions.upgrade.compared'), action: { title: t('builds.actions.viewCompare'), onPress } };
+    return { detail: t('suggestions.upgrade.compared'), action: viewCompareAction };
   }
 
   return function saveUpgrade({ items }) {

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FormTextField } from './FormTextField';
+import { validateOptionalPriceText } from '../../../../components/builds/validatePriceText';
 import { RichText } from '../../../../components/ui/RichText';
 import { parseYen } from '../../../../infrastructure/parseNumber';
 import { spacing } from '../../../../infrastructure/theme';
-import { validatePrice } from '../../customPartValues';
 
 /** The price is per unit. When the form adds several units, a note says how many and what they cost. */
 export function PriceField({ category, quantity, isEditing }) {
   const { t } = useTranslation();
   const priceText = useWatch({ name: 'price' });
-  const unitPriceJpy = validatePrice(t, priceText) ? null : parseYen(priceText);
+  const unitPriceJpy = validateOptionalPriceText(t, priceText) ? null : parseYen(priceText);
   const label = t(quantity > 1 ? `customPart.unitPriceLabels.${category}` : 'editor.price.label');
 
   return (
@@ -23,7 +23,7 @@ export function PriceField({ category, quantity, isEditing }) {
         hint={t('customPart.priceHint')}
         prefix="¥"
         inputMode="numeric"
-        validateValue={(text) => validatePrice(t, text)}
+        validateValue={(text) => validateOptionalPriceText(t, text)}
       />
       {quantity > 1 && !isEditing && (
         <RichText>

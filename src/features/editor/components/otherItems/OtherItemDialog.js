@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getUnitPriceJpy } from '../../../../../redux/builds/itemPrice';
 import { MAX_OTHER_ITEM_NAME_LENGTH, MAX_OTHER_ITEM_QUANTITY } from '../../../../../redux/builds/limits';
-import { validateName } from '../../../../../redux/builds/userText';
-import { validatePriceText } from '../../../../components/builds/validatePriceText';
+import { validateNameText } from '../../../../components/builds/validateNameText';
+import { validateOptionalPriceText } from '../../../../components/builds/validatePriceText';
 import { Dialog } from '../../../../components/ui/Dialog';
 import { Field } from '../../../../components/ui/Field';
 import { TextField } from '../../../../components/ui/TextField';
@@ -21,9 +21,8 @@ export function OtherItemDialog({ otherItem, onSubmit, onClose }) {
   const [quantity, setQuantity] = useState(otherItem?.quantity ?? 1);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
 
-  const nameErrorCode = validateName(name, MAX_OTHER_ITEM_NAME_LENGTH);
-  const nameError = nameErrorCode && t(`builds.rename.errors.${nameErrorCode}`, { limit: MAX_OTHER_ITEM_NAME_LENGTH });
-  const priceError = priceText.trim() === '' ? null : validatePriceText(t, priceText);
+  const nameError = validateNameText(t, name, MAX_OTHER_ITEM_NAME_LENGTH);
+  const priceError = validateOptionalPriceText(t, priceText);
 
   function submitFields() {
     if (nameError || priceError) {
